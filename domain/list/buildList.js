@@ -1,0 +1,65 @@
+import { aisleOf } from '../aisles/aisleOf.js'
+import { foldName, nameForCount } from '../ingredients/names.js'
+import { compareText } from '../text.js'
+import { CATEGORIES } from '../vocabulary.js'
+import { groupBy, needsOf, totalOf, unplannedAdditions } from './needs.js'
+import { rowIdOf, rowKeyOf } from './rowIdentity.js'
+import { tickStateOf } from './tickState.js'
+
+// Of several spellings, every device must pick the same. The last in order is in lower case if any is.
+const spellingOf = needs => needs.map(need => need.name).reduce((a, b) => (a > b ? a : b))
+
+const shelvedAs = needs => CATEGORIES.find(category => needs.some(need => need.category === category))
+
+function buildRow({ userId, weekStart, list, aisleChoices }, key, needs) {
+  const manualItems = needs.filter(need => !need.recipeId)
+  const open = needs.filter(need => !need.clearedAt)
+  const manualItemIds = manualItems.filter(item => !item.clearedAt).map(item => item.id)
+  const spelling = spellingOf(open.length > 0 ? open : needs)
+  const foldedName = foldName(spelling)
+  const { unit } = needs[0]
+  const quantity = totalOf(open)
+  const tick = tickStateOf(list.marks[key], quantity, manualItems)
+
+  return {
+    id: rowIdOf(userId, weekStart, key),
+    key,
+    foldedName,
+    userId,
+    weekStart,
+    name: unit === null && quantity !== null ? nameForCount(spelling, quantity) : spelling,
+    quantity,
+    unit,
+    category: Object.hasOwn(aisleChoices, foldedName)
+      ? aisleChoices[foldedName]
+      : (shelvedAs(needs) ?? aisleOf(spelling)),
+    manual: manualItemIds.length > 0,
+    manualItemIds,
+    sourceRecipeIds: [...new Set(needs.map(need => need.recipeId).filter(Boolean))].sort(),
+    ...tick,
+    cleared: tick.cleared || open.length === 0,
+  }
+}
+
+function inShopOrder(a, b) {
+  return (
+    CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category) ||
+    compareText(a.foldedName, b.foldedName) ||
+    compareText(a.key, b.key)
+  )
+}
+
+/**
+ * Every row of a week, cleared ones too. `week` is `{userId, weekStart, entries, list, recipes, aisleChoices}`:
+ * `recipes` maps an id to `{baseServings, ingredients}`, and `aisleChoices` is an object from folded name to category.
+ */
+export function buildAllRows(week) {
+  const { entries, list, recipes } = week
+  const needs = [...needsOf([...entries, ...unplannedAdditions(entries, list)], recipes), ...list.manualItems]
+  return [...groupBy(needs, rowKeyOf)].map(([key, rowNeeds]) => buildRow(week, key, rowNeeds)).sort(inShopOrder)
+}
+
+/** The shopping list as the user sees it. */
+export function buildList(week) {
+  return buildAllRows(week).filter(row => !row.cleared)
+}

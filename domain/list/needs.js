@@ -1,0 +1,46 @@
+import { isTapWater } from '../ingredients/names.js'
+import { scaleQuantity } from '../ingredients/scaling.js'
+
+/** The direct additions that count: while a recipe is also planned, only the plan does. */
+export function unplannedAdditions(entries, list) {
+  const plannedIds = new Set(entries.map(entry => entry.recipeId))
+  return list.additions.filter(addition => !plannedIds.has(addition.recipeId))
+}
+
+/** What cooking each `{recipeId, servings}` takes from the shop. */
+export function needsOf(meals, recipes) {
+  return meals.flatMap(({ recipeId, servings }) => {
+    const recipe = recipes.get(recipeId)
+    if (!recipe) return []
+
+    return recipe.ingredients
+      .filter(ingredient => !isTapWater(ingredient.name))
+      .map(({ name, unit, category, quantity, quantityMax }) => {
+        const most = quantityMax ?? quantity
+        const scaled = most === null ? null : scaleQuantity(most, servings, recipe.baseServings)
+        return { recipeId, name, unit, category, quantity: scaled }
+      })
+  })
+}
+
+/** Null when none of them states an amount. Sorted, so that every device adds up to the same last digit. */
+export function totalOf(needs) {
+  const amounts = needs.map(need => need.quantity).filter(quantity => quantity !== null)
+  if (amounts.length === 0) return null
+  return Number(
+    amounts
+      .sort((a, b) => a - b)
+      .reduce((sum, amount) => sum + amount)
+      .toPrecision(12),
+  )
+}
+
+export function groupBy(items, keyOf) {
+  const groups = new Map()
+  for (const item of items) {
+    const key = keyOf(item)
+    if (groups.has(key)) groups.get(key).push(item)
+    else groups.set(key, [item])
+  }
+  return groups
+}

@@ -1,0 +1,17 @@
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ', '’': "'" }
+
+/** Text as search compares it: no case, no accents, single spaces. */
+export function foldText(text) {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđıς’]/g, letter => PLAIN_LETTERS[letter])
+    .replace(/\s+/g, ' ')
+    .trim()
+}
+
+export function compareText(a, b) {
+  return a < b ? -1 : Number(a > b)
+}
