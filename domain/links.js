@@ -1,0 +1,82 @@
+import { LIMITS } from './limits.js'
+
+const WEB_ADDRESS = /https?:\/\/[^\s<>"“”«»]+/i
+const BARE_ADDRESS = /^(?:[\p{L}\d-]{1,63}\.){1,8}(?:[a-z]{2,24}|[A-Z]{2,24})(?::\d{1,5})?(?:[/?#]|$)/u
+const ADDRESS_PARTS =
+  /^(https?):\/\/(?:[^/?#]*@)?([^/?#:@[\]]+|\[[\da-f:.]+\])(?::(\d*))?(\/[^?#]*)?(?:\?([^#]*))?(?:#|$)/i
+const SENTENCE_MARKS = `.,;:!?'’*…。`
+const OPENING_BRACKETS = { ')': '(', ']': '[', '}': '{' }
+const DEFAULT_PORTS = { http: '80', https: '443' }
+
+const TRACKING_PREFIXES = /^(?:utm|mc|pk|mtm|hsa|ga|vero|oly|sc|at|ns)_|^_(?:ga|gl|hs|bhlid|branch)/
+const TRACKING_PARAMETERS = new Set(
+  `fbclid gclid gclsrc dclid gbraid wbraid gad_source gad_campaignid srsltid msclkid yclid twclid ttclid igshid igsh
+  mibextid epik pp si ref ref_src referrer ck_subscriber_id mkt_tok adt_ei sh_kit smid cmpid ito ncid ocid xtor wt_mc
+  share amp`.split(/\s+/),
+)
+
+/** The first web address in a text, or null. One typed without its scheme gets https. */
+export function findLink(text) {
+  const link = findFullAddress(text ?? '') ?? findBareAddress(text ?? '')
+  return link && ADDRESS_PARTS.test(link) ? link : null
+}
+
+/** The same string for every address of the same page. */
+export function sourceKey(url) {
+  const address = splitAddress(url)
+  if (!address) return url.trim()
+  const path = decodeSafely(address.path).split('/').filter(Boolean).join('/')
+  const query = address.query.split('&').filter(choosesThePage).map(decodeSafely).sort().join('&')
+  return `${address.site}${address.port && `:${address.port}`}/${path}${query && `?${query}`}`
+}
+
+export function siteName(url) {
+  return splitAddress(url)?.site ?? ''
+}
+
+function findFullAddress(text) {
+  const found = text.match(WEB_ADDRESS)?.[0]
+  if (!found || found.length > LIMITS.url) return null
+  return withoutClosingMarks(found).replace(/^https?/i, scheme => scheme.toLowerCase())
+}
+
+function findBareAddress(text) {
+  const addresses = text
+    .split(/[\s<>"“”«»]+/)
+    .filter(word => word.length <= LIMITS.url)
+    .map(word => withoutClosingMarks(word.replace(/^[(['‘*]+/, '')))
+    .filter(word => BARE_ADDRESS.test(word))
+  const best = addresses.find(address => address.includes('/')) ?? addresses[0]
+  return best ? `https://${best}` : null
+}
+
+// A closing bracket belongs to the address only if the address opened it: /wiki/Dal_(dish).
+function withoutClosingMarks(word) {
+  const closesSentence = mark =>
+    SENTENCE_MARKS.includes(mark) || (mark in OPENING_BRACKETS && !word.includes(OPENING_BRACKETS[mark]))
+  let end = word.length
+  while (end > 0 && closesSentence(word[end - 1])) end -= 1
+  return word.slice(0, end)
+}
+
+// The phone's URL class is incomplete, so addresses are split by hand.
+function splitAddress(url) {
+  const parts = url?.trim().match(ADDRESS_PARTS)
+  if (!parts) return null
+  const [, scheme, host, port = '', path = '', query = ''] = parts
+  const site = host.toLowerCase().replace(/^www\.|\.$/g, '')
+  return { site, port: port === DEFAULT_PORTS[scheme.toLowerCase()] ? '' : port, path, query }
+}
+
+function choosesThePage(parameter) {
+  const name = parameter.split('=')[0].toLowerCase()
+  return name !== '' && !TRACKING_PARAMETERS.has(name) && !TRACKING_PREFIXES.test(name)
+}
+
+function decodeSafely(text) {
+  try {
+    return decodeURI(text)
+  } catch {
+    return text
+  }
+}
