@@ -1,0 +1,2 @@
+/** Something that the operator must put right. Its message says what, so it is printed without a stack. */
+export class SetupError extends Error {}

@@ -1,0 +1,26 @@
+#!/usr/bin/env node
+import { SetupError } from './SetupError.js'
+
+// A command's module loads only when it runs, and exports `run(args)`.
+const COMMANDS = {
+  serve: { about: 'Serve the API and the web app', load: () => import('./commands/serve.js') },
+}
+
+const USAGE = [
+  'Usage: tablemates <command>',
+  '',
+  ...Object.entries(COMMANDS).map(([name, { about }]) => `  ${name.padEnd(18)}${about}`),
+].join('\n')
+
+async function main([name, ...args]) {
+  if (name === undefined || [name, ...args].some(word => word === '--help' || word === '-h')) return console.log(USAGE)
+  if (!Object.hasOwn(COMMANDS, name)) throw new SetupError(`There is no command "${name}".\n\n${USAGE}`)
+
+  const { run } = await COMMANDS[name].load()
+  await run(args)
+}
+
+main(process.argv.slice(2)).catch(error => {
+  console.error(error instanceof SetupError ? error.message : error)
+  process.exit(1)
+})

@@ -1,0 +1,87 @@
+import { LIMITS } from '../../domain/limits.js'
+import { buildAllRows } from '../../domain/list/buildList.js'
+import * as changes from '../../domain/list/changes.js'
+import { rowKeyOf } from '../../domain/list/rowIdentity.js'
+import { createOnce } from '../db/createOnce.js'
+import { notFound, overLimit } from '../http/errors.js'
+import { ownMemberOf } from '../recipes/writeRecipes.js'
+import { loadListState, saveListState } from '../weeks/listStates.js'
+import { loadWeek } from './week.js'
+
+export async function addRecipeToList(write, { weekStart, recipeId, servings, copyId }) {
+  const recipe = await ownMemberOf(write, recipeId, copyId)
+  const addition = { recipeId: recipe.id, servings: servings ?? recipe.baseServings }
+  await changeState(write, weekStart, list => changes.addRecipe(list, addition))
+  return { ...addition, weekStart, recipe }
+}
+
+export function removeRecipeFromList(write, weekStart, recipeId) {
+  return changeState(write, weekStart, list => changes.removeRecipe(list, { recipeId }))
+}
+
+/** Resolves to the row that the item joins. */
+export async function addManualItem(write, { id: clientId, weekStart, changedAt, ...item }) {
+  const week = await loadWeek(write.db, write.userId, weekStart)
+  const rowOfItem = (list, id) => {
+    const added = list.manualItems.find(manualItem => manualItem.id === id)
+    return added && rowWithKey({ ...week, list }, rowKeyOf(added))
+  }
+
+  return createOnce(write, clientId, {
+    find: id => rowOfItem(week.list, id),
+    async create(id) {
+      if (week.list.manualItems.length >= LIMITS.manualItemsPerWeek) {
+        throw overLimit(`A week's list can hold ${LIMITS.manualItemsPerWeek} added items at most`)
+      }
+
+      const list = changes.addManualItem(week.list, { ...item, id, changedAt: momentOf(write, changedAt) })
+      await saveListState(write, weekStart, list)
+      return rowOfItem(list, id)
+    },
+  })
+}
+
+export function removeManualItem(write, weekStart, id) {
+  return changeState(write, weekStart, list => changes.removeManualItem(list, { id }))
+}
+
+export async function tickItem(write, rowId, { weekStart, checked, quantity, changedAt }) {
+  const week = await loadWeek(write.db, write.userId, weekStart)
+  const row = buildAllRows(week).find(({ id }) => id === rowId)
+  if (!row) throw notFound("That item is not on this week's list")
+
+  const list = changes.tickRow(week.list, {
+    key: row.key,
+    checked,
+    quantity: quantity === undefined ? row.quantity : quantity,
+    changedAt: momentOf(write, changedAt),
+  })
+  await saveListState(write, weekStart, list)
+  return rowWithKey({ ...week, list }, row.key)
+}
+
+export async function clearList(write, { weekStart, changedAt }) {
+  const week = await loadWeek(write.db, write.userId, weekStart)
+  const clearedAt = momentOf(write, changedAt)
+  const list = changes.clearChecked(week.list, buildAllRows(week), { changedAt: clearedAt })
+
+  // Undo names a clearing by the instant that the device sent, which is not the one used if its clock runs ahead.
+  await saveListState(write, weekStart, { ...list, lastClearing: { sentAs: changedAt, clearedAt } })
+  return { changedAt: clearedAt }
+}
+
+export function unclearList(write, { weekStart, changedAt }) {
+  return changeState(write, weekStart, list => {
+    const clearedAt = list.lastClearing?.sentAs === changedAt ? list.lastClearing.clearedAt : changedAt
+    return changes.undoClear(list, { changedAt: clearedAt })
+  })
+}
+
+async function changeState(write, weekStart, change) {
+  await saveListState(write, weekStart, change(await loadListState(write.db, write.userId, weekStart)))
+}
+
+const rowWithKey = (week, key) => buildAllRows(week).find(row => row.key === key)
+
+/** When the tap was made. A clock that runs ahead must not let it beat later taps. */
+const momentOf = ({ now }, changedAt) => (changedAt && changedAt < now ? changedAt : now)
