@@ -15,3 +15,12 @@ export function foldText(text) {
 export function compareText(a, b) {
   return a < b ? -1 : Number(a > b)
 }
+
+/** "1 recipe", "3 recipes". For the app's own words, all of which take a plain s. */
+export function countOf(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`
+}
+
+export function capitalised(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}

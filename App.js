@@ -1,0 +1,53 @@
+import { useFonts } from 'expo-font'
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { observer } from 'mobx-react-lite'
+import { useEffect, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { ThemeProvider } from 'react-native-paper'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+
+import CrashBoundary from './app/components/core/CrashBoundary'
+import { AppContext } from './app/context/AppContext'
+import useSharedLinks from './app/hooks/useSharedLinks'
+import Navigation from './app/navigation/Navigation'
+import AppStores from './app/store/AppStores'
+import { fontFiles } from './app/style/fontFiles'
+import { themeForPaper } from './app/style/libraryThemes'
+
+SplashScreen.preventAutoHideAsync()
+
+export default observer(function App({ stores: givenStores }) {
+  const [stores] = useState(() => givenStores ?? new AppStores())
+  const [areFontsLoaded, fontFailure] = useFonts(fontFiles)
+  const isReady = (areFontsLoaded || fontFailure !== null) && stores.session.isRestored
+
+  useSharedLinks(stores)
+
+  useEffect(() => {
+    stores.start()
+    return () => stores.stop()
+  }, [stores])
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hideAsync()
+  }, [isReady])
+
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <SafeAreaProvider>
+        <ThemeProvider theme={themeForPaper}>
+          <AppContext value={stores}>
+            <StatusBar style='dark' />
+            <CrashBoundary>{isReady && <Navigation />}</CrashBoundary>
+          </AppContext>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+})
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+})

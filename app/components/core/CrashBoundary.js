@@ -1,0 +1,3 @@
+export default function CrashBoundary({ children }) {
+  return children
+}

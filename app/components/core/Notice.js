@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native'
+
+import { theme } from '../../style/theme'
+import Button from './Button'
+import Icon from './Icon'
+import Text from './Text'
+
+/** A line that stays until it is dealt with. `action` is `{label, onPress}`. */
+export default function Notice({ icon = 'information-outline', title, message, action, isProblem, style }) {
+  return (
+    <View role={isProblem ? 'alert' : undefined} style={[styles.notice, isProblem && styles.problem, style]}>
+      <Icon name={icon} color='brick' />
+      <View style={styles.words}>
+        <Text variant='label'>{title}</Text>
+        {message ? <Text variant='small'>{message}</Text> : null}
+      </View>
+      {action && <Button title={action.label} kind='white' onPress={action.onPress} style={styles.action} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    paddingVertical: theme.space.sm,
+    paddingLeft: theme.space.md,
+    paddingRight: theme.space.sm,
+    backgroundColor: theme.colors.cream,
+    borderRadius: theme.radius.surface,
+  },
+  problem: { backgroundColor: theme.colors.blush },
+  words: { flex: 1, gap: 2, paddingVertical: theme.space.xs },
+  action: { maxWidth: '40%' },
+})

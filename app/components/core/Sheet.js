@@ -1,0 +1,79 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import Overlay from '../../platform/Overlay'
+import { theme } from '../../style/theme'
+import IconButton from './IconButton'
+import Text from './Text'
+
+const MAX_WIDTH = 520
+const RISE = { duration: 180 }
+
+const Backdrop = props => (
+  <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+)
+
+const Handle = () => <View style={styles.handle} />
+
+const Ground = ({ style }) => <View style={[style, styles.ground]} />
+
+/** A bottom sheet, open for as long as it is rendered. */
+export default function Sheet({ title, onClose, children }) {
+  const { top, bottom } = useSafeAreaInsets()
+  const { width } = useWindowDimensions()
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole='none'
+          accessibilityLabel={null}
+          keyboardBlurBehavior='restore'
+          animationConfigs={RISE}
+          topInset={top + theme.space.gutter}
+          backdropComponent={Backdrop}
+          handleComponent={Handle}
+          backgroundComponent={Ground}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+            <View style={[styles.content, { paddingBottom: bottom + theme.space.lg }]}>
+              <View style={styles.heading}>
+                <Text variant='title' level={2} numberOfLines={3} style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon='close' label='Close' color='olive' onPress={onClose} style={styles.close} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Overlay>
+  )
+}
+
+const styles = StyleSheet.create({
+  ground: {
+    backgroundColor: theme.colors.page,
+    borderTopLeftRadius: theme.radius.surface,
+    borderTopRightRadius: theme.radius.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: theme.space.sm,
+    backgroundColor: theme.colors.terracotta,
+    borderRadius: theme.radius.round,
+  },
+  content: { gap: theme.space.gutter, paddingHorizontal: theme.space.gutter },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  close: { marginRight: -theme.space.sm },
+})

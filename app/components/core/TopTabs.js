@@ -1,0 +1,66 @@
+import { useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { TabView } from 'react-native-tab-view'
+
+import { theme } from '../../style/theme'
+import Icon from './Icon'
+import Text from './Text'
+import Touchable from './Touchable'
+
+function TabStrip({ navigationState: { routes, index }, jumpTo }) {
+  return (
+    <View role='tablist' style={styles.strip}>
+      {routes.map(({ key, title, icon }, position) => {
+        const isShown = position === index
+        const color = isShown ? 'brick' : 'olive'
+        return (
+          <Touchable
+            key={key}
+            role='tab'
+            aria-selected={isShown}
+            onPress={() => jumpTo(key)}
+            style={[styles.tab, isShown && styles.shownTab]}
+          >
+            {icon && <Icon name={icon} color={color} size={18} />}
+            <Text variant='label' color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+              {title}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+/** Swipeable pages. Each of `tabs` is `{key, title, icon?, content}`; a page is built when it is first shown. */
+export default function TopTabs({ tabs }) {
+  const [index, setIndex] = useState(0)
+  const { width } = useWindowDimensions()
+
+  return (
+    <TabView
+      lazy
+      navigationState={{ index, routes: tabs.map(({ key, title, icon }) => ({ key, title, icon })) }}
+      initialLayout={{ width: Math.min(width, theme.size.column) }}
+      renderTabBar={props => <TabStrip {...props} />}
+      renderScene={({ route }) => tabs.find(tab => tab.key === route.key).content}
+      onIndexChange={setIndex}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: theme.colors.divider },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
+  shownTab: { borderBottomColor: theme.colors.terracotta },
+  title: { flexShrink: 1 },
+})

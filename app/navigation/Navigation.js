@@ -1,0 +1,42 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+import { useMemo, useState } from 'react'
+import { Portal } from 'react-native-paper'
+
+import Toast from '../components/core/Toast'
+import AddToPlanSheet from '../components/plan/AddToPlanSheet'
+import { AccountContext } from '../context/AccountContext'
+import { useApp } from '../context/AppContext'
+import RootStack from '../screens/stacks/RootStack'
+import { themeForNavigation } from '../style/libraryThemes'
+import { linkingFor } from './linking'
+import WaitingLinkOpener from './WaitingLinkOpener'
+
+const DOCUMENT_TITLE = { formatter: options => (options?.title ? `${options.title} · Tablemates` : 'Tablemates') }
+
+export default observer(function Navigation() {
+  const { session, waitingLinks } = useApp()
+  const navigation = useNavigationContainerRef()
+  const [isReady, setIsReady] = useState(false)
+  const isSignedIn = session.account !== null
+  const linking = useMemo(() => linkingFor({ isSignedIn, waitingLinks }), [isSignedIn, waitingLinks])
+
+  return (
+    <AccountContext value={session.account}>
+      <NavigationContainer
+        ref={navigation}
+        linking={linking}
+        theme={themeForNavigation}
+        documentTitle={DOCUMENT_TITLE}
+        onReady={() => setIsReady(true)}
+      >
+        <Portal.Host>
+          <RootStack isSignedIn={isSignedIn} />
+          {isSignedIn && <AddToPlanSheet />}
+          {isSignedIn && isReady && <WaitingLinkOpener navigation={navigation} />}
+          <Toast />
+        </Portal.Host>
+      </NavigationContainer>
+    </AccountContext>
+  )
+})

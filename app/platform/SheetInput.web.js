@@ -1,0 +1,2 @@
+// The sheet library's own input throws on blur in a browser, where there is no keyboard to make room for.
+export { TextInput as default } from 'react-native'

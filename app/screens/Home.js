@@ -1,0 +1,5 @@
+import Screen from '../components/core/Screen'
+
+export default function Home() {
+  return <Screen title='Home' />
+}

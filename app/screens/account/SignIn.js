@@ -1,0 +1,28 @@
+import { observer } from 'mobx-react-lite'
+
+import { signInInput } from '../../../domain/schemas/account'
+import EmailField from '../../components/account/EmailField'
+import PasswordField from '../../components/account/PasswordField'
+import WelcomeFrame from '../../components/account/WelcomeFrame'
+import Button from '../../components/core/Button'
+import FailureNotice from '../../components/core/FailureNotice'
+import Text from '../../components/core/Text'
+import { useApp } from '../../context/AppContext'
+import useForm from '../../hooks/useForm'
+
+export default observer(function SignIn({ navigation }) {
+  const { session } = useApp()
+  const form = useForm({ initial: { email: '', password: '' }, schema: signInInput, onSubmit: session.signIn })
+
+  return (
+    <WelcomeFrame title='Sign in'>
+      {session.hasExpired && <Text color='olive'>You were signed out. Any unsent changes are kept for you.</Text>}
+      <EmailField {...form.field('email')} />
+      <PasswordField {...form.field('password')} onSubmitEditing={form.submit} />
+      <FailureNotice failure={form.failure} onRetry={form.submit} />
+      <Button title='Sign in' isBusy={form.isBusy} onPress={form.submit} />
+      <Button title='Create an account' kind='white' onPress={() => navigation.navigate('SignUp')} />
+      <Button title='Forgot your password?' kind='plain' onPress={() => navigation.navigate('ForgotPassword')} />
+    </WelcomeFrame>
+  )
+})

@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes'
+import Tabs from './Tabs'
+
+const Stack = createNativeStackNavigator()
+
+// Screens that rise are still pushed: iOS would show a true modal above the toasts and sheets.
+export default function RootStack({ isSignedIn }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isSignedIn && <Stack.Screen name='Tabs' component={Tabs} />}
+      {(isSignedIn ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES).map(({ name, component, title, rises }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          getId={({ params }) => params?.id}
+          options={{ title, animation: rises ? 'slide_from_bottom' : 'slide_from_right' }}
+        />
+      ))}
+    </Stack.Navigator>
+  )
+}

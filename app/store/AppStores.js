@@ -1,0 +1,58 @@
+import ServerClient from '../api/ServerClient'
+import { credentialsIn } from '../auth/credentials'
+import { serverUrl as configuredServerUrl } from '../config/environment'
+import deviceStorage from '../platform/deviceStorage'
+import { watchForeground } from '../platform/foreground'
+import { watchNetwork } from '../platform/network'
+import secretStorage from '../platform/secretStorage'
+import AccountStores from './AccountStores'
+import Calendar from './Calendar'
+import Connectivity from './Connectivity'
+import Session from './Session'
+import Toasts from './Toasts'
+import WaitingLinks from './WaitingLinks'
+
+const CALENDAR_TICK_MS = 30_000
+
+/** The root of all state. What belongs to the signed-in user hangs from `session.account`. */
+export default class AppStores {
+  #stoppers = []
+
+  constructor({ serverUrl = configuredServerUrl, storage = deviceStorage, secrets = secretStorage } = {}) {
+    const connectivity = new Connectivity()
+    const calendar = new Calendar()
+    const toasts = new Toasts()
+    const connect = options => new ServerClient({ serverUrl, onReach: connectivity.report, ...options })
+
+    this.connectivity = connectivity
+    this.calendar = calendar
+    this.toasts = toasts
+    this.client = connect()
+    this.waitingLinks = new WaitingLinks({ storage })
+    this.session = new Session({
+      client: this.client,
+      credentials: credentialsIn(secrets),
+      buildAccount: ({ user, ...access }) =>
+        new AccountStores({ user, client: connect(access), storage, connectivity, calendar, toasts }),
+    })
+  }
+
+  async start() {
+    const ticking = setInterval(this.calendar.update, CALENDAR_TICK_MS)
+    this.#stoppers = [
+      () => clearInterval(ticking),
+      watchNetwork(this.client.serverUrl, this.connectivity.report),
+      watchForeground(() => {
+        this.calendar.update()
+        this.session.account?.refresh()
+      }),
+    ]
+    await this.waitingLinks.restore()
+    await this.session.restore()
+  }
+
+  stop() {
+    for (const stop of this.#stoppers) stop()
+    this.session.account?.stop()
+  }
+}

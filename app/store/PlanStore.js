@@ -1,0 +1,106 @@
+import { makeAutoObservable, observableRef } from 'mobx'
+
+import { nextEmptyDinner } from '../../domain/plan/nextEmptyDinner'
+import { weekToPlan } from '../../domain/plan/planMyWeek'
+import { compareText } from '../../domain/text'
+import newId from '../platform/newId'
+import { weekIn } from './sync/changes/edits'
+
+const inCookingOrder = (a, b) => compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt)
+
+export default class PlanStore {
+  /** What the Add to plan sheet is open for: `{recipe, entryId?, servings?}`, or null. */
+  sheet = null
+
+  #client
+  #sync
+  #recipes
+  #calendar
+
+  constructor({ client, sync, recipes, calendar }) {
+    this.#client = client
+    this.#sync = sync
+    this.#recipes = recipes
+    this.#calendar = calendar
+    makeAutoObservable(this, { sheet: observableRef }, { autoBind: true })
+  }
+
+  get weeks() {
+    return this.#sync.state.weeks
+  }
+
+  get entries() {
+    return [...this.weeks.values()].flatMap(week => week.entries)
+  }
+
+  get upcoming() {
+    return this.entries.filter(entry => entry.date >= this.#calendar.today).sort(inCookingOrder)
+  }
+
+  get nextEmptyDinner() {
+    return nextEmptyDinner(this.upcoming, this.#calendar.firstPlannableDate)
+  }
+
+  entriesOfWeek(weekStart) {
+    return [...weekIn(this, weekStart).entries].sort(inCookingOrder)
+  }
+
+  find(entryId) {
+    return this.entries.find(entry => entry.id === entryId) ?? null
+  }
+
+  /** When the user next cooks this recipe, or their version of it. */
+  nextEntryOf(recipe) {
+    const recipeId = this.#recipes.mine(recipe)?.id
+    return this.upcoming.find(entry => entry.recipeId === recipeId) ?? null
+  }
+
+  add(recipe, { date = this.nextEmptyDinner, meal = 'dinner', servings } = {}) {
+    const target = this.#recipes.targetOf(recipe)
+    const entry = { id: newId(), date, meal, servings: servings ?? (this.#recipes.mine(recipe) ?? recipe).baseServings }
+    this.#sync.change('addEntry', { entry, target })
+    return {
+      entry,
+      undo: () => {
+        this.#sync.change('removeEntry', { id: entry.id })
+        this.#recipes.discardCopyOf(target)
+      },
+    }
+  }
+
+  /** `fields` holds any of date, meal and servings. */
+  change(entry, fields) {
+    const before = Object.fromEntries(Object.keys(fields).map(field => [field, entry[field]]))
+    this.#sync.change('changeEntry', { id: entry.id, fields })
+    return { undo: () => this.#sync.change('changeEntry', { id: entry.id, fields: before }) }
+  }
+
+  remove({ id, recipeId, date, meal, servings }) {
+    this.#sync.change('removeEntry', { id })
+    // A removed id stays removed on the server, so the meal comes back as a new entry.
+    const entry = { id: newId(), date, meal, servings }
+    return { undo: () => this.#sync.change('addEntry', { entry, target: { recipeId } }) }
+  }
+
+  /** Needs a connection. Resolves to the week that was planned, its new entries, and how to undo. */
+  async planMyWeek(shownWeekStart) {
+    const weekStart = weekToPlan(shownWeekStart, this.#calendar.today)
+    // The server must know of unsent favourites and meals before it picks.
+    const failure = await this.#sync.refresh()
+    if (failure) throw failure
+
+    const from = this.#calendar.firstPlannableDate
+    const { items: entries, needsMoreRecipes } = await this.#client.post('/plan/auto', { weekStart, from })
+    await this.#sync.refresh()
+    const undo = () => entries.forEach(({ id }) => this.#sync.change('removeEntry', { id }))
+    return { weekStart, entries, needsMoreRecipes, undo }
+  }
+
+  openSheet(sheet) {
+    this.sheet = sheet
+  }
+
+  closeSheet() {
+    this.sheet = null
+  }
+}

@@ -1,0 +1,117 @@
+import { makeAutoObservable } from 'mobx'
+
+import { searchTextOf, searchWordsOf } from '../../domain/recipeSearch'
+import { compareText } from '../../domain/text'
+import newId from '../platform/newId'
+import { ownIdOf } from './sync/changes/edits'
+
+// A recipe object is replaced when it changes, so its search text can hang from it.
+const searchTexts = new WeakMap()
+
+function matches(recipe, words) {
+  if (!searchTexts.has(recipe)) searchTexts.set(recipe, searchTextOf(recipe))
+  return words.every(word => searchTexts.get(recipe).includes(word))
+}
+
+/** The user's own recipes. Methods that take a recipe accept a friend's too, and act on the user's copy. */
+export default class RecipeStore {
+  #client
+  #sync
+
+  constructor({ client, sync }) {
+    this.#client = client
+    this.#sync = sync
+    makeAutoObservable(this, {}, { autoBind: true })
+  }
+
+  get byId() {
+    return this.#sync.state.recipes
+  }
+
+  get byFamily() {
+    return new Map([...this.byId.values()].map(recipe => [recipe.familyId, recipe]))
+  }
+
+  /** Newest first. */
+  get all() {
+    return [...this.byId.values()].sort((a, b) => compareText(b.createdAt, a.createdAt))
+  }
+
+  get favourites() {
+    return this.all.filter(recipe => recipe.favourite)
+  }
+
+  search(query, among = this.all) {
+    const words = searchWordsOf(query)
+    return words.length === 0 ? among : among.filter(recipe => matches(recipe, words))
+  }
+
+  /** The user's member of the recipe's family, if they hold one. */
+  mine(recipe) {
+    return this.byId.get(recipe.id) ?? this.byFamily.get(recipe.familyId) ?? null
+  }
+
+  /** Needs a connection. Pass the same `id` on a retry. Resolves to the recipe, with `alreadySaved` if it was. */
+  async create(input) {
+    return this.#take(await this.#client.post('/recipes', input))
+  }
+
+  async update(id, input) {
+    return this.#take(await this.#client.patch(`/recipes/${id}`, input))
+  }
+
+  delete(recipeId) {
+    this.#sync.change('deleteRecipe', { recipeId })
+  }
+
+  /** Returns the copy's id, and how to undo. Only for a recipe whose family the user does not hold. */
+  copy(recipe) {
+    const target = this.targetOf(recipe)
+    this.#sync.change('copyRecipe', { target })
+    return { recipeId: target.copy.id, undo: () => this.discardCopyOf(target) }
+  }
+
+  toggleFavourite(recipe) {
+    const target = this.targetOf(recipe)
+    const favourite = () => this.#sync.change('favourite', { target })
+    const unfavourite = () => {
+      this.#sync.change('unfavourite', { recipeId: ownIdOf(target) })
+      this.discardCopyOf(target)
+    }
+
+    const isFavourite = !this.mine(recipe)?.favourite
+    const [change, undo] = isFavourite ? [favourite, unfavourite] : [unfavourite, favourite]
+    change()
+    return { isFavourite, undo }
+  }
+
+  /** What a queued change should act on: the user's member of the family, or a copy that the change will make. */
+  targetOf(recipe) {
+    const mine = this.mine(recipe)
+    if (mine) return { recipeId: mine.id }
+
+    const copy = {
+      ingredients: [],
+      steps: [],
+      stepSections: [],
+      dietTags: [],
+      ...recipe,
+      id: newId(),
+      ownerId: this.#sync.me.id,
+      favourite: false,
+      collectionIds: [],
+      createdAt: new Date().toISOString(),
+    }
+    return { recipeId: recipe.id, copy }
+  }
+
+  /** Takes back the copy that acting on `target` made, if it made one and nothing has come to use it. */
+  discardCopyOf({ copy }) {
+    if (copy) this.#sync.change('discardCopy', { recipeId: copy.id })
+  }
+
+  #take({ alreadySaved = false, ...recipe }) {
+    this.#sync.takeRecipe(recipe)
+    return { ...recipe, alreadySaved }
+  }
+}

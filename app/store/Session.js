@@ -1,0 +1,78 @@
+import { makeAutoObservable, observableRef } from 'mobx'
+
+/** Who is signed in on this device. `account` holds their stores, built anew at each sign-in. */
+export default class Session {
+  account = null
+  isRestored = false
+  hasExpired = false
+
+  #client
+  #credentials
+  #buildAccount
+
+  constructor({ client, credentials, buildAccount }) {
+    this.#client = client
+    this.#credentials = credentials
+    this.#buildAccount = buildAccount
+    makeAutoObservable(this, { account: observableRef }, { autoBind: true })
+  }
+
+  async restore() {
+    const saved = await this.#credentials.read()
+    if (saved) await this.#open(saved)
+    else this.show(null)
+  }
+
+  signUp(input) {
+    return this.#enter('/auth/signup', input)
+  }
+
+  signIn(input) {
+    return this.#enter('/auth/login', input)
+  }
+
+  chooseNewPassword({ token, password }) {
+    return this.#enter('/auth/reset/confirm', { token, password })
+  }
+
+  /** Wipes the device's copy, unsent changes included. */
+  async signOut() {
+    // Offline, the token cannot be revoked; forgetting it still signs this device out.
+    this.account.client.post('/auth/logout').catch(() => {})
+    await this.#leave({ keepQueue: false })
+  }
+
+  async deleteAccount({ password }) {
+    await this.account.client.delete('/account', { data: { password } })
+    await this.#leave({ keepQueue: false })
+  }
+
+  show(account, { hasExpired = false } = {}) {
+    this.account?.stop()
+    this.account = account
+    this.hasExpired = hasExpired
+    this.isRestored = true
+  }
+
+  async #enter(path, input) {
+    const { token, user } = await this.#client.post(path, input)
+    await this.#credentials.write({ token, user })
+    await this.#open({ token, user })
+  }
+
+  async #open({ token, user }) {
+    const onUnauthorised = () => account === this.account && this.#leave({ keepQueue: true })
+    const account = this.#buildAccount({ token, user, onUnauthorised })
+    await account.restore()
+    this.show(account)
+    account.start()
+  }
+
+  async #leave({ keepQueue }) {
+    const { account } = this
+    if (!account) return
+
+    this.show(null, { hasExpired: keepQueue })
+    await Promise.all([this.#credentials.remove(), account.wipe({ keepQueue })])
+  }
+}

@@ -1,0 +1,29 @@
+import { makeAutoObservable, observableRef } from 'mobx'
+
+/** The one passing message on screen: `{message, icon?, actions?: [{label, onPress}]}`. */
+export default class Toasts {
+  current = null
+
+  #shown = 0
+
+  constructor() {
+    makeAutoObservable(this, { current: observableRef }, { autoBind: true })
+  }
+
+  /** Falsy actions are left out, so that a caller can write `condition && action`. */
+  show({ message, icon = 'check-circle', actions = [] }) {
+    this.current = { id: ++this.#shown, message, icon, actions: actions.filter(Boolean) }
+  }
+
+  showFailure(failure, retry) {
+    this.show({
+      message: failure.message,
+      icon: failure.isOffline ? 'cloud-off-outline' : 'alert-circle-outline',
+      actions: [retry && !failure.isRefusal && { label: 'Retry', onPress: retry }],
+    })
+  }
+
+  dismiss() {
+    this.current = null
+  }
+}
