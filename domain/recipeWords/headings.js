@@ -21,7 +21,7 @@ const STEPS = anyOf(`
   paso a paso, procedimiento, modo de preparación, preparo, modo de preparo, preparação, modo de preparação,
   modo de fazer, instruções, passo a passo, confeção, preparazione, procedimento, istruzioni, mod de preparare,
   preparare, gör så här, så här gör du, så gör du, tillagning, instruktioner, fremgangsmåte, framgangsmåte,
-  slik gjør du, fremgangsmåde, sådan gør du, tilberedning, ohje, valmistus, valmistusohje, aðferð, przygotowanie,
+  slik gjør du, slik gjør du det, steps to make it, so wird es gemacht, so geht es, krok po kroku, przygotowanie krok po kroku, a recept, fremgangsmåde, sådan gør du, tilberedning, ohje, valmistus, valmistusohje, aðferð, przygotowanie,
   sposób przygotowania, wykonanie, postup, postup přípravy, příprava, elkészítés, elkészítése, priprema, priprava,
   postopek, yapılışı, hazırlanışı, εκτέλεση, οδηγίες, διαδικασία, μέθοδος εκτέλεσης, приготовление,
   способ приготовления, инструкция, приготування, начин на приготвяне, припрема, cara membuat, langkah, cách làm,
@@ -41,7 +41,7 @@ const BEFORE = anyOf(`
 // "Ingredients for 4", "Zutaten für den Teig"
 const AFTER = anyOf(`
   for, serves, makes, needed, required, für, voor, pour, para, per, för, til, till, na, pro, για, на, для, de la recette,
-  de la receta, de préparation, da receita, della ricetta`)
+  de la receta, de la, del, in your box, de préparation, da receita, della ricetta`)
 // "How to make lentil soup"
 const HOW_TO = anyOf(`
   how to make, how to cook, how to prepare, how do you make, hoe maak je, zo maak je, comment faire, comment préparer,

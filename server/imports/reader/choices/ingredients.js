@@ -1,0 +1,73 @@
+import { itemsOf } from '../lists.js'
+import { shareAmong, shareOf, wordsOf } from '../page/text.js'
+import { hasMeasure, hasNumber, startsWithAmount } from '../shown/lineKinds.js'
+import { borrowHeadings, markHeadings } from './headings.js'
+
+// UTF-8 that the site's own software once took for Latin-1.
+const GARBLED = /[ÂÃ][\s\u0080-\u00bf]|â€/
+
+/** The data's ingredients, unless they have a fault that the list on the page does not. */
+export function chooseIngredients(stated, shown) {
+  const entries = markHeadings(withoutSecondCopy(stated), shown?.entries)
+  if (!shown) return entries
+  const comparison = compare(itemsOf(entries), itemsOf(shown.entries))
+  return FAULTS.some(hasFault => hasFault(comparison)) ? shown.entries : borrowHeadings(entries, shown.entries)
+}
+
+const FAULTS = [isStub, lacksAmounts, isRunTogether, isCutShort, hasStrayLines, isGarbled]
+
+function compare(data, page) {
+  const foodWords = lines => wordsOf(lines.join(' ')).filter(word => !hasNumber(word))
+  const [dataWords, pageWords] = [foodWords(data), foodWords(page)]
+  return {
+    data,
+    page,
+    onPage: shareAmong(dataWords, new Set(pageWords)),
+    inData: shareAmong(pageWords, new Set(dataWords)),
+  }
+}
+
+function isStub({ data, page }) {
+  return data.length === 0 || (data.length === 1 && page.filter(hasNumber).length > 1)
+}
+
+function lacksAmounts({ data, page, onPage }) {
+  const gain = test => shareOf(page, test) - shareOf(data, test)
+  return onPage >= 0.7 && page.length >= data.length * 0.7 && Math.max(gain(hasNumber), gain(startsWithAmount)) >= 0.4
+}
+
+function isRunTogether({ data, page, onPage, inData }) {
+  return (
+    onPage >= 0.9 &&
+    inData >= 0.9 &&
+    new Set(page).size >= data.length * 1.3 &&
+    page.join().length < data.join().length * 1.2
+  )
+}
+
+function isCutShort({ data, page, onPage, inData }) {
+  const measured = lines => new Set(lines.filter(hasMeasure)).size
+  return onPage >= 0.9 && inData < 0.85 && page.length > data.length && measured(page) >= measured(data) + 2
+}
+
+function hasStrayLines({ data, page, onPage, inData }) {
+  const numbered = lines => new Set(lines.filter(hasNumber)).size
+  return (
+    onPage >= 0.98 &&
+    inData >= 0.98 &&
+    page.length < data.length &&
+    numbered(page) >= numbered(data) &&
+    new Set(data).size < data.length
+  )
+}
+
+function isGarbled({ data, page, onPage }) {
+  return onPage >= 0.6 && GARBLED.test(data.join()) && !GARBLED.test(page.join())
+}
+
+function withoutSecondCopy(entries) {
+  const half = entries.slice(0, entries.length / 2)
+  const isDoubled =
+    half.length > 1 && entries.length % 2 === 0 && half.every(({ text }, at) => text === entries[half.length + at].text)
+  return isDoubled ? half : entries
+}

@@ -1,0 +1,47 @@
+import { tidy } from './text.js'
+
+export function linesOf(page, element) {
+  return page.lines.slice(element.firstLine, element.endLine)
+}
+
+/** An element's own text, line by line, even where it covers only part of a line. */
+export function textsOf(page, element) {
+  const pieces = page.pieces.slice(element.firstPiece, element.endPiece)
+  const text = pieces.map(piece => piece ?? '\0').join('')
+  return text.split('\0').map(tidy).filter(Boolean)
+}
+
+/** The element itself or its nearest ancestor that passes the test. */
+export function closest(element, test) {
+  let candidate = element
+  while (candidate && !test(candidate)) candidate = candidate.parent
+  return candidate
+}
+
+export function lineCount(element) {
+  return element.endLine - element.firstLine
+}
+
+export function metaContent(page, name) {
+  const isNamed = ({ tag, attributes }) => tag === 'meta' && (attributes.property ?? attributes.name) === name
+  return page.elements.find(isNamed)?.attributes.content
+}
+
+export function spans(element, line) {
+  return element.firstLine <= line.index && line.index < element.endLine
+}
+
+/** 1 for <h1> to 6 for <h6>; 7 for any other line. */
+export function headingRank(line) {
+  return Number(line.block.tag.match(/^h(\d)$/)?.[1] ?? 7)
+}
+
+export function listItemOf(line) {
+  return closest(line.block, element => element.tag === 'li')
+}
+
+/** Elements that a template made for the same purpose have the same shape. */
+export function shapeOf(element) {
+  const firstClass = element.attributes.class?.trim().split(/\s/, 1)[0] ?? ''
+  return `${element.tag}.${firstClass.replace(/\d+/g, '')}`
+}

@@ -1,0 +1,79 @@
+import { anyOf } from '../../../../domain/recipeWords/wordList.js'
+
+// Every pattern here is for folded text.
+
+const STEP = anyOf(`
+  step, schritt, stap, étape, paso, passo, passaggio, fase, steg, trin, trinn, vaihe, krok, lépés, adım, βήμα, шаг, крок,
+  步骤, ステップ`)
+
+/** "Step 2", "2." or "Step 2 of 6", alone or in front of a step's text. */
+export const STEP_NUMBER = new RegExp(
+  `^(?:${STEP} ?\\d{1,2}(?: ?(?:of|/|von|van|de|sur) ?\\d{1,2})?(?!\\d)|\\d{1,2}\\.? ${STEP}$|\\d{1,2}(?:[.):](?!\\d)|$))[ .:)–—-]*`,
+)
+
+/** Headings after which neither ingredients nor steps go on. */
+export const CLOSING_HEADING = new RegExp(
+  `^\\P{L}*${anyOf(`
+    equipment, special equipment, tools, utensils, you may also, you might also, related, more recipes, more from,
+    similar recipes, comments, reviews, leave a, share, did you, have you, tried this, rate this, faq, faqs,
+    frequently asked, video, watch, tags, per serving, nutrition, nutritional, about the author, serving suggestions,
+    see also, ustensile, utensilien, kommentare, ähnliche, weitere, keukenspullen, reacties, ustensiles, matériel, commentaires,
+    voir aussi, utensilios, comentarios, commenti, kommentarer, komentarze`)}(?!\\p{L})`,
+  'u',
+)
+
+/** Lines of a recipe card that are neither an ingredient nor a step. */
+export const CARD_LABEL = new RegExp(
+  `^(?:${anyOf(`
+    advertisement, anzeige, werbung, publicité, publicidad, publicidade, advertentie, annons, reklama, print, print recipe,
+    pin, pin it, pin recipe, save, save recipe, share, jump to recipe, cook mode, us customary, metric, imperial, us, cups,
+    original, units, scale, convert, select all, deselect all, add to shopping list, add to list, shopping list, [\\d.½/⁄]+ ?x`)}[ :|/-]*)+$`,
+)
+
+export const TIP = new RegExp(
+  `^[*\\s]*${anyOf("note, notes, tip, tips, top tip, chef's tip, cook's note, tipp, hinweis, astuce, nota, dica, consejo")} ?[:!]`,
+)
+
+export const CREDIT = new RegExp(
+  `^${anyOf(`
+    ©, copyright, photo, photos, photograph, photography, foto, image, source, recipe by, recipe from, recipe adapted,
+    adapted from, posted, filed under`)}(?![a-z])`,
+)
+
+export const NUTRIENT = new RegExp(
+  `^[\\d .,mg]*${anyOf(`
+    calories, energy, carbs, carbohydrates, carbohydrate, total carbohydrate, total carbohydrates, protein, fat, total fat,
+    saturated fat, saturates, fibre, fiber, dietary fiber, sugars, cholesterol, sodium, calcium, iron, potassium, magnesium,
+    zinc, vitamin \\w+, kalorien, energie, kohlenhydrate, fett, ballaststoffe, koolhydraten, eiwitten, vet, vezels, glucides,
+    protéines, lipides, matières grasses, fibres, calorías, proteínas, grasas, carboidratos, carboidrati, proteine, grassi,
+    kolhydrater, 炭水化物, 脂質, たんぱく質`)}(?: ?[:(\\d]|$)|\\d ?(?:kcal|kj)(?![a-z])|^kcal`,
+)
+
+/** Words that nearly every method has, for telling steps without a heading from other prose. */
+export const COOKING_WORD = new RegExp(
+  `(?<![a-z])${anyOf(`
+    add, bake, beat, blend, boil, chop, combine, cook, drain, fry, heat, melt, mix, place, pour, preheat, roast, season,
+    serve, shake, simmer, slice, spread, sprinkle, stir, whisk, minutes, minuten, minutos, minuti, minuter, minutter, minut,
+    perc, минут, oven, ofen, backofen, horno, forno, ugn, ovn, geben, schneiden, mischen, verrühren, voeg, meng, snijd,
+    ajouter, ajoutez, mélanger, mélangez, cuire, añade, añadir, mezcla, mezclar, adicione, misture, aggiungete, mescolate,
+    blanda, tilsett, dodaj`)}(?![a-z])`,
+)
+
+export const TOTAL_TIME = new RegExp(
+  `(?<![a-z])${anyOf(`
+    total time, total, ready in, time, takes, gesamtzeit, totale tijd, temps total, tiempo total, tempo total, tempo totale,
+    total tid, tid, czas`)}(?![a-z])`,
+)
+
+export const PREPARATION_TIME = new RegExp(
+  `(?<![a-z])${anyOf(`
+    prep time, preparation time, prep, preparation, active time, hands-on time, arbeitszeit, vorbereitungszeit,
+    zubereitungszeit, voorbereidingstijd, bereidingstijd, temps de préparation, tiempo de preparación, tempo de preparo,
+    preparazione`)}(?![a-z])`,
+)
+
+export const COOKING_TIME = new RegExp(
+  `(?<![a-z])${anyOf(`
+    cook time, cooking time, bake time, baking time, cook, cooking, kochzeit, backzeit, kooktijd, oventijd,
+    temps de cuisson, cuisson, tiempo de cocción, cottura`)}(?![a-z])`,
+)
