@@ -3,11 +3,23 @@ import { formatAmount } from './amounts.js'
 import { parseIngredientLine } from './parseLine.js'
 import { foldUnit } from './units.js'
 
+/** A whole ingredient from either a line (`{rawText}`) or its fields, of which only `name` is needed. */
 export function toIngredient(input) {
-  const section = input.section ?? null
-  if (!input.name) return { ...parseIngredientLine(input.rawText), section }
-  const { name, quantity = null, quantityMax = null, note = null } = input
-  const unit = foldUnit(input.unit) ?? input.unit ?? null
-  const rawText = input.rawText ?? `${formatAmount({ quantity, unit }, 'en')} ${name}`.trim()
-  return { rawText, quantity, quantityMax, unit, name, note, category: input.category ?? aisleOf(name), section }
+  const ingredient = input.name?.trim() ? fromFields(input) : parseIngredientLine(input.rawText)
+  return { ...ingredient, section: input.section ?? null }
+}
+
+/** What follows the amount in a line written from fields. */
+export const nameAndNote = ({ name, note }) => (note ? `${name}, ${note}` : name)
+
+function fromFields({ rawText, quantity, quantityMax, unit, name, note, category }) {
+  const fields = {
+    quantity: quantity || null,
+    quantityMax: quantity && quantityMax > quantity ? quantityMax : null,
+    unit: foldUnit(unit) ?? (unit?.trim() || null),
+    name: name.trim(),
+    note: note?.trim() || null,
+  }
+  const line = rawText?.trim() ? rawText : `${formatAmount(fields, 'en')} ${nameAndNote(fields)}`.trim()
+  return { rawText: line, ...fields, category: category ?? aisleOf(name, fields) }
 }

@@ -1,0 +1,69 @@
+import { LIMITS } from '../limits.js'
+import { valueInUnit } from './numerals.js'
+import { unitAt } from './units.js'
+import { NOT_AMOUNTS, NUMBER_WORDS, OF, RANGE_WORDS, SIZES, UNIT_ADJECTIVES } from './words/amounts.js'
+
+const MOST_UNIT_ADJECTIVES = 4
+
+/**
+ * A measure is a number or a range with its unit, if it has one: "2", "1½ cups", "200-250 g", "14-ounce".
+ * Gives `{numbers, unit, written, isHyphenated, at, next}` or null. Each number has a `value`, and `written` is the unit
+ * as the line spells it. Every part has the indexes `at` and `next` of its tokens.
+ */
+export function measureAt(tokens, at) {
+  const low = numberAt(tokens, at)
+  if (!low) return null
+  const single = withUnit(tokens, [low])
+  return rangeFrom(tokens, single) ?? single
+}
+
+/** The unit at a token, or just past words such as "large" and "heaped". */
+export function describedUnitAt(tokens, at) {
+  for (let passed = 0; passed <= MOST_UNIT_ADJECTIVES; passed += 1) {
+    if (tokens[at]?.key === ',' && passed > 0) at += 1
+    const written = unitAt(tokens, at)
+    const adjective = SIZES.find(tokens, at) ?? UNIT_ADJECTIVES.find(tokens, at)
+    // "2 whole cloves" are the spice.
+    if (written || !adjective) return tokens[at - 1]?.key === 'whole' && written?.unit.name === 'clove' ? null : written
+    at = adjective.next
+  }
+  return null
+}
+
+function numberAt(tokens, at) {
+  const token = tokens[at]
+  if (!token) return null
+  const next = at + 1
+  if (token.isWord) {
+    const word = NUMBER_WORDS.find(tokens, at)
+    return word?.meaning ? { text: token.text, value: word.meaning, at, next: word.next } : null
+  }
+  const isAmount = token.value > 0 && token.value <= LIMITS.quantity && tokens[next]?.key !== '%'
+  return isAmount && !NOT_AMOUNTS.has(tokens, at) ? { text: token.text, value: token.value, at, next } : null
+}
+
+function withUnit(tokens, numbers) {
+  const { next } = numbers.at(-1)
+  const isHyphenated = tokens[next]?.key === '-'
+  const written = describedUnitAt(tokens, isHyphenated ? next + 1 : OF.skip(tokens, next))
+  return {
+    numbers: numbers.map(number => ({ ...number, value: valueInUnit(number, written?.unit) })),
+    unit: written?.unit ?? null,
+    written,
+    isHyphenated,
+    at: numbers[0].at,
+    next: written?.next ?? next,
+  }
+}
+
+function rangeFrom(tokens, single) {
+  const link = RANGE_WORDS.find(tokens, single.next)
+  const high = link && numberAt(tokens, link.next)
+  if (!high) return null
+  const range = withUnit(tokens, [single.numbers[0], high])
+  const [least, most] = range.numbers.map(number => number.value)
+  if (most <= least || (single.unit && single.unit !== range.unit)) return null
+  // "2-14 oz cans" is a count and a size.
+  const isCountOfPacks = !single.unit && most > 2 * least && unitAt(tokens, range.next)?.unit.kind === 'pack'
+  return isCountOfPacks ? null : range
+}
