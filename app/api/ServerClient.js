@@ -15,7 +15,6 @@ export default class ServerClient {
     this.#listeners = { onReach, onUnauthorised }
     this.#http = axios.create({
       baseURL: serverUrl,
-      adapter: 'fetch',
       timeout: TIMEOUT_MS,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
       validateStatus: null,

@@ -1,14 +1,15 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { observableRef } from 'mobx'
 
 import { firstPlannableDate } from '../../domain/plan/nextEmptyDinner'
 import { addDays, formatDate, localDateOf, weekStartOf } from '../../domain/weeks'
+import makeStore from './makeStore'
 
 /** The device's calendar, observable so that an app left open overnight moves on. */
 export default class Calendar {
   now = new Date()
 
   constructor() {
-    makeAutoObservable(this, { now: observableRef }, { autoBind: true })
+    makeStore(this, { now: observableRef })
   }
 
   update() {

@@ -1,7 +1,6 @@
-import { makeAutoObservable } from 'mobx'
-
 import { compareText, foldText } from '../../domain/text'
 import newId from '../platform/newId'
+import makeStore from './makeStore'
 import { ownIdOf } from './sync/changes/edits'
 
 export default class CollectionStore {
@@ -11,7 +10,7 @@ export default class CollectionStore {
   constructor({ sync, recipes }) {
     this.#sync = sync
     this.#recipes = recipes
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStore(this)
   }
 
   get stored() {

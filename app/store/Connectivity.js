@@ -1,11 +1,11 @@
-import { makeAutoObservable } from 'mobx'
+import makeStore from './makeStore'
 
 /** Whether the server can be reached, going by the latest news from the device or from a call. */
 export default class Connectivity {
   isOnline = true
 
   constructor() {
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStore(this)
   }
 
   report(isOnline) {

@@ -1,10 +1,11 @@
-import { computed, makeAutoObservable } from 'mobx'
+import { computed } from 'mobx'
 
 import { buildList } from '../../domain/list/buildList'
 import { leftoversOf } from '../../domain/list/leftovers'
 import { isBought } from '../../domain/list/tickState'
 import { addWeeks } from '../../domain/weeks'
 import newId from '../platform/newId'
+import makeStore from './makeStore'
 import { listInputOf, ownIdOf, weekIn } from './sync/changes/edits'
 
 export default class ListStore {
@@ -17,7 +18,7 @@ export default class ListStore {
     this.#sync = sync
     this.#recipes = recipes
     this.#calendar = calendar
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStore(this)
   }
 
   rowsOf(weekStart) {

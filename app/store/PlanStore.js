@@ -1,9 +1,10 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { observableRef } from 'mobx'
 
 import { nextEmptyDinner } from '../../domain/plan/nextEmptyDinner'
 import { weekToPlan } from '../../domain/plan/planMyWeek'
 import { compareText } from '../../domain/text'
 import newId from '../platform/newId'
+import makeStore from './makeStore'
 import { weekIn } from './sync/changes/edits'
 
 const inCookingOrder = (a, b) => compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt)
@@ -22,7 +23,7 @@ export default class PlanStore {
     this.#sync = sync
     this.#recipes = recipes
     this.#calendar = calendar
-    makeAutoObservable(this, { sheet: observableRef }, { autoBind: true })
+    makeStore(this, { sheet: observableRef })
   }
 
   get weeks() {

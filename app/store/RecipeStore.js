@@ -1,8 +1,7 @@
-import { makeAutoObservable } from 'mobx'
-
 import { searchTextOf, searchWordsOf } from '../../domain/recipeSearch'
 import { compareText } from '../../domain/text'
 import newId from '../platform/newId'
+import makeStore from './makeStore'
 import { ownIdOf } from './sync/changes/edits'
 
 // A recipe object is replaced when it changes, so its search text can hang from it.
@@ -21,7 +20,7 @@ export default class RecipeStore {
   constructor({ client, sync }) {
     this.#client = client
     this.#sync = sync
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeStore(this)
   }
 
   get byId() {

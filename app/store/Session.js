@@ -1,4 +1,6 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { observableRef } from 'mobx'
+
+import makeStore from './makeStore'
 
 /** Who is signed in on this device. `account` holds their stores, built anew at each sign-in. */
 export default class Session {
@@ -14,7 +16,7 @@ export default class Session {
     this.#client = client
     this.#credentials = credentials
     this.#buildAccount = buildAccount
-    makeAutoObservable(this, { account: observableRef }, { autoBind: true })
+    makeStore(this, { account: observableRef })
   }
 
   async restore() {

@@ -1,4 +1,6 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { observableRef } from 'mobx'
+
+import makeStore from './makeStore'
 
 /** The one passing message on screen: `{message, icon?, actions?: [{label, onPress}]}`. */
 export default class Toasts {
@@ -7,7 +9,7 @@ export default class Toasts {
   #shown = 0
 
   constructor() {
-    makeAutoObservable(this, { current: observableRef }, { autoBind: true })
+    makeStore(this, { current: observableRef })
   }
 
   /** Falsy actions are left out, so that a caller can write `condition && action`. */

@@ -1,4 +1,6 @@
-import { compareStructural, makeAutoObservable, observableRef } from 'mobx'
+import { compareStructural, observableRef } from 'mobx'
+
+import makeStore from './makeStore'
 
 // The number is the stored format's.
 const KEY = 'waitingLinks.1'
@@ -14,7 +16,7 @@ export default class WaitingLinks {
 
   constructor({ storage }) {
     this.#storage = storage
-    makeAutoObservable(this, { links: observableRef }, { autoBind: true })
+    makeStore(this, { links: observableRef })
   }
 
   async restore() {

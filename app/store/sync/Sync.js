@@ -1,7 +1,8 @@
-import { makeAutoObservable, observableRef, reaction } from 'mobx'
+import { observableRef, reaction } from 'mobx'
 
 import RequestFailure from '../../api/RequestFailure'
 import newId from '../../platform/newId'
+import makeStore from '../makeStore'
 import { CHANGES } from './changes'
 
 const RETRY_DELAYS_MS = [1000, 2000, 5000, 10_000, 30_000]
@@ -34,7 +35,7 @@ export default class Sync {
     this.#queue = queue
     this.#connectivity = connectivity
     this.#toasts = toasts
-    makeAutoObservable(this, { failure: observableRef }, { autoBind: true })
+    makeStore(this, { failure: observableRef })
   }
 
   get state() {
