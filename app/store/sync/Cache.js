@@ -25,6 +25,8 @@ export default class Cache {
 
   #storage
   #prefix
+  #isStoredWhole = true
+  #isClosed = false
 
   constructor({ user, storage }) {
     this.state = emptyState(user)
@@ -74,16 +76,7 @@ export default class Cache {
       position,
     )
 
-    // The cursor is stored last, so an interrupted write only means fetching the page again.
-    if (page.reset) await this.wipe()
-    await this.#storage.remove(page.deletedRecipeIds.map(id => `${this.#prefix}recipes/${id}`))
-    await this.#storage.write([
-      ...recipes
-        .filter(([id]) => this.state.recipes.has(id))
-        .map(([id, recipe]) => [`${this.#prefix}recipes/${id}`, recipe]),
-      ...weeks.map(([weekStart, week]) => [`${this.#prefix}weeks/${weekStart}`, week]),
-      [`${this.#prefix}account`, { ...parts, position }],
-    ])
+    await this.#store(page, new Map(recipes).keys(), { ...parts, position })
   }
 
   /** Shows a direct call's result at once. The next page brings it again, and stores it. */
@@ -96,7 +89,27 @@ export default class Cache {
     this.position = position
   }
 
+  /** For good: a page that is still being stored must not come back after a sign-out. */
   wipe() {
+    this.#isClosed = true
     return this.#storage.clear(this.#prefix)
+  }
+
+  // The cursor is stored last, and never past a page that failed to store, so the next start fetches what is missing.
+  async #store(page, recipeIds, account) {
+    const recipeKey = id => `${this.#prefix}recipes/${id}`
+    const recipes = [...recipeIds].map(id => this.state.recipes.get(id)).filter(Boolean)
+    const wasWhole = page.reset || this.#isStoredWhole
+
+    this.#isStoredWhole = false
+    if (page.reset) await this.#storage.clear(this.#prefix)
+    await this.#storage.remove(page.deletedRecipeIds.map(recipeKey))
+    if (this.#isClosed || !wasWhole) return
+    await this.#storage.write([
+      ...recipes.map(recipe => [recipeKey(recipe.id), recipe]),
+      ...page.weeks.map(week => [`${this.#prefix}weeks/${week.weekStart}`, week]),
+      [`${this.#prefix}account`, account],
+    ])
+    this.#isStoredWhole = true
   }
 }

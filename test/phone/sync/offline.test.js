@@ -101,3 +101,17 @@ test('a refresh keeps the recipes that did not change as they are', async () => 
   expect(phone.account.recipes.all.map(recipe => recipe.title)).toEqual(['Soup', 'Pancakes'])
   expect(phone.account.recipes.byId.get(pancakes.id)).toBe(before)
 })
+
+test('a page that the device could not store is fetched again after a restart', async () => {
+  const { ada, phone } = await cookWithPancakes()
+  await addRecipe(ada, 'Soup', ['1 leek'])
+  jest.spyOn(phone.storage, 'write').mockRejectedValueOnce(new Error('The disk is full'))
+  await phone.sync()
+  await addRecipe(ada, 'Stew', ['1 onion'])
+  await phone.sync()
+
+  await phone.restart()
+  await phone.sync()
+
+  expect(phone.account.recipes.all.map(recipe => recipe.title)).toEqual(['Stew', 'Soup', 'Pancakes'])
+})
