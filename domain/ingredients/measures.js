@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js'
 import { valueInUnit } from './numerals.js'
 import { unitAt } from './units.js'
-import { NOT_AMOUNTS, NUMBER_WORDS, OF, RANGE_WORDS, SIZES, UNIT_ADJECTIVES } from './words/amounts.js'
+import { AFTER_FIGURES_IN_NAMES, NUMBER_WORDS, OF, RANGE_WORDS, SIZES, UNIT_ADJECTIVES } from './words/amounts.js'
 
 const MOST_UNIT_ADJECTIVES = 4
 
@@ -23,8 +23,7 @@ export function describedUnitAt(tokens, at) {
     if (tokens[at]?.key === ',' && passed > 0) at += 1
     const written = unitAt(tokens, at)
     const adjective = SIZES.find(tokens, at) ?? UNIT_ADJECTIVES.find(tokens, at)
-    // "2 whole cloves" are the spice.
-    if (written || !adjective) return tokens[at - 1]?.key === 'whole' && written?.unit.name === 'clove' ? null : written
+    if (written || !adjective) return written
     at = adjective.next
   }
   return null
@@ -38,8 +37,8 @@ function numberAt(tokens, at) {
     const word = NUMBER_WORDS.find(tokens, at)
     return word?.meaning ? { text: token.text, value: word.meaning, at, next: word.next } : null
   }
-  const isAmount = token.value > 0 && token.value <= LIMITS.quantity && tokens[next]?.key !== '%'
-  return isAmount && !NOT_AMOUNTS.has(tokens, at) ? { text: token.text, value: token.value, at, next } : null
+  const isAmount = token.value > 0 && token.value <= LIMITS.quantity && !AFTER_FIGURES_IN_NAMES.has(tokens, next)
+  return isAmount ? { text: token.text, value: token.value, at, next } : null
 }
 
 function withUnit(tokens, numbers) {

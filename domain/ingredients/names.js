@@ -13,7 +13,7 @@ import {
 const REMEMBERED_NAMES = 5000
 const BETWEEN_WORDS = /[\s,.®™*-]+/
 // The noun of "chicken breasts", and of "legs of lamb".
-const NOUN = /(\p{L}+)( (?:of|with|in) .*)?$/u
+const NOUN = /(?<!\p{L})(\p{L}+)( (?:of|with|in) .*)?$/u
 
 const pairsIn = list => splitList(list).map(pair => pair.split('|'))
 const foldedSet = list => new Set(splitList(foldText(list)))

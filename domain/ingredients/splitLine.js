@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits.js'
 import { findAmount } from './findAmount.js'
 import { findFood } from './findFood.js'
 import { tokenize } from './tokens.js'
@@ -8,14 +9,14 @@ import { LABELS } from './words/preparation.js'
  * The name is empty where the line cannot be split.
  */
 export function splitLine(line) {
-  const tokens = tokenize(line)
+  const tokens = tokenize(line.slice(0, LIMITS.ingredientLineLength))
   const amount = findAmount(tokens, contentStart(tokens))
   const food = findFood(tokens, amount)
   if (food.indexes.length > 0) {
     return { tokens, amount: { ...amount, written: food.written ?? amount.written }, name: food.indexes }
   }
   // With nothing after it, what looked like a unit is the food: "4 cloves".
-  const isFood = amount.written?.unit.kind === 'piece'
+  const isFood = amount.written?.unit.kind === 'piece' && amount.written.unit.name !== null
   return { tokens, amount: { ...amount, written: null }, name: isFood ? [amount.written.at] : [] }
 }
 

@@ -11,8 +11,8 @@ export const MEAT = `
   plaice, pollock, salmon, snapper, sole, tilapia, trout, turbot, fresh tuna, ahi tuna, fresh sardine, lox, roe, caviar,
   shrimp, prawn, langoustine, lobster, crab, crawfish, clam, cockle, mussel, oyster, scallop, squid, calamari, octopus,
 
-  fleisch, hack, rind, gulasch, schnitzel, hähnchen, huhn, brust, keule, schinken, wurst, würstchen, fisch, lachs, garnele,
-  vlees, gehakt, kip, spek, spekjes, worst, biefstuk, vis, zalm, kabeljauw, garnalen, viande, bœuf, veau, porc, agneau,
+  fleisch, hack, gulasch, schnitzel, hähnchen, huhn, brust, keule, schinken, wurst, würstchen, fisch, lachs, garnele,
+  vlees, gehakt, kip, kippenvleugel, sukade, lappen, spek, spekjes, worst, biefstuk, vis, zalm, kabeljauw, garnalen, viande, bœuf, veau, porc, agneau,
   poulet, canard, dinde, jambon, saucisse, poisson, saumon, cabillaud, crevette, moule, carne, ternera, cerdo, cordero, pollo,
   pavo, pechuga, jamón, panceta, salchicha, pescado, merluza, bacalao, gamba, camarón, camarones, frango, porco, bife,
   linguiça, presunto, peixe, bacalhau, camarão, manzo, vitello, maiale, agnello, salsiccia, macinato, pesce, salmone,

@@ -3,7 +3,7 @@ export const PANTRY = `
   soda, baking, bicarbonate, cream of, gelatin, gelatine, pectin, agar, acid, extract, essence, flavoring, flavouring,
   coloring, colouring, food color, vanilla, vanilla bean, rosewater, sugar, sweetener, stevia, honey, syrup, molasses, treacle,
   agave, nectar, jaggery, icing, frosting, fondant, marzipan, sprinkle, glitter, chocolate, cocoa, cacao, candy, caramel,
-  toffee, butterscotch, marshmallow, dulce de leche, pudding, filling, mix, mincemeat, malt, shortening, lard, fat, spray,
+  toffee, butterscotch, marshmallow, marshmallow creme, glucose, sago, ice cream topping, dulce de leche, pudding, filling, mix, mincemeat, malt, shortening, lard, fat, spray,
   condensed milk, evaporated milk, coconut milk, coconut cream, malted milk, coconut, peanut butter, almond butter,
   nut butter, cashew butter, seed butter, apple butter, cocoa butter, lemon curd, chocolate spread, hazelnut spread, nutella,
   jam, jelly, marmalade, preserve, compote, mixed peel, candied peel, stem ginger, maraschino cherry, glacé cherry, cocktail cherry,
@@ -16,7 +16,7 @@ export const PANTRY = `
   taco shell, tostada, matzo, cracker crust,
 
   bean, cannellini, chickpea, chick pea, garbanzo, lentil, dal, dhal, split pea, eyed pea, nut, almond, cashew, chestnut,
-  hazelnut, macadamia, peanut, pecan, pepita, pistachio, walnut, seed, sesame, chia, flax, raisin, sultana, currant, date,
+  hazelnut, macadamia, peanut, pecan, pepita, pistachio, walnut, walnut meat, seed, sesame, chia, flax, raisin, sultana, currant, date,
   prune, goji berry, juniper berry, allspice berry,
 
   oil, vinegar, balsamic, vinaigrette, dressing, sauce, ketchup, catsup, mustard, dijon, mayonnaise, mayo, aioli, relish,
@@ -24,11 +24,11 @@ export const PANTRY = `
   pesto, tapenade, tahini, miso, soy, tamari, aminos, mirin, hoisin, sriracha, tabasco, worcestershire, harissa, gochujang,
   doubanjiang, sambal, kecap, nam pla, tamarind, marmite, marinade, glaze, gravy, liquid smoke, paste, purée, passata,
   marinara, concentrate, brine, stock, broth, bouillon, base, consommé, dashi, soup, nori, kombu, seaweed, bonito, tuna,
-  tuna fillet, anchovy, anchovy fillet, sardine, artichoke heart, heart of palm, bamboo shoot, adobo, chipotle, chipotle chile,
+  tuna fillet, anchovy, anchovy fillet, anchovy filet, sardine, artichoke heart, heart of palm, bamboo shoot, adobo, chipotle, chipotle chile,
   ancho, ancho chile, guajillo, guajillo chile, roasted red pepper, crushed tomato, peeled tomato, stewed tomato,
   marzano tomato, crushed pineapple, fried onion, fried shallot, creamed corn, style corn,
 
-  salt, pepper, peppercorn, spice, seasoning, rub, powder, flake, granule, blend, msg, allspice, anise, aniseed, asafoetida,
+  salt, pepper, peppercorn, spice, seasoning, rub, powder, flake, granule, blend, msg, allspice, anise, aniseed, ajwain, asafoetida,
   asafetida, bay, caraway, cardamom, cayenne, cinnamon, clove, cumin, curry, fenugreek, gochugaru, lavender, mace, marjoram,
   masala, nutmeg, oregano, paprika, pimentón, ras el hanout, saffron, savory, sumac, turmeric, za'atar, zaatar, mixed herb,
   italian herb, herbes de provence, crushed red pepper, crushed chilli, granulated garlic, granulated onion,
@@ -39,15 +39,15 @@ export const PANTRY = `
   cointreau, curaçao, grand marnier, kahlúa, pernod, triple sec, irish cream, crème de, bitters, grenadine,
 
   mehl, stärke, grieß, hefe, pulver, natron, zucker, honig, sirup, schokolade, kakao, vanille, marmelade, reis, nudel, flocken,
-  brösel, linse, bohne, kichererbse, nuss, nüsse, mandel, kerne, samen, sesam, rosine, dattel, essig, senf, soße, brühe, fond,
+  brösel, linse, bohne, kichererbse, nuss, nüsse, mandel, kerne, samen, sesam, rosine, dattel, öl, essig, balsamico, extrakt, pfefferkörner, senf, soße, brühe, fond,
   tomatenmark, passierte tomaten, kokosmilch, erdnussbutter, thunfisch, kapern, salz, pfeffer, gewürz, zimt, muskat, kümmel,
   nelke, lorbeer, lorbeerblatt, lorbeerblätter, majoran, kurkuma, wasser, wein, bier, saft, kaffee,
 
-  bloem, meel, gist, poeder, suiker, honing, stroop, siroop, chocolade, rijst, havermout, linzen, bonen, kikkererwten, noten,
+  bloem, meel, gist, poeder, suiker, honing, stroop, siroop, chocolade, rijst, havermout, linzen, bonen, kikkererwten, noten, nootjes, pinda,
   amandelen, pitten, zaad, rozijnen, olie, azijn, mosterd, saus, ketjap, kokosmelk, pindakaas, tonijn, olijven, zout, peper,
   kaneel, komijn, nootmuskaat, kruidnagel, laurier, kruiden, wijn,
 
-  farine, fécule, levure, sucre, miel, sirop, chocolat, confiture, riz, pâte, semoule, chapelure, lentille, pois chiche,
+  farine, fécule, levure, sucre, miel, sirop, chocolat, confiture, riz, pâte, semoule, chapelure, lentille, pois chiches, pois chiche,
   haricot, noix, noisette, amande, graine, huile, vinaigre, moutarde, concentré, coulis, lait de coco, thon, câpre, sel,
   poivre, épice, cannelle, muscade, curcuma, eau, vin, bière, rhum, café,
 

@@ -14,8 +14,8 @@ export const PRODUCE = `
   root, rutabaga, salad, salad mix, spring mix, salsify, samphire, scallion, shallot, shoot, sorrel, spinach, sprout,
   squash, swede, taro, tomatillo, tomato, truffle, turnip, vegetable, veggie, veg, yam, yuca, zucchini, fresh turmeric,
   green bean, french bean, runner bean, string bean, wax bean, long bean, broad bean, fava bean, haricot vert, fresh pea,
-  snap pea, snow pea, pea pod, english pea, sugar snap, mustard green, collard green, mixed green, salad green,
-  baby green, leafy green, turnip green, dandelion,
+  snap pea, snow pea, pea pod, english pea, sugar snap, sugar snap pea, fresh corn kernel, mustard green, collard green, mixed green, salad green,
+  baby green, leafy green, turnip green, dandelion, purslane,
 
   bell pepper, red pepper, green pepper, yellow pepper, orange pepper, sweet pepper, hot pepper, banana pepper,
   romano pepper, shishito pepper, chile, chili, chilli, chile pepper, chili pepper, chilli pepper, jalapeño,
@@ -23,15 +23,15 @@ export const PRODUCE = `
   bonnet pepper,
 
   herb, basil, chervil, chive, cilantro, coriander, curry leaf, lime leaf, dill, epazote, lemongrass, lemon grass, lovage,
-  mint, parsley, rosemary, sage, shiso, tarragon, thyme, fresh oregano, fresh marjoram, fresh bay, flower, blossom,
+  mint, parsley, rosemary, sage, shiso, perilla, petal, tarragon, thyme, fresh oregano, fresh marjoram, fresh bay, flower, blossom,
   bouquet garni, guacamole, pico de gallo, tofu, tempeh, seitan, bean curd,
 
-  apfel, birne, beere, kirsche, pflaume, traube, zitrone, limette, zitronensaft, limettensaft, zitronenschale, obst, gemüse,
+  apfel, birne, beere, kirsche, feige, pflaume, traube, zitrone, limette, zitronensaft, limettensaft, zitronenschale, obst, gemüse,
   kartoffel, zwiebel, knoblauch, knoblauchzehe, lauch, porree, möhre, karotte, sellerie, kohl, wirsing, gurke, tomate,
   paprikaschote, chilischote, kürbis, spargel, spinat, salat, pilz, champignon, brokkoli, fenchel, radieschen, rote bete,
   grüne bohnen, ingwer, schalotte, petersilie, basilikum, thymian, rosmarin, minze, salbei, koriander, kräuter, rucola,
 
-  appel, peer, aardbei, framboos, frambozen, citroen, limoen, citroensap, limoensap, banaan, groente, aardappel, ui, bosui,
+  appel, peer, aardbei, pruimen, framboos, frambozen, citroen, limoen, citroensap, limoensap, banaan, groente, aardappel, ui, bosui,
   knoflook, prei, wortel, selderij, kool, komkommer, tomaat, tomaatje, pompoen, spinazie, sla, paddenstoel, venkel, gember,
   sjalot, peterselie, basilicum, bieslook, tijm, rozemarijn, munt, sperziebonen, rode paprika, rode peper, witlof,
 
@@ -44,7 +44,7 @@ export const PRODUCE = `
   lechuga, champiñón, champiñones, seta, jengibre, perejil, albahaca, tomillo, romero, menta,
 
   maçã, morango, limão, laranja, abacate, abacaxi, suco de limão, sumo de limão, batata, cebola, cebolinha, alho, cenoura,
-  couve, pimentão, abobrinha, abóbora, berinjela, espinafre, alface, cogumelo, mandioca, gengibre, salsinha, coentro,
+  couve, brócolis, pimentão, abobrinha, abóbora, berinjela, espinafre, alface, cogumelo, mandioca, gengibre, salsinha, coentro,
   manjericão, hortelã, alecrim, cheiro verde,
 
   mela, mele, fragole, arancia, arance, succo di limone, cipolla, aglio, porro, carota, sedano, cavolo, cavolfiore, cetriolo,

@@ -34,8 +34,9 @@ const NUMBERS_IN_WORDS = [
 export const NUMBER_WORDS = new Phrases()
 for (const [value, list] of NUMBERS_IN_WORDS) NUMBER_WORDS.addAll(list, value)
 
-// Foods whose name starts with a figure.
-export const NOT_AMOUNTS = Phrases.of('5 spice, 5-spice, 7 spice, 7-spice, 7 up, 7-up, 4 épices, 4-épices, 5 épices')
+// A figure before one of these is part of a name: "2% milk", "5-spice powder".
+export const AFTER_FIGURES_IN_NAMES = Phrases.of(`
+  %, spice, -spice, épices, -épices, up, -up, -grain, -cheese, -ingredient, minute, -minute`)
 
 export const RANGE_WORDS = Phrases.of('-, ~, to, or, - to, - or, bis, oder, tot, à, ou, o')
 
