@@ -20,6 +20,7 @@ const FOODS = {
 const MOST_WORDS_IN_FOOD = 3
 const COMPOUND_END = { shortest: 4, longest: 14 }
 const PRESERVING_UNITS = ['can', 'jar']
+const SPICE_UNITS = ['tsp', 'pinch', 'dash']
 
 const [frozenWords, preservedWords, groundWords, prepositions] = [
   FROZEN_WORDS,
@@ -34,15 +35,20 @@ let aislesByFood
  * The aisle where a food is sold, or 'other'. The rest of its line can tell more than the name: tomatoes counted in
  * cans are in the pantry, and "peas (frozen)" in the freezer.
  */
-export function aisleOf(name, { unit, note } = {}) {
+export function aisleOf(name, { quantity, unit, note } = {}) {
   const words = foldedWords(name.replace(/\b([dl])['’]/gi, '$1 '))
   const said = [...words, ...stateIn(note)]
   if (said.some(word => frozenWords.has(word))) return 'frozen'
   if (PRESERVING_UNITS.includes(unit) || said.some(word => preservedWords.has(word))) return 'pantry'
-  // The plural alone tells the vegetable from the spice.
-  if (/\bpeppers$/i.test(name) && !words.includes('roasted')) return 'produce'
-  const aisle = aisleOfWords(words)
+  const isPepper = words.at(-1) === 'pepper' && !words.includes('roasted')
+  const aisle = (isPepper && aisleOfPepper(name, quantity, unit)) || aisleOfWords(words)
   return aisle === 'produce' && said.some(word => groundWords.has(word)) ? 'pantry' : aisle
+}
+
+/** The vegetable is counted and the spice is spooned. */
+function aisleOfPepper(name, quantity, unit) {
+  if (/s$/i.test(name) || (quantity && !unit)) return 'produce'
+  return SPICE_UNITS.includes(unit) ? 'pantry' : null
 }
 
 /** A note of one word, such as "dried". Longer ones are about something else: "or 1 tsp dried". */

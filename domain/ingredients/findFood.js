@@ -55,7 +55,7 @@ function readDescriptions(words, isPacked) {
       // Either kind will do, so "fresh or frozen peas" are peas.
       const other = DESCRIPTIONS.find(words, at + 1)?.next ?? preparationEnd(words, at + 1)
       if (!other) break
-      descriptions = descriptions.slice(0, -1)
+      descriptions = withoutLastChoice(words, descriptions)
       at = other
     } else if (isFiller(words, at, descriptions)) at += 1
     else break
@@ -63,6 +63,13 @@ function readDescriptions(words, isPacked) {
   // Some descriptions are foods too: "1 cup fat, for frying".
   const namesNothingMore = at === words.length || (descriptions.length > 0 && REMARK_STARTS.has(words, at))
   return { descriptions, next: namesNothingMore ? words.length : at }
+}
+
+/** Drops the choices listed before an "or": both colours of "ripe red, yellow or". */
+function withoutLastChoice(words, descriptions) {
+  let kept = descriptions.length - 1
+  while (kept > 0 && words[descriptions[kept] - 1].key === ',') kept -= 1
+  return descriptions.slice(0, kept)
 }
 
 function isFiller(words, at, descriptions) {

@@ -25,7 +25,7 @@ export function parseIngredientLine(rawText) {
   const unit = amount.written?.unit.name ?? null
   const note = noteFrom(stretchesOf(rawText, tokens, index => !inName.has(index) && !inAmount(index)))
   const quantities = { quantity: least?.value ?? null, quantityMax: most?.value ?? null }
-  return { rawText, ...quantities, unit, name, note, category: aisleOf(name, { unit, note }) }
+  return { rawText, ...quantities, unit, name, note, category: aisleOf(name, { ...quantities, unit, note }) }
 }
 
 /** Whether a person should check how a line was read before it reaches the shopping list. */

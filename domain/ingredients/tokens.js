@@ -5,7 +5,9 @@ import { NUMERAL, numeralValue } from './numerals.js'
 const ELISION = /(?:d|l|dell|all)['’]/u.source
 // A word takes along its optional plural, as in "Prise(n)", and an abbreviation's full stop.
 const WORD = /(\p{L}[\p{L}\p{M}]*(?:[-‐‑'’]\p{L}[\p{L}\p{M}]*)*)(?:\((?:e?[ns]|e|x)\)|\/e?[ns]\b)?\.?/u.source
-const TOKEN = new RegExp(`(${NUMERAL})|(${ELISION})|${WORD}|[^\\s\\u200b-\\u200d\\ufe0f]`, 'giu')
+// "T55" and "A4" are words, while "x2" is a count.
+const CODE = /\b[a-wyz]\d{1,3}\b/.source
+const TOKEN = new RegExp(`(${NUMERAL})|(${ELISION}|${CODE})|${WORD}|[^\\s\\u200b-\\u200d\\ufe0f]`, 'giu')
 
 const PLAIN_WORD = /^[a-zA-Z-]+$/
 const SAME_MARKS = { '[': '(', ']': ')', '（': '(', '）': ')', '–': '-', '—': '-', '‑': '-', '−': '-', '×': 'x' }
@@ -20,7 +22,7 @@ export function tokenize(line) {
   const tokens = []
   let depth = 0
   for (const match of line.matchAll(TOKEN)) {
-    const [text, numeral, elision, word = elision] = match
+    const [text, numeral, shortWord, word = shortWord] = match
     const key = word ? wordKey(word) : (SAME_MARKS[text] ?? text)
     if (key === '(') depth += 1
     tokens.push({

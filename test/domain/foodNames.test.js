@@ -79,3 +79,8 @@ test('the rest of the line can change the aisle', () => {
     ['produce', 'pantry', 'frozen', 'pantry', 'produce'],
   )
 })
+
+test('a counted pepper is a vegetable, and a spooned one a spice', () => {
+  const aisles = ['1 pepper', '1 tsp red pepper'].map(line => parseIngredientLine(line).category)
+  assert.deepEqual(aisles, ['produce', 'pantry'])
+})

@@ -6,7 +6,7 @@ const NUMBERS_IN_WORDS = [
   [
     1 / 2,
     `half, half a, half an, half of a, half of an, a half, one half, one-half, halbe, halber, halbes, eine halbe,
-    ein halber, halve, een halve, demi, un demi, une demi, media, medio, meia, meio, mezzo, mezza`,
+     ein halber, halve, een halve, demi, un demi, une demi, media, medio, meia, meio, mezzo, mezza`,
   ],
   [3 / 2, 'one and a half, one and one-half, anderhalve, anderthalb'],
   [1, 'one, a, an, ein, eine, einen, een, un, une, una, uno, um, uma'],
@@ -24,10 +24,10 @@ const NUMBERS_IN_WORDS = [
   // These only look like numbers.
   [
     null,
-    `a few, a little, a bit, a lot, a touch, a good amount, a generous amount, a generous quantity, a small amount, a mix, a mixture,
-    a selection, half and half, half & half, five spice, seven spice, four cheese, three cheese, quatre épices,
-    ein paar, ein wenig, ein bisschen, een paar, een beetje, un peu, un poco, un po, um pouco, demi sel, un filet,
-    un filo, um fio`,
+    `a few, a little, a bit, a lot, a touch, a good amount, a generous amount, a generous quantity, a small amount,
+     a mix, a mixture, a selection, half and half, half & half, five spice, seven spice, four cheese, three cheese,
+     quatre épices, ein paar, ein wenig, ein bisschen, een paar, een beetje, un peu, un poco, un po, um pouco,
+     demi sel, un filet, un filo, um fio`,
   ],
 ]
 
@@ -47,21 +47,22 @@ export const ROUGHLY = Phrases.of(`
   ongeveer, environ, env, aprox, unos, unas, cerca de`)
 
 export const VAGUE_AMOUNTS = Phrases.of(`
-  a few, few, a little, a bit, a touch, a good amount, a generous amount, a generous quantity, a small amount, some, several, plenty, lots,
-  etwas, einige, ein paar, ein wenig, ein bisschen, evtl, een paar, een beetje, wat, un peu, quelques, un filet, un poco,
-  un po', un filo, um pouco, um fio, qualche, q.b., qb`)
+  a few, few, a little, a bit, a touch, a good amount, a generous amount, a generous quantity, a small amount, some,
+  several, plenty, lots, etwas, einige, ein paar, ein wenig, ein bisschen, evtl, een paar, een beetje, wat, un peu,
+  quelques, un filet, un poco, un po', un filo, um pouco, um fio, qualche, q.b., qb`)
 
 export const SIZES = Phrases.of(`
   small, medium, large, big, jumbo, sm, md, med, lg, lge, smallish, largish, extra large, extra-large, x-large, xl,
   extra small, very large, very small, medium-large, small-medium, size, sized, small-size, small-sized, medium-size,
   medium-sized, large-size, large-sized, good-size, good-sized, small to medium, medium to large, small-to-medium,
-  medium-to-large, klein, kleine, kleiner, kleines, groß, große, großer, großes, mittelgroß, mittelgroße, m.-große, grote,
-  middelgrote, gros, grosse, grosses, petit, grande, grandes, pequeño, pequeña, piccolo, piccola`)
+  medium-to-large, klein, kleine, kleiner, kleines, groß, große, großer, großes, mittelgroß, mittelgroße, m.-große,
+  grote, middelgrote, gros, grosse, grosses, petit, grande, grandes, pequeño, pequeña, piccolo, piccola`)
 
 // What may stand between a number and its unit, besides a size: "2 heaped tbsp".
 export const UNIT_ADJECTIVES = Phrases.of(`
   heaped, heaping, level, rounded, scant, generous, good, full, thin, thick, fat, packed, slightly, very, whole, long,
-  thumb-size, thumb-sized, gehäufter, gehäufte, geh, gestrichener, gestrichene, gestr, flinke, volle, bonne, belle, belles`)
+  thumb-size, thumb-sized, gehäufter, gehäufte, geh, gestrichener, gestrichene, gestr, flinke, volle, bonne, belle,
+  belles`)
 
 // Between an amount and another that adds to it or stands in for it.
 export const AMOUNT_LINKS = Phrases.of('/, |, +, plus, or, and, minus, less, oder, ou, o')
@@ -70,14 +71,13 @@ export const MORE_OR_LESS = Phrases.of('or more, or less, or so, or two, each, t
 
 // What is taken from a food named after the amount: "Juice of 1 lemon".
 export const PARTS_OF_FOOD = Phrases.of(`
-  juice, zest, rind, peel, seeds, leaves, needles, kernels, pulp, flesh, the, of, from, and, &, optional, saft, schale,
-  abrieb, von, und, sap, rasp, van, en, le, jus, zeste, et, de, d', el, la, zumo, jugo, ralladura, y, suco, sumo, raspas, e,
-  il, succo, scorza, di`)
+  juice, zest, rind, peel, seeds, leaves, needles, kernels, pulp, flesh, the, of, from, and, &, optional, saft,
+  schale, abrieb, von, und, sap, rasp, van, en, le, jus, zeste, et, de, d', el, la, zumo, jugo, ralladura, y, suco,
+  sumo, raspas, e, il, succo, scorza, di`)
 
 // A number after one of these is a grade, not an amount: "Weizenmehl Type 405".
-export const GRADE_WORDS = Phrases.of(
-  'type, typ, tipo, t, no, nr, n, number, size, größe, gr, grade, #, °, step, page, note',
-)
+export const GRADE_WORDS = Phrases.of(`
+  type, typ, tipo, no, nr, n, number, size, größe, gr, grade, #, °, step, page, note`)
 
 // What brings in a further amount, rather than describing the first.
 const FURTHER = 'or, plus, +, and, use, substitute, oder, ou, und, et'
@@ -88,8 +88,8 @@ export const BEFORE_COUNTS = Phrases.of(`${FURTHER}, from, (`)
 
 // A number before one of these is no amount of food.
 export const AFTER_NON_AMOUNTS = Phrases.of(`
-  %, °, º, percent, degrees, degree, f, minutes, minute, mins, min, minuten, hours, hour, hrs, days, day, weeks, seconds,
-  months, years, times, in, by, x, -, per, ply, proof`)
+  %, °, º, percent, degrees, degree, f, minutes, minute, mins, min, minuten, hours, hour, hrs, days, day, weeks,
+  seconds, months, years, times, in, by, x, -, per, ply, proof`)
 
 // An amount next to one of these is the size of each piece: "6 oz each", "cut into 50 g portions".
 export const BEFORE_SIZES = Phrases.of('each, into, in, à, a, je, per, elk, de, da')

@@ -1,8 +1,8 @@
 // "one|many" pairs that the English endings do not give.
 export const IRREGULAR_PLURALS = `
   leaf|leaves, loaf|loaves, half|halves, chilli|chillies, chili|chilies, cookie|cookies, brownie|brownies, pie|pies,
-  veggie|veggies, smoothie|smoothies, quiche|quiches, brioche|brioches, tomato|tomatoes, potato|potatoes, mango|mangoes,
-  foot|feet, octopus|octopuses`
+  veggie|veggies, smoothie|smoothies, quiche|quiches, brioche|brioches, tomato|tomatoes, potato|potatoes,
+  mango|mangoes, foot|feet, octopus|octopuses`
 
 // Everyday counted foods of other languages. These change only where the word is the whole name, as adjectives would
 // have to agree with it.
@@ -18,24 +18,24 @@ export const SINGULARS_ENDING_IN_S =
 
 // Foods that are bought by the piece. Any other name is left as written, whatever the count.
 export const COUNTED_FOODS = `
-  anchovy, apple, apricot, artichoke, aubergine, avocado, bagel, baguette, ball, banana, bar, bean, beet, beetroot, berry,
-  biscuit, bone, breast, brioche, brownie, bulb, bun, burger, cabbage, cake, cantaloupe, capsicum, carrot, cauliflower,
-  cherry, chestnut, chicken, chile, chili, chilli, chop, ciabatta, clam, clementine, clove, cob, coconut, cookie,
-  courgette, crab, cracker, croissant, crust, cube, cucumber, cutlet, date, drumstick, duck, egg, eggplant, endive, fig,
-  filet, fillet, flatbread, foot, gherkin, grape, grapefruit, habanero, half, head, heart, hen, jalapeño, kiwi, leaf, leek,
-  leg, lemon, lettuce, lime, link, loaf, lobster, loin, mandarin, mango, marshmallow, meatball, melon, muffin, mushroom,
-  mussel, nectarine, nut, olive, onion, orange, oyster, pancake, papaya, parsnip, patty, peach, pear, pepper, peppercorn,
-  persimmon, pickle, pie, pineapple, pita, pitta, plantain, plum, pod, pomegranate, potato, prawn, prune, pumpkin, quince,
-  radish, rib, roll, sardine, sausage, scallion, scallop, shallot, shank, sheet, shell, skewer, spear, steak, stick,
-  strawberry, strip, taco, tangerine, tenderloin, thigh, tomatillo, tomato, tortilla, turnip, walnut, watermelon, wedge,
-  white, wing, wrap, wrapper, yam, yolk`
+  anchovy, apple, apricot, artichoke, aubergine, avocado, bag, bagel, baguette, ball, banana, bar, bean, beet,
+  beetroot, berry, biscuit, bone, breast, brioche, brownie, bulb, bun, burger, cabbage, cake, cantaloupe, capsicum,
+  carrot, cauliflower, cherry, chestnut, chicken, chile, chili, chilli, chop, ciabatta, clam, clementine, clove, cob,
+  coconut, cookie, courgette, crab, cracker, croissant, crust, cube, cucumber, cutlet, date, drumstick, duck, egg,
+  eggplant, endive, fig, filet, fillet, flatbread, foot, gherkin, grape, grapefruit, habanero, half, head, heart, hen,
+  jalapeño, kiwi, leaf, leek, leg, lemon, lettuce, lime, link, loaf, lobster, loin, mandarin, mango, marshmallow,
+  meatball, melon, muffin, mushroom, mussel, nectarine, nut, olive, onion, orange, oyster, pancake, papaya, parsnip,
+  patty, peach, pear, pepper, peppercorn, persimmon, pickle, pie, pineapple, pita, pitta, plantain, plum, pod,
+  pomegranate, potato, prawn, prune, pumpkin, quince, radish, rib, roll, sardine, sausage, scallion, scallop, shallot,
+  shank, sheet, shell, skewer, spear, steak, stick, strawberry, strip, taco, tangerine, tenderloin, thigh, tomatillo,
+  tomato, tortilla, turnip, walnut, watermelon, wedge, white, wing, wrap, wrapper, yam, yolk`
 
 export const WATER = 'water, wasser, leitungswasser, kraanwater, eau, agua, acqua'
 
 // What may be said of water that still comes from the tap.
 export const SAID_OF_TAP_WATER = `
-  cold, cool, warm, hot, boiling, boiled, just, lukewarm, luke, tepid, ice, iced, icy, chilled, tap, plain, fresh, filtered,
-  clean, salted, simmering, room, temperature, temp, very, extra, more, pasta, cooking, reserved, starchy, and, or,
-  kaltes, warmes, heißes, kochendes, lauwarmes, eiskaltes, kalt, heiß, lauwarm, koud, heet, kokend, lauw, lauwwarm, froide,
-  chaude, tiède, bouillante, du, robinet, fría, caliente, tibia, templada, hirviendo, quente, morna, fervente, gelada,
-  filtrada, fredda, calda, tiepida, bollente`
+  cold, cool, warm, hot, boiling, boiled, just, lukewarm, luke, tepid, ice, iced, icy, chilled, tap, plain, fresh,
+  filtered, clean, salted, simmering, room, temperature, temp, very, extra, more, pasta, cooking, reserved, starchy,
+  and, or, kaltes, warmes, heißes, kochendes, lauwarmes, eiskaltes, kalt, heiß, lauwarm, koud, heet, kokend, lauw,
+  lauwwarm, froide, chaude, tiède, bouillante, du, robinet, fría, caliente, tibia, templada, hirviendo, quente, morna,
+  fervente, gelada, filtrada, fredda, calda, tiepida, bollente`

@@ -4,7 +4,8 @@
 export const METRIC_MEASURES = [
   'mg, milligram|milligrams',
   'g, gr, grs, gm, gms, gram|grams, gramme|grammes, gramm, gramo|gramos, grama|gramas, grammo|grammi',
-  `kg, kgs, kilo|kilos, kilogram|kilograms, kilogramme|kilogrammes, kilogramm, kilogramo|kilogramos, quilo|quilos, chilo`,
+  `kg, kgs, kilo|kilos, kilogram|kilograms, kilogramme|kilogrammes, kilogramm, kilogramo|kilogramos, quilo|quilos,
+   chilo`,
   'ml, mls, cc, millilitre|millilitres, milliliter|milliliters, mililitro|mililitros, millilitro|millilitri',
   'cl, centilitre|centilitres, centiliter|centiliters',
   'dl, decilitre|decilitres, deciliter|deciliters',
@@ -12,16 +13,17 @@ export const METRIC_MEASURES = [
 ]
 
 export const OTHER_MEASURES = [
-  `tsp, t, ts, tsps, tspn, teasp, teaspoon|teaspoons, teaspoonful|teaspoonfuls, tea spoon|tea spoons, tl, teel, teelöffel,
-   theelepel|theelepels, koffielepel|koffielepels, c. à café, c. à c., c.c., càc, cuil. à café, cuill. à café, c. à thé,
-   cuillère à café|cuillères à café, cuillerée à café|cuillerées à café, cuillère à thé|cuillères à thé,
-   cucharadita|cucharaditas, cdta, cdtas, cdita, colher de chá|colheres de chá, colher (chá)|colheres (chá),
-   colher (de chá)|colheres (de chá), c. chá, c. de chá, cucchiaino|cucchiaini, tsk`,
-  `tbsp, tb, tbs, tbl, tbls, tbsps, tblsp, tablespoon|tablespoons, tablespoonful|tablespoonfuls, table spoon|table spoons,
-   el, essl, esslöffel, eetl, eetlepel|eetlepels, c. à soupe, c. à s., c.s., cs, càs, cuil. à soupe, cuill. à soupe,
-   c. à table, cuillère à soupe|cuillères à soupe, cuillerée à soupe|cuillerées à soupe, cucharada|cucharadas,
-   cucharada sopera|cucharadas soperas, cda, cdas, colher de sopa|colheres de sopa, colher (sopa)|colheres (sopa),
-   colher (de sopa)|colheres (de sopa), c. sopa, c. de sopa, cucchiaio|cucchiai, msk`,
+  `tsp, t, ts, tsps, tspn, teasp, teaspoon|teaspoons, teaspoonful|teaspoonfuls, tea spoon|tea spoons, tl, teel,
+   teelöffel, theelepel|theelepels, koffielepel|koffielepels, c. à café, c. à c., c.c., càc, cuil. à café,
+   cuill. à café, c. à thé, cuillère à café|cuillères à café, cuillerée à café|cuillerées à café,
+   cuillère à thé|cuillères à thé, cucharadita|cucharaditas, cdta, cdtas, cdita, colher de chá|colheres de chá,
+   colher (chá)|colheres (chá), colher (de chá)|colheres (de chá), c. chá, c. de chá, cucchiaino|cucchiaini, tsk`,
+  `tbsp, tb, tbs, tbl, tbls, tbsps, tblsp, tablespoon|tablespoons, tablespoonful|tablespoonfuls,
+   table spoon|table spoons, el, essl, esslöffel, eetl, eetlepel|eetlepels, c. à soupe, c. à s., c.s., cs, càs,
+   cuil. à soupe, cuill. à soupe, c. à table, cuillère à soupe|cuillères à soupe,
+   cuillerée à soupe|cuillerées à soupe, cucharada|cucharadas, cucharada sopera|cucharadas soperas, cda, cdas,
+   colher de sopa|colheres de sopa, colher (sopa)|colheres (sopa), colher (de sopa)|colheres (de sopa), c. sopa,
+   c. de sopa, cucchiaio|cucchiai, msk`,
   `dessertspoon|dessertspoons, dsp, dessert spoon|dessert spoons, colher de sobremesa|colheres de sobremesa,
    colher (sobremesa)|colheres (sobremesa)`,
   `cup|cups, c, cupful|cupfuls, tasse|tassen, tasses, kopje|kopjes, kop, taza|tazas, xícara|xícaras, xíc,
@@ -40,9 +42,11 @@ export const LENGTHS = ['cm, centimetre|centimetres, centimeter|centimeters', 'm
 export const PACKS = [
   'can|cans, tin|tins, dose|dosen, blik|blikken, blikje|blikjes, boîte|boîtes, lata|latas, lattina|lattine',
   'jar|jars, glas|gläser, potje|potjes, bocal|bocaux, bote|botes, tarro|tarros, frasco|frascos, vasetto|vasetti',
-  `package|packages, pack|packs, packet|packets, pkg, pkgs, pkt, päckchen, packung|packungen, pck, pckg, pk, pak|pakken,
-   pakje|pakjes, paquet|paquets, paquete|paquetes, pacote|pacotes, embalagem|embalagens, confezione|confezioni`,
-  'bottle|bottles, flasche|flaschen, fles|flessen, bouteille|bouteilles, botella|botellas, garrafa|garrafas, bottiglia|bottiglie',
+  `package|packages, pack|packs, packet|packets, pkg, pkgs, pkt, päckchen, packung|packungen, pck, pckg, pk,
+   pak|pakken, pakje|pakjes, paquet|paquets, paquete|paquetes, pacote|pacotes, embalagem|embalagens,
+   confezione|confezioni`,
+  `bottle|bottles, flasche|flaschen, fles|flessen, bouteille|bouteilles, botella|botellas, garrafa|garrafas,
+   bottiglia|bottiglie`,
   'bag|bags, beutel, tüte|tüten, zak|zakken, bolsa|bolsas',
   'sachet|sachets, zakje|zakjes, sobre|sobres, sachê|sachês, saqueta|saquetas, bustina|bustine',
   'tub|tubs, pot|pots, becher, bakje|bakjes, pote|potes',
@@ -59,8 +63,8 @@ export const PACKS = [
 
 // Amounts judged by eye, which need no number before them: "Pinch cayenne".
 export const ROUGH_MEASURES = [
-  `pinch|pinches, prise|prisen, msp, messerspitze|messerspitzen, snuf, snufje|snufjes, mespunt, mespuntje, pincée|pincées,
-   pizca|pizcas, pellizco, pitada|pitadas, pizzico|pizzichi`,
+  `pinch|pinches, prise|prisen, msp, messerspitze|messerspitzen, snuf, snufje|snufjes, mespunt, mespuntje,
+   pincée|pincées, pizca|pizcas, pellizco, pitada|pitadas, pizzico|pizzichi`,
   `handful|handfuls, handvoll, hand voll, handje|handjes, handvol, poignée|poignées, puñado|puñados, punhado|punhados,
    manciata|manciate`,
   `bunch|bunches, bund, bd, bos|bossen, bosje|bosjes, botte|bottes, manojo|manojos, maço|maços, mazzo|mazzi,
