@@ -2,11 +2,11 @@ import { foldText } from '../text.js'
 import { NUMERAL, numeralValue } from './numerals.js'
 
 // French and Italian glue "of" and "the" to the next word: "gousse d'ail".
-const ELISION = /(?:d|l|dell|all)['’]/u.source
+const ELISION = String.raw`(?:d|l|dell|all)['’]`
 // A word takes along its optional plural, as in "Prise(n)", and an abbreviation's full stop.
-const WORD = /(\p{L}[\p{L}\p{M}]*(?:[-‐‑'’]\p{L}[\p{L}\p{M}]*)*)(?:\((?:e?[ns]|e|x)\)|\/e?[ns]\b)?\.?/u.source
+const WORD = String.raw`(\p{L}[\p{L}\p{M}]*(?:[-‐‑'’]\p{L}[\p{L}\p{M}]*)*)(?:\((?:e?[ns]|e|x)\)|\/e?[ns]\b)?\.?`
 // "T55" and "A4" are words, while "x2" is a count.
-const CODE = /\b[a-wyz]\d{1,3}\b/.source
+const CODE = String.raw`\b[a-wyz]\d{1,3}\b`
 const TOKEN = new RegExp(`(${NUMERAL})|(${ELISION}|${CODE})|${WORD}|[^\\s\\u200b-\\u200d\\ufe0f]`, 'giu')
 
 const PLAIN_WORD = /^[a-zA-Z-]+$/
