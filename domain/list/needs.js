@@ -1,4 +1,5 @@
 import { isTapWater } from '../ingredients/names.js'
+import { purchasesOf } from '../ingredients/purchases.js'
 import { scaleQuantity } from '../ingredients/scaling.js'
 
 /** The direct additions that count: while a recipe is also planned, only the plan does. */
@@ -14,12 +15,13 @@ export function needsOf(meals, recipes) {
     if (!recipe) return []
 
     return recipe.ingredients
-      .filter(ingredient => !isTapWater(ingredient.name))
-      .map(({ name, unit, category, quantity, quantityMax }) => {
-        const most = quantityMax ?? quantity
-        const scaled = most === null ? null : scaleQuantity(most, servings, recipe.baseServings)
-        return { recipeId, name, unit, category, quantity: scaled }
-      })
+      .flatMap(purchasesOf)
+      .filter(purchase => !isTapWater(purchase.name))
+      .map(purchase => ({
+        ...purchase,
+        recipeId,
+        quantity: scaleQuantity(purchase.quantity, servings, recipe.baseServings),
+      }))
   })
 }
 

@@ -16,6 +16,16 @@ const MERGES = [
   ],
   ['a range counts its upper end', ['2-3 carrots'], ['1 carrot'], ['4 carrots']],
   ['tap water is left out', ['500 ml water'], ['500 ml coconut water'], ['500 ml coconut water']],
+  [
+    'a further amount counts',
+    ['1 cup plus 2 tbsp flour'],
+    ['1 tbsp flour, plus more'],
+    ['1 cup flour', '3 tbsp flour'],
+  ],
+  ['an amount set aside counts', ['2 tbsp oil, plus 1 tbsp for the pan'], ['1 tbsp oil'], ['4 tbsp oil']],
+  ['a second food gets its own row', ['2 eggs and 1 egg white'], ['1 egg'], ['3 eggs', '1 egg white']],
+  ['ounces add to their pounds', ['1 lb 8 oz plums'], ['1 lb (16 oz) plums'], ['2½ lb plums']],
+  ['the seasoning is not the vegetable', ['Pepper, to taste'], ['2 peppers'], ['2 peppers', 'black pepper']],
   ['thirds do not drift', ['1/3 cup oil', '1/3 cup oil'], ['1/3 cup oil'], ['1 cup oil']],
 ]
 
