@@ -4,6 +4,10 @@ import { SetupError } from './SetupError.js'
 // A command's module loads only when it runs, and exports `run(args)`.
 const COMMANDS = {
   serve: { about: 'Serve the API and the web app', load: () => import('./commands/serve.js') },
+  backup: { about: 'Write all data to one file, also while serving', load: () => import('./commands/backup.js') },
+  restore: { about: 'Put a backup into the database', load: () => import('./commands/restore.js') },
+  'move-to-postgres': { about: 'Copy SQLite to PostgreSQL', load: () => import('./commands/moveToPostgres.js') },
+  reports: { about: 'List what users have reported', load: () => import('./commands/reports.js') },
 }
 
 const USAGE = [
