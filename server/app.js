@@ -3,6 +3,7 @@ import Fastify from 'fastify'
 import { LIMITS } from '../domain/limits.js'
 import { requireSignIn } from './accounts/requireSignIn.js'
 import { accountRoutes } from './accounts/routes.js'
+import { boardRoutes } from './boards/routes.js'
 import { collectionRoutes } from './collections/routes.js'
 import { openContext } from './context.js'
 import { feedRoutes } from './feed/routes.js'
@@ -35,6 +36,7 @@ const FEATURES = [
   collectionRoutes,
   imageRoutes,
   importRoutes,
+  boardRoutes,
   planRoutes,
   listRoutes,
   syncRoutes,

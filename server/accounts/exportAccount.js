@@ -1,4 +1,5 @@
 import { buildList } from '../../domain/list/buildList.js'
+import { listLinks } from '../boards/links.js'
 import { listCollections } from '../collections/collections.js'
 import { listBlocked } from '../friends/blocks.js'
 import { listConnections } from '../friends/connections.js'
@@ -36,6 +37,7 @@ export async function exportAccount({ db, now, publicUrl }, userId) {
     plan: await rowsOf('planEntries', 'userId').selectAll().orderBy('date').orderBy('id').execute(),
     lists,
     aisleChoices: await loadAisleChoices(db, userId),
+    boardLinks: await listLinks({ db, userId, now: now() }),
     friends: await listConnections(db, userId),
     blocked: await listBlocked(db, userId),
   }

@@ -4,6 +4,7 @@ import { LIMITS } from '../../domain/limits.js'
 import { displayName, newPasswordInput } from '../../domain/schemas/account.js'
 import { optionalText } from '../../domain/schemas/fields.js'
 import { PLAN_VISIBILITIES } from '../../domain/vocabulary.js'
+import { boardLink } from '../boards/schemas.js'
 import { collection } from '../collections/schemas.js'
 import { connection, person } from '../friends/schemas.js'
 import { day, instant, uuid } from '../http/schemas.js'
@@ -35,6 +36,7 @@ export const accountExport = z.object({
   plan: z.array(planEntry),
   lists: z.array(z.object({ weekStart: day, items: z.array(listItem) })),
   aisleChoices,
+  boardLinks: z.array(boardLink),
   friends: z.array(connection),
   blocked: z.array(person),
 })

@@ -30,7 +30,8 @@ export function storableText(text) {
   return text.replaceAll('\0', '').toWellFormed()
 }
 
-function parseJson(text) {
+/** All text in the result is storable. */
+export function parseJson(text) {
   if (text.trim() === '') return undefined
 
   const cleanText = (key, value) => (typeof value === 'string' ? storableText(value) : value)

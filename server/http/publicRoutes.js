@@ -6,6 +6,7 @@ const PUBLIC_ROUTES = new Set([
   'GET /health',
   'GET /openapi.json',
   'GET /images/:id',
+  'GET /boards/callback',
   'GET /invites/by-token/:token',
   'POST /auth/signup',
   'POST /auth/login',

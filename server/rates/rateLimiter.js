@@ -10,6 +10,7 @@ const RATES = {
   resetMails: { most: 5, per: HOUR, message: 'You can ask for 5 reset links an hour. Look in your spam folder too.' },
   imports: { most: 60, per: MINUTE, message: 'You can import 60 pages a minute. Wait a moment.' },
   pictures: { most: 120, per: MINUTE, message: 'You can add 120 pictures a minute. Wait a moment.' },
+  boardCalls: { most: 60, per: MINUTE, message: 'You can call on Pinterest 60 times a minute. Wait a moment.' },
   friendRequests: { most: 100, per: DAY, message: 'You can send 100 requests and invites a day. Try again tomorrow.' },
   reports: { most: 100, per: DAY, message: 'You can send 100 reports a day. Try again tomorrow.' },
 }
