@@ -1,3 +1,4 @@
+import AccountSettings from './AccountSettings'
 import BoardStore from './BoardStore'
 import CollectionStore from './CollectionStore'
 import FeedStore from './FeedStore'
@@ -30,7 +31,8 @@ export default class AccountStores {
     this.list = new ListStore({ sync, recipes, calendar })
     this.feed = new FeedStore({ client, calendar })
     this.friends = new FriendStore({ client, feed: this.feed, userId: user.id })
-    this.boards = new BoardStore({ client, sync })
+    this.boards = new BoardStore({ client, sync, collections: this.collections })
+    this.settings = new AccountSettings({ client, sync })
   }
 
   get me() {

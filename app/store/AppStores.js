@@ -8,6 +8,7 @@ import secretStorage from '../platform/secretStorage'
 import AccountStores from './AccountStores'
 import Calendar from './Calendar'
 import Connectivity from './Connectivity'
+import reportCrashes from './reportCrashes'
 import Session from './Session'
 import Toasts from './Toasts'
 import WaitingLinks from './WaitingLinks'
@@ -41,6 +42,7 @@ export default class AppStores {
     const ticking = setInterval(this.calendar.update, CALENDAR_TICK_MS)
     this.#stoppers = [
       () => clearInterval(ticking),
+      reportCrashes(this.session),
       watchNetwork(this.client.serverUrl, this.connectivity.report),
       watchForeground(() => {
         this.calendar.update()

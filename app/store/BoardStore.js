@@ -1,5 +1,6 @@
 import { observableRef } from 'mobx'
 
+import { foldText } from '../../domain/text'
 import makeStore from './makeStore'
 
 const PROGRESS_POLL_MS = 1500
@@ -13,12 +14,14 @@ export default class BoardStore {
 
   #client
   #sync
+  #collections
   #pollTimer
   #isStopped = false
 
-  constructor({ client, sync }) {
+  constructor({ client, sync, collections }) {
     this.#client = client
     this.#sync = sync
+    this.#collections = collections
     makeStore(this, { overview: observableRef, failure: observableRef })
   }
 
@@ -71,6 +74,12 @@ export default class BoardStore {
     await this.#client.post('/boards/links', { externalBoardId: board.id, collectionId })
     await this.load()
     await this.#sync.refresh()
+  }
+
+  /** A collection that already has the name is used, so trying again never makes a second. */
+  linkByName(board, name) {
+    const namesake = this.#collections.all.find(collection => foldText(collection.name) === foldText(name))
+    return this.link(board, namesake?.id ?? this.#collections.create(name))
   }
 
   async unlink(link) {

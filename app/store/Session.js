@@ -58,6 +58,8 @@ export default class Session {
 
   async #enter(path, input) {
     const { token, user } = await this.#client.post(path, input)
+    // A reset link can be followed while signed in, even as someone else.
+    await this.#leave({ keepQueue: true })
     await this.#credentials.write({ token, user })
     await this.#open({ token, user })
   }

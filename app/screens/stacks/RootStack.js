@@ -14,6 +14,8 @@ export default function RootStack({ isSignedIn }) {
         <Stack.Screen
           key={name}
           name={name}
+          // Closes the screens that are in both lists when someone signs in or out.
+          navigationKey={String(isSignedIn)}
           component={component}
           getId={({ params }) => params?.id}
           options={{ title, animation: rises ? 'slide_from_bottom' : 'slide_from_right' }}
