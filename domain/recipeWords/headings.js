@@ -14,7 +14,7 @@ const INGREDIENTS = anyOf(`
 
 const STEPS = anyOf(`
   instructions, instruction, directions, direction, method, methods, steps, preparation, procedure, process,
-  step by step, what to do, make it, how to, how to make it, zubereitung, anleitung, anleitungen, anweisungen,
+  step by step, what to do, make it, how to, how to make it, zubereitung, zubereitungsart, anleitung, anleitungen, anweisungen,
   zubereitungsschritte, arbeitsschritte, schritte, so geht's, so gehts, so wird's gemacht, und so wird's gemacht,
   bereiding, bereidingswijze, bereiden, werkwijze, instructies, stappen, aan de slag, zo maak je het, étapes,
   réalisation, marche à suivre, mode de préparation, méthode, preparación, elaboración, instrucciones, pasos,

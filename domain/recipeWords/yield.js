@@ -13,10 +13,10 @@ const LABELS = anyOf('yields, yield, makes, ergibt, rendimento, rende, dosi per,
 const MEASURES = anyOf('g, gr, grams, kg, ml, cl, dl, oz, ounces, cm, mm, inch, inches, in, ", ”, x, ×')
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ')
 
-const RANGE_END = '(?: ?(?:-|–|—|to|à|a|bis|or) ?\\d+)?'
+const RANGE_END = '(?: ?(?:-|–|—|to|à|a|bis|tot|or) ?\\d+)?'
 const SPELLED_NUMBER = new RegExp(`\\b(?:${NUMBER_WORDS.join('|')})\\b`, 'g')
 const COUNT_THEN_WORD = new RegExp(`(\\d+)${RANGE_END} ?${SERVING_WORDS}(?![a-z])`)
-const WORD_THEN_COUNT = new RegExp(`${SERVING_WORDS}[ :]*(?:about )?(\\d+)`)
+const WORD_THEN_COUNT = new RegExp(`(?<!per |[a-z])${SERVING_WORDS}[ :]*(?:about )?(\\d+)`)
 const FIRST_COUNT = new RegExp(`(\\d+)(?:[.,]\\d+)?${RANGE_END}(?:( dozen)|([ -]?${MEASURES}(?![a-z])))?`)
 const BARE_COUNT = new RegExp(
   `^(?:(?:${LABELS}|${SERVING_WORDS})[ :]*)*\\d+(?:\\.0+)?(?: ?${SERVING_WORDS})*(?:\\(\\w+\\))?\\.?$`,

@@ -11,10 +11,10 @@ export function createImporter({ fetcher, readingDeadlineMs = READING_DEADLINE_M
   async function read(page, deadlineMs) {
     pool ??= startPool()
     const workers = await pool
-    const { recipe, title } = await workers.run(page, { signal: AbortSignal.timeout(deadlineMs) }).catch(error => {
+    const { recipe, failure } = await workers.run(page, { signal: AbortSignal.timeout(deadlineMs) }).catch(error => {
       throw asFailure(error, page.url)
     })
-    if (!recipe) throw new ImportFailure('no_recipe', { url: page.url, title })
+    if (failure) throw new ImportFailure(failure.reason, { ...failure, url: page.url })
     return { ...recipe, sourceUrl: page.url, sourceKind: 'web' }
   }
 

@@ -1,9 +1,10 @@
 import { LIMITS } from '../../../domain/limits.js'
+import { ImportFailure } from '../ImportFailure.js'
 import { chooseIngredients } from './choices/ingredients.js'
 import { isRecipe } from './choices/isRecipe.js'
 import { chooseSteps } from './choices/steps.js'
 import { findDietTags } from './details/diets.js'
-import { factsAround, findAuthor, findMinutes, findYield } from './details/facts.js'
+import { findAuthor, findMinutes, findYield } from './details/facts.js'
 import { findPicture } from './details/picture.js'
 import { chooseTitle } from './details/title.js'
 import { parsePage } from './page/parsePage.js'
@@ -11,7 +12,7 @@ import { readShown } from './shown/readShown.js'
 import { readStatedRecipe } from './sources/mainRecipe.js'
 import { shorten, toPreview } from './toPreview.js'
 
-/** Reads a page into `{recipe}`, or into `{title}` alone where it holds none. */
+/** The recipe on a page: what its data states, checked against what it shows. Throws an ImportFailure without one. */
 export function readPage(html, url) {
   const page = parsePage(html)
   const stated = readStatedRecipe(page, url)
@@ -19,19 +20,18 @@ export function readPage(html, url) {
   const ingredients = chooseIngredients(stated.ingredients, shown.ingredients)
   const steps = chooseSteps(stated.steps, shown.steps)
   const title = chooseTitle(page, stated)
-  if (!title || !isRecipe({ stated, shown, ingredients, steps }))
-    return { title: title && shorten(title, LIMITS.title) }
+  if (!title || !isRecipe({ stated, shown, ingredients, steps })) {
+    throw new ImportFailure('no_recipe', { title: title ? shorten(title, LIMITS.title) : undefined })
+  }
 
-  const facts = factsAround(page, shown.ingredients)
-  const recipe = toPreview({
+  return toPreview({
     title,
     imageUrl: findPicture(page, stated, url),
     author: findAuthor(page, stated),
-    ...findYield(stated, facts),
-    totalMinutes: findMinutes(stated, facts),
+    ...findYield(page, stated, shown.ingredients),
+    totalMinutes: findMinutes(page, stated, shown.ingredients),
     dietTags: findDietTags(stated),
     ingredients,
     steps,
   })
-  return { recipe }
 }

@@ -1,6 +1,8 @@
 import { toIngredient } from '../../../domain/ingredients/ingredient.js'
 import { LIMITS } from '../../../domain/limits.js'
 import { headingKind } from '../../../domain/recipeWords/headings.js'
+import { likeness, wordsOf } from './page/text.js'
+import { hasNumber } from './shown/lineKinds.js'
 
 /** Puts what was read into the shape, and within the limits, of a recipe. */
 export function toPreview({ title, author, totalMinutes, ingredients, steps, ...details }) {
@@ -9,8 +11,8 @@ export function toPreview({ title, author, totalMinutes, ingredients, steps, ...
     title: shorten(title, LIMITS.title),
     author: author && shorten(author, LIMITS.shortText),
     totalMinutes: totalMinutes <= LIMITS.totalMinutes ? totalMinutes : null,
-    ingredients: toIngredients(ingredients),
-    ...toSteps(steps),
+    ingredients: toIngredients(underHeadings(ingredients, title)),
+    ...toSteps(underHeadings(steps, title)),
   }
 }
 
@@ -20,8 +22,8 @@ export function shorten(text, limit) {
   return `${kept}…`
 }
 
-function toIngredients(entries) {
-  return underHeadings(entries).map(({ text, section }) =>
+function toIngredients(items) {
+  return items.map(({ text, section }) =>
     toIngredient({ rawText: shorten(tidyIngredient(text), LIMITS.ingredientLineLength), section }),
   )
 }
@@ -34,8 +36,7 @@ function tidyIngredient(text) {
     .replace(/\(, */g, '(')
 }
 
-function toSteps(entries) {
-  const items = underHeadings(entries)
+function toSteps(items) {
   return {
     steps: items.map(item => shorten(item.text, LIMITS.stepLength)),
     stepSections: items
@@ -44,19 +45,21 @@ function toSteps(entries) {
   }
 }
 
-function underHeadings(entries) {
+function underHeadings(entries, title) {
   const items = []
   let section = null
   for (const { text, isHeading } of entries) {
-    if (isHeading) section = sectionTitle(text, items.length === 0)
+    if (isHeading) section = shorten(text.replace(/ ?[:：-]$/, ''), LIMITS.shortText) || null
     else items.push({ text, section })
   }
-  return items
+  const [first] = items
+  const coversAll = items.every(item => item.section === first.section)
+  const isIdle = first?.section && saysNothing(first.section, coversAll, title)
+  return isIdle ? items.map(item => (item.section === first.section ? { ...item, section: null } : item)) : items
 }
 
-// "Ingredients" above the whole list says nothing; "Ingredients for the sauce" does.
-function sectionTitle(text, isFirst) {
-  const title = text.replace(/ ?[:：]$/, '')
-  const isListLabel = isFirst && headingKind(title) && (!title.includes(' ') || /\d/.test(title))
-  return isListLabel ? null : shorten(title, LIMITS.shortText) || null
+// "Ingredients" says nothing, and nor does the recipe's name above a whole list. "Ingredients for the sauce" does.
+function saysNothing(heading, coversAll, title) {
+  if (headingKind(heading)) return coversAll || !heading.includes(' ') || hasNumber(heading)
+  return coversAll && likeness(wordsOf(heading), wordsOf(title)) > 0.8
 }

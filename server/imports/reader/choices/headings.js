@@ -1,38 +1,49 @@
 import { headingKind } from '../../../../domain/recipeWords/headings.js'
 import { likeness, wordsOf } from '../page/text.js'
+import { hasNumber, LONGEST_HEADING } from '../shown/lineKinds.js'
 
 const LEAST_LIKENESS = 0.5
 const LOOK_AHEAD = 40
 
 /** Marks the entries that are headings in all but name: "For the sauce:", or a line that the page shows as one. */
 export function markHeadings(entries, shownEntries = []) {
-  const keyOf = entry => wordsOf(entry.text).join('')
-  const shownHeadings = new Set(shownEntries.filter(entry => entry.isHeading).map(keyOf))
-  const shownItems = new Set(shownEntries.filter(entry => !entry.isHeading).map(keyOf))
-  const isShownAsHeading = entry => shownHeadings.has(keyOf(entry)) && !shownItems.has(keyOf(entry))
+  const shortOnes = shownEntries.filter(entry => entry.text.length <= LONGEST_HEADING)
+  const headings = new Set(shortOnes.filter(entry => entry.isHeading && !entry.isGuess).map(keyOf))
+  const items = new Set(headings.size > 0 ? shortOnes.filter(entry => !entry.isHeading).map(keyOf) : [])
+  const isShownAsHeading = entry => headings.size > 0 && headings.has(keyOf(entry)) && !items.has(keyOf(entry))
   const isHeading = entry =>
-    entry.text.length <= 60 &&
-    (/^\D+[:：]$/.test(entry.text) || isShownAsHeading(entry) || Boolean(headingKind(entry.text)))
-  return entries.map((entry, place) =>
-    place < entries.length - 1 && isHeading(entry) ? { ...entry, isHeading: true } : entry,
-  )
+    entry.text.length <= LONGEST_HEADING &&
+    !hasNumber(entry.text) &&
+    (/[:：]$/.test(entry.text) || isShownAsHeading(entry) || headingKind(entry.text) !== null)
+
+  const marked = entries.map(entry => ({ text: entry.text, isHeading: entry.isHeading || isHeading(entry) }))
+  // A heading with nothing under it would be lost, so it stays a line.
+  const headsNothing = place => !entries[place].isHeading && (marked[place + 1]?.isHeading ?? true)
+  return marked.map((entry, place) => (entry.isHeading && headsNothing(place) ? entries[place] : entry))
 }
 
 /** Gives a list from the page's data, which has no headings, those that the page shows above the same lines. */
-export function borrowHeadings(entries, shownEntries = []) {
-  if (entries.some(entry => entry.isHeading) || !shownEntries.some(entry => entry.isHeading)) return entries
+export function borrowHeadings(entries, shownEntries) {
+  if (entries.some(entry => entry.isHeading) || !shownEntries.slice(1).some(entry => entry.isHeading)) return entries
   const words = entries.map(entry => wordsOf(entry.text))
+  const keys = new Set(words.map(own => own.join('')))
   const headingAt = new Map()
   let next = 0
   for (const [place, shown] of shownEntries.entries()) {
     if (shown.isHeading) continue
     const shownWords = wordsOf(shown.text)
     const offset = words.slice(next, next + LOOK_AHEAD).findIndex(own => likeness(own, shownWords) >= LEAST_LIKENESS)
-    const heading = shownEntries[place - 1]?.isHeading && shownEntries[place - 1]
-    // Half of the headings would file lines under the wrong one.
-    if (heading && offset < 0) return entries
-    if (heading) headingAt.set(next + offset, heading)
+    const above = shownEntries[place - 1]
+    if (above?.isHeading && !keys.has(keyOf(above))) {
+      // With one heading missing, its lines would be filed under the one before.
+      if (offset < 0) return entries
+      headingAt.set(next + offset, above)
+    }
     next += offset + 1
   }
   return entries.flatMap((entry, place) => (headingAt.has(place) ? [headingAt.get(place), entry] : [entry]))
+}
+
+function keyOf(entry) {
+  return wordsOf(entry.text).join('')
 }

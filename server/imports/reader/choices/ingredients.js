@@ -1,6 +1,7 @@
-import { itemsOf } from '../lists.js'
+import { foldUnit } from '../../../../domain/ingredients/units.js'
+import { itemsOf, wordsOfList } from '../lists.js'
 import { shareAmong, shareOf, wordsOf } from '../page/text.js'
-import { hasMeasure, hasNumber, startsWithAmount } from '../shown/lineKinds.js'
+import { hasLetter, hasMeasure, hasNumber, startsWithAmount } from '../shown/lineKinds.js'
 import { borrowHeadings, markHeadings } from './headings.js'
 
 // UTF-8 that the site's own software once took for Latin-1.
@@ -10,20 +11,21 @@ const GARBLED = /[ÂÃ][\s\u0080-\u00bf]|â€/
 export function chooseIngredients(stated, shown) {
   const entries = markHeadings(withoutSecondCopy(stated), shown?.entries)
   if (!shown) return entries
-  const comparison = compare(itemsOf(entries), itemsOf(shown.entries))
+  const comparison = compare(entries, shown)
   return FAULTS.some(hasFault => hasFault(comparison)) ? shown.entries : borrowHeadings(entries, shown.entries)
 }
 
-const FAULTS = [isStub, lacksAmounts, isRunTogether, isCutShort, hasStrayLines, isGarbled]
+const FAULTS = [isStub, lacksAmounts, isRunTogether, isCutShort, isWordedOtherwise, hasStrayLines, isGarbled]
 
-function compare(data, page) {
-  const foodWords = lines => wordsOf(lines.join(' ')).filter(word => !hasNumber(word))
-  const [dataWords, pageWords] = [foodWords(data), foodWords(page)]
+// `onPage` is the share of the data's words that the page's list has too; `inData` is the reverse.
+function compare(entries, shown) {
+  const [dataWords, pageWords] = [entries, shown.entries].map(list => wordsOfList(list).filter(hasLetter))
   return {
-    data,
-    page,
+    data: itemsOf(entries),
+    page: itemsOf(shown.entries),
     onPage: shareAmong(dataWords, new Set(pageWords)),
     inData: shareAmong(pageWords, new Set(dataWords)),
+    isPluginCard: shown.isPluginCard,
   }
 }
 
@@ -48,6 +50,19 @@ function isRunTogether({ data, page, onPage, inData }) {
 function isCutShort({ data, page, onPage, inData }) {
   const measured = lines => new Set(lines.filter(hasMeasure)).size
   return onPage >= 0.9 && inData < 0.85 && page.length > data.length && measured(page) >= measured(data) + 2
+}
+
+// The page has been edited since, or the data drops notes and second measures. Not so with a plugin, which writes its
+// card and its data from one record and punctuates the data better.
+function isWordedOtherwise({ data, page, onPage, isPluginCard }) {
+  if (isPluginCard || onPage < 0.7 || page.length !== data.length) return false
+  const differs = place => {
+    if (page[place] === data[place] || !startsWithAmount(page[place])) return false
+    const [own, shown] = [data[place], page[place]].map(wordsOf)
+    const isNew = among => word => hasLetter(word) && !among.includes(word) && !foldUnit(word)
+    return shown.length >= own.length + 2 || shown.some(isNew(own)) || own.some(isNew(shown))
+  }
+  return shareOf([...data.keys()], differs) >= 0.4
 }
 
 function hasStrayLines({ data, page, onPage, inData }) {

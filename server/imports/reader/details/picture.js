@@ -1,14 +1,19 @@
+import { decodeHTMLAttribute } from 'entities'
 import { LIMITS } from '../../../../domain/limits.js'
 import { metaContent } from '../page/elements.js'
 
 const NARROWEST_PHOTO = 300
+const NARROWEST_FULL_SIZE = 700
+const WIDTH_IN_NAME = /(?:[-_/](?=\d{2,4}x\d{2,4}\b)|[?&](?:w|width|resize|fit)=)(\d+)/
 const NOT_A_PHOTO = /logo|icon|avatar|placeholder|\.(?:svg|gif)(?:\?|$)/i
 
 /** The address of the picture that the data names, else the one for sharing, else the first photo under the title. */
 export function findPicture(page, stated, url) {
   const usable = addresses => addresses.map(address => absolute(address, url)).find(Boolean)
   const shared = () => [metaContent(page, 'og:image'), metaContent(page, 'twitter:image')]
-  return usable(stated.pictures) ?? usable(shared()) ?? usable(photosUnderTitle(page)) ?? null
+  const isThumbnail = address => Number(address.match(WIDTH_IN_NAME)?.[1]) < NARROWEST_FULL_SIZE
+  const fullSize = stated.pictures.filter(address => !isThumbnail(address))
+  return usable(fullSize) ?? usable(shared()) ?? usable(stated.pictures) ?? usable(photosUnderTitle(page)) ?? null
 }
 
 function photosUnderTitle(page) {
@@ -21,7 +26,7 @@ function photosUnderTitle(page) {
 }
 
 function absolute(address, base) {
-  if (!address?.trim() || address.includes('#') || !URL.canParse(address, base)) return null
-  const { protocol, href } = new URL(address.replaceAll('&amp;', '&'), base)
+  if (!address?.trim() || /(?<!&)#/.test(address) || !URL.canParse(address, base)) return null
+  const { protocol, href } = new URL(decodeHTMLAttribute(address), base)
   return /^https?:$/.test(protocol) && href.length <= LIMITS.url ? href : null
 }

@@ -1,8 +1,7 @@
 import { tidy } from './text.js'
 
-export function linesOf(page, element) {
-  return page.lines.slice(element.firstLine, element.endLine)
-}
+const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6']
+export const NO_HEADING = 7
 
 /** An element's own text, line by line, even where it covers only part of a line. */
 export function textsOf(page, element) {
@@ -31,9 +30,9 @@ export function spans(element, line) {
   return element.firstLine <= line.index && line.index < element.endLine
 }
 
-/** 1 for <h1> to 6 for <h6>; 7 for any other line. */
+/** 1 for a line in an <h1> to 6 for one in an <h6>; NO_HEADING ranks below them all. */
 export function headingRank(line) {
-  return Number(line.block.tag.match(/^h(\d)$/)?.[1] ?? 7)
+  return HEADING_TAGS.indexOf(line.block.tag) + 1 || NO_HEADING
 }
 
 export function listItemOf(line) {

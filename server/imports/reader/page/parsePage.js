@@ -1,119 +1,93 @@
+import { decodeHTML } from 'entities'
 import { Parser } from 'htmlparser2'
+import { ImportFailure } from '../../ImportFailure.js'
+import { BLOCK_TAGS, BOLD_TAGS, hidesItself, leadsAway, namesOf, stacksUnder, UNSHOWN_TAGS } from './markup.js'
 import { tidy } from './text.js'
 
-const MAX_DEPTH = 500
-
-const tagSet = names => new Set(names.split(/\s+/))
-const BLOCKS = tagSet(`address article aside blockquote body br caption dd details div dl dt fieldset figcaption figure
-  footer form h1 h2 h3 h4 h5 h6 header hr legend li main nav ol p pre section summary table tbody td th thead tr ul`)
-const UNSHOWN = tagSet('audio canvas iframe noscript script select style svg textarea title video')
-const UNSHOWN_CLASS = /sr-only|screen-?reader|visually-?hidden|tooltip-(?:content|text)|material-(?:icons|symbols)/i
-const STACKED_CLASS = /(?:ingredient|instruction|step|item|block)(?:\s|$)/i
-const BOLD = tagSet('b strong u')
+// Browsers stop nesting at about this depth too.
+const MAX_DEPTH = 512
+const MAX_ELEMENTS = 200_000
 
 /**
  * A page as the reader needs it: `lines` of text as a browser would break them, and `elements` in document order.
- * Each line knows its block element; each element knows its parent and the lines and text that it spans.
+ * A line knows its `block` and the smallest `element` that holds its words. An element knows its `parent`, and which
+ * lines and `pieces` of text it spans. Attributes and the `source` of scripts keep their entities.
  */
 export function parsePage(html) {
   const builder = new PageBuilder()
-  new Parser(builder).end(html)
-  return builder.finish()
+  new Parser(builder, { decodeEntities: false, detachStrings: false }).end(html)
+  return builder.page
 }
 
-export class TooDeep extends Error {}
-
 class PageBuilder {
-  root = { tag: 'root', attributes: {}, names: '', parent: null, depth: 0, firstLine: 0, firstPiece: 0, isShown: true }
   page = { elements: [], lines: [], pieces: [] }
-  current = Object.assign(this.root, { block: this.root })
+  current = createRoot()
   justClosed = null
   line = null
 
   onopentag(tag, attributes) {
-    const parent = this.current
-    if (parent.depth >= MAX_DEPTH) throw new TooDeep()
-    const isBlock = BLOCKS.has(tag)
-    const names = `${attributes.class ?? ''} ${attributes.id ?? ''} ${attributes['data-testid'] ?? ''}`
-    const isHidden =
-      'hidden' in attributes || /display: ?none/.test(attributes.style ?? '') || UNSHOWN_CLASS.test(names)
-    if (isBlock || this.startsNextItem(tag, attributes)) this.breakLine()
-    else if (this.standsApart(tag, attributes)) this.write(' ')
-    const element = {
-      tag,
-      attributes,
-      names,
-      parent,
-      depth: parent.depth + 1,
-      block: parent.block,
-      isShown: parent.isShown && !UNSHOWN.has(tag) && (isBlock || !isHidden),
-      isHidden: parent.isHidden || isHidden,
-      isBold: parent.isBold || BOLD.has(tag),
-      isLink: parent.isLink || (tag === 'a' && 'href' in attributes),
-      isControl: parent.isControl || tag === 'button',
-      firstLine: this.page.lines.length,
-      endLine: 0,
-      firstPiece: this.page.pieces.length,
-      endPiece: 0,
-      source: '',
+    if (this.current.depth >= MAX_DEPTH || this.page.elements.length >= MAX_ELEMENTS) {
+      throw new ImportFailure('too_large', { message: 'The page is too complex to read.' })
     }
-    if (isBlock) element.block = element
-    this.page.elements.push(element)
-    this.current = element
+    if (BLOCK_TAGS.has(tag)) this.breakLine()
+    else if (this.line) this.separateInline(tag, attributes)
+    this.current = createElement(tag, attributes, this.current, this.page)
+    this.page.elements.push(this.current)
     this.justClosed = null
   }
 
-  ontext(text) {
-    const element = this.current
-    if (!element.isShown) {
-      element.source += text
-    } else if (element.block.tag === 'pre') {
-      for (const part of text.split(/(\n)/)) part === '\n' ? this.breakLine() : this.write(part)
+  ontext(source) {
+    if (!this.current.isShown) {
+      this.current.source += source
+    } else if (this.current.block.tag === 'pre') {
+      for (const row of source.split('\n')) this.writeRow(decodeHTML(row))
     } else {
-      this.write(text)
+      this.write(source.includes('&') ? decodeHTML(source) : source)
     }
   }
 
   onclosetag() {
     const element = this.current
-    if (element === this.root) return
     if (element.block === element) this.breakLine()
     element.endLine = this.page.lines.length + (this.line ? 1 : 0)
     element.endPiece = this.page.pieces.length
-    this.current = element.parent
+    this.current = element.parent ?? element
     this.justClosed = element
   }
 
-  // Some lists are nothing but a row of like <span>s or <label>s, which a style sheet stacks.
-  startsNextItem(tag, attributes) {
-    const last = this.justClosed
-    if (last?.tag !== tag || last.attributes.class !== attributes.class) return false
-    return tag === 'label' || STACKED_CLASS.test(attributes.class ?? attributes.itemprop ?? '')
+  onend() {
+    this.onclosetag()
   }
 
   // Styles, not spaces, separate <span class="amount">2</span><span class="unit">cups</span>, and 1<sup>1</sup>/2.
-  standsApart(tag, attributes) {
-    return (
-      this.line &&
-      (tag === 'sup' ||
-        (this.justClosed &&
-          (attributes.class || this.justClosed.attributes.class || /\d/.test(this.page.pieces.at(-1)?.at(-1)))))
-    )
+  separateInline(tag, attributes) {
+    const previous = this.justClosed
+    if (previous && stacksUnder(previous, tag, attributes)) return this.breakLine()
+    const isStyled = previous && (attributes.class || previous.attributes.class)
+    if (isStyled || ((previous || tag === 'sup') && this.endsInDigit())) this.append(' ')
   }
 
   write(text) {
-    if (this.justClosed && /\d/.test(this.page.pieces.at(-1)?.at(-1)) && /^\p{L}/u.test(text)) this.write(' ')
-    if (/\S/.test(text)) this.justClosed = null
-    else if (!this.line) return
-    const { block, isBold, isLink, isControl } = this.current
-    this.line ??= { text: '', index: this.page.lines.length, element: this.current, block, isBold, isLink, isControl }
+    if (!/\S/.test(text)) return this.line && this.append(' ')
+    if (this.justClosed && this.line && this.endsInDigit() && /^\p{L}/u.test(text)) this.append(' ')
+    this.justClosed = null
+    this.line ??= createLine(this.page.lines.length, this.current)
+    this.append(text)
+    if (this.line.element !== this.current && /[\p{L}\d]/u.test(text)) widenLine(this.line, this.current)
+  }
+
+  writeRow(text) {
+    this.write(text)
+    this.breakLine()
+  }
+
+  append(text) {
     this.line.text += text
     this.page.pieces.push(text)
-    if (!/[\p{L}\d]/u.test(text)) return
-    while (this.line.element.endPiece > 0) this.line.element = this.line.element.parent
-    this.line.isBold &&= isBold
-    this.line.isLink &&= isLink
-    this.line.isControl &&= isControl
+  }
+
+  endsInDigit() {
+    return /\d/.test(this.page.pieces.at(-1).at(-1))
   }
 
   breakLine() {
@@ -123,10 +97,50 @@ class PageBuilder {
     this.page.pieces.push(null)
     this.line = null
   }
+}
 
-  finish() {
-    this.breakLine()
-    Object.assign(this.root, { endLine: this.page.lines.length, endPiece: this.page.pieces.length })
-    return this.page
+function createRoot() {
+  const root = createElement('body', {}, { depth: -1, isShown: true }, { lines: [], pieces: [] })
+  root.parent = null
+  return root
+}
+
+function createElement(tag, attributes, parent, page) {
+  const names = namesOf(attributes)
+  const isBlock = BLOCK_TAGS.has(tag)
+  const isHidden = hidesItself(attributes, names)
+  const element = {
+    tag,
+    attributes,
+    names,
+    parent,
+    depth: parent.depth + 1,
+    block: parent.block,
+    // A hidden block is often a closed tab, so it is read; hidden words within a line are not.
+    isShown: parent.isShown && !UNSHOWN_TAGS.has(tag) && (isBlock || !isHidden),
+    isHidden: parent.isHidden || isHidden,
+    isBold: parent.isBold || BOLD_TAGS.has(tag),
+    isLink: parent.isLink || leadsAway(tag, attributes),
+    isControl: parent.isControl || tag === 'button',
+    firstLine: page.lines.length,
+    endLine: 0,
+    firstPiece: page.pieces.length,
+    endPiece: 0,
+    source: '',
   }
+  if (isBlock) element.block = element
+  return element
+}
+
+function createLine(index, element) {
+  const { block, isBold, isLink, isControl } = element
+  return { text: '', index, element, block, isBold, isLink, isControl }
+}
+
+// A line is bold, a link or a control only if all of its words are.
+function widenLine(line, element) {
+  while (line.element.endPiece > 0) line.element = line.element.parent
+  line.isBold &&= element.isBold
+  line.isLink &&= element.isLink
+  line.isControl &&= element.isControl
 }

@@ -1,53 +1,63 @@
 import { foldUnit } from '../../../../domain/ingredients/units.js'
-import { closest, headingRank, lineCount, shapeOf } from '../page/elements.js'
+import { closest, headingRank, lineCount, NO_HEADING, shapeOf } from '../page/elements.js'
 import { AMOUNT_NAMES } from '../words/classNames.js'
 import { hasNumber, startsWithAmount } from './lineKinds.js'
 
 const MOST_CELLS = 5
+const LONGEST_AMOUNT = 24
 const BARE_AMOUNT = /^[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ .,/⁄–-]*(\p{L}*)\.? ?(?:\([^()]*\))?$/u
 
-/** Joins the cells of each ingredient ("200 g" | "flour") into one row: a line with the `element` that holds it all. */
+/**
+ * Joins the cells of each ingredient ("200 g" | "flour") into a row. A row is a line that also has a `holder`, the
+ * element made for that ingredient, and its `lastCell`.
+ */
 export function joinCells(lines) {
-  const rowShapes = new Set(lines.filter(isAmountCell).map(holderOf).filter(Boolean).map(shapeOf))
-  const isRow = element => element.tag === 'li' || element.tag === 'tr' || rowShapes.has(shapeOf(element))
+  const holderShapes = new Set(
+    lines
+      .filter(isAmountCell)
+      .flatMap(line => holderOfCells(line) ?? [])
+      .map(shapeOf),
+  )
+  const isHolder = element => element.tag === 'li' || element.tag === 'tr' || holderShapes.has(shapeOf(element))
   const rows = []
   for (const line of lines) {
-    const holder = closest(line.block, element => lineCount(element) > MOST_CELLS || isRow(element))
-    const row = holder && lineCount(holder) <= MOST_CELLS ? holder : line.block
+    const holder = smallAncestor(line, isHolder) ?? line.block
     const last = rows.at(-1)
-    if (last && continuesRow(last, line, row))
-      Object.assign(last, {
-        text: `${last.text} ${line.text}`,
-        isBold: false,
-        isJoined: true,
-        isLink: last.isLink && line.isLink,
-        end: line.index,
-      })
-    else rows.push({ ...line, row, end: line.index })
+    if (last && continuesRow(last, line, holder)) rows[rows.length - 1] = joined(last, line)
+    else rows.push({ ...line, holder, lastCell: line, isJoined: false })
   }
   return rows
 }
 
-function continuesRow(last, line, row) {
-  if (headingRank(last) < 7 && !isAmountCell(last)) return false
-  if (last.row !== row)
-    return isAmountCell(last) && !isAmountCell(line) && headingRank(line) === 7 && lineCount(last.row) !== 2
-  const isBreakInText = last.block === line.block
-  if (isAmountCell(last)) return !isBreakInText || !startsWithAmount(line.text)
-  return isBreakInText ? isAmountCell(line) : !(startsWithAmount(last.text) && startsWithAmount(line.text))
+function joined(row, line) {
+  const text = `${row.text} ${line.text}`
+  return { ...row, text, lastCell: line, isJoined: true, isLink: row.isLink && line.isLink }
+}
+
+function continuesRow(row, line, holder) {
+  const awaitsFood = isAmountCell(row)
+  if (headingRank(row) < NO_HEADING && !awaitsFood) return false
+  if (row.holder !== holder) return awaitsFood && isFoodCell(line) && lineCount(row.holder) !== 2
+  const isLineBreak = row.block === line.block
+  if (isLineBreak) return awaitsFood ? !startsWithAmount(line.text) : isAmountCell(line)
+  return awaitsFood || !(startsWithAmount(row.text) && startsWithAmount(line.text))
 }
 
 function isAmountCell(line) {
-  if (line.text.length > 24) return false
-  const word = line.text.match(BARE_AMOUNT)?.[1]
-  return (
-    word === '' ||
-    Boolean(word && foldUnit(word)) ||
-    (!line.isJoined && hasNumber(line.text) && AMOUNT_NAMES.test(line.element.names))
-  )
+  if (line.text.length > LONGEST_AMOUNT || !hasNumber(line.text)) return false
+  const unit = line.text.match(BARE_AMOUNT)?.[1]
+  return unit === '' || Boolean(unit && foldUnit(unit)) || (!line.isJoined && AMOUNT_NAMES.test(line.element.names))
 }
 
-function holderOf(line) {
-  const holder = closest(line.block, element => lineCount(element) > 1)
-  return holder && lineCount(holder) <= MOST_CELLS ? holder : null
+function isFoodCell(line) {
+  return !isAmountCell(line) && headingRank(line) === NO_HEADING
+}
+
+function holderOfCells(line) {
+  return smallAncestor(line, element => lineCount(element) > 1)
+}
+
+function smallAncestor(line, test) {
+  const found = closest(line.block, element => lineCount(element) > MOST_CELLS || test(element))
+  return found && lineCount(found) <= MOST_CELLS ? found : null
 }

@@ -1,11 +1,11 @@
-import { closest, headingRank, lineCount } from '../page/elements.js'
-import { COMMENT_NAMES } from '../words/classNames.js'
-import { isAside, partOpenedBy } from './lineKinds.js'
+import { headingRank, lineCount, listItemOf, NO_HEADING } from '../page/elements.js'
+import { isAside, isOutsideContent, partOpenedBy } from './landmarks.js'
 
-const MOST_STRETCHES = 40
+// These two keep the work in proportion to the page, whatever it holds.
+const MOST_STRETCHES = 30
 const LONGEST_STRETCH = 700
 
-// A stretch is a run of lines that may hold one list of a recipe: `{lines, heading, foundBy}`.
+// A stretch is a run of lines that may hold one of a recipe's lists: `{lines, heading, foundBy}`.
 
 /** The lines after each heading that announces `part`. */
 export function stretchesUnderHeadings(page, part) {
@@ -15,49 +15,71 @@ export function stretchesUnderHeadings(page, part) {
     .map(heading => stretchOf(page, { from: heading.index + 1, part, heading, foundBy: 'heading' }))
 }
 
-/** The lines of each element, or row of neighbouring elements, whose class or id matches `names`. */
+/** The lines of each element, or row of like elements, whose class or id matches `names`. */
 export function stretchesInNamedElements(page, part, names) {
-  const ranges = []
-  const lastAtDepth = new Map()
-  for (const element of page.elements) {
-    if (lineCount(element) === 0 || element.tag === 'body' || !names.test(element.names)) continue
-    const last = lastAtDepth.get(element.depth)
-    if (last?.names === element.names && element.firstLine - last.to <= 2) {
-      last.to = element.endLine
-    } else {
-      ranges.push({ from: element.firstLine, to: element.endLine, names: element.names })
-      lastAtDepth.set(element.depth, ranges.at(-1))
-    }
-  }
-  return ranges
+  const named = page.elements.filter(
+    element => lineCount(element) > 0 && element.tag !== 'body' && names.test(element.names),
+  )
+  const ranges = new Map(joinNeighbours(named).map(range => [`${range.from} ${range.to}`, range]))
+  return [...ranges.values()]
     .filter(({ from, to }) => (part === 'steps' || to - from > 1) && !isOutsideContent(page.lines[from]))
     .sort((a, b) => b.to - b.from - (a.to - a.from))
     .slice(0, MOST_STRETCHES)
     .map(({ from, to }) => stretchOf(page, { from, to, part, foundBy: 'name' }))
 }
 
+export function stretchesInOrderedLists(page) {
+  return page.elements
+    .filter(
+      element => element.tag === 'ol' && lineCount(element) > 1 && !isOutsideContent(page.lines[element.firstLine]),
+    )
+    .slice(0, MOST_STRETCHES)
+    .map(list => stretchOf(page, { from: list.firstLine, to: list.endLine, part: 'steps', foundBy: 'order' }))
+}
+
 /** The lines from `from` up to the heading of another part, without the asides among them. */
 export function stretchOf(page, { from, to = Infinity, part, heading = null, foundBy }) {
   const lines = []
   const anchor = heading ?? page.lines[from]
+  let resumeAt = from
   for (const line of page.lines.slice(from, Math.min(to, from + LONGEST_STRETCH))) {
     const opens = partOpenedBy(line)
-    const aside = isAside(line, anchor, part)
-    if (opens && opens !== part && endsStretch(line, { aside, hasBegun: lines.length > 0, foundBy })) break
-    if (!aside && !(opens && lines.length === 0)) lines.push(line)
+    if (line.index < resumeAt || (opens === part && lines.length === 0)) continue
+    if (!opens || opens === part) {
+      if (!isAside(line, anchor, part)) lines.push(line)
+    } else if (listItemOf(line)?.firstLine < line.index) {
+      // A tip within a step runs to the end of that step.
+      if (opens === 'notes') resumeAt = listItemOf(line).endLine
+    } else if (lines.length > 0 || !isPassable(line, anchor)) {
+      break
+    }
   }
   return { lines, heading, foundBy }
 }
 
-// A tip inside a step ends nothing, and neither does the label of a neighbouring tab.
-function endsStretch(line, { aside, hasBegun, foundBy }) {
-  if (!hasBegun) return headingRank(line) < 7 && !aside && (foundBy === 'heading' || partOpenedBy(line) !== 'other')
-  return !closest(
-    line.block,
-    element => element.tag === 'li' && lineCount(element) > 1 && element.firstLine < line.index,
-  )
+/** Several ways of looking often give the same lines. The last way is kept. */
+export function distinct(stretches) {
+  const keyOf = ({ lines }) => `${lines[0]?.index} ${lines.length}`
+  return [...new Map(stretches.map(stretch => [keyOf(stretch), stretch])).values()]
 }
 
-export function isOutsideContent(line) {
-  return Boolean(closest(line.block, element => element.tag === 'nav' || COMMENT_NAMES.test(element.names)))
+// Between a tab's label and its content stand the labels of the other tabs.
+function isPassable(line, anchor) {
+  return headingRank(line) === NO_HEADING || isAside(line, anchor)
+}
+
+// A heading or two may stand between like elements.
+function joinNeighbours(elements) {
+  const ranges = []
+  const lastAtDepth = new Map()
+  for (const { depth, firstLine, endLine, attributes } of elements) {
+    const last = lastAtDepth.get(depth)
+    if (last && last.class === attributes.class && firstLine - last.to <= 2) {
+      last.to = endLine
+    } else {
+      ranges.push({ from: firstLine, to: endLine, class: attributes.class })
+      lastAtDepth.set(depth, ranges.at(-1))
+    }
+  }
+  return ranges
 }

@@ -31,7 +31,7 @@ function typeOf({ attributes }) {
 }
 
 function isScope(element) {
-  return 'itemscope' in element.attributes || typeOf(element) !== undefined
+  return element.attributes.itemscope !== undefined || typeOf(element) !== undefined
 }
 
 function valueOf(page, element, property) {

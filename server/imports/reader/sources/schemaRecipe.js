@@ -8,7 +8,7 @@ export function isOfType(node, type) {
 
 /** What a schema.org Recipe states, whether it came as JSON-LD or as microdata. */
 export function readSchemaRecipe(node) {
-  const recipe = Object.fromEntries(Object.entries(node).map(([key, value]) => [key.toLowerCase(), value]))
+  const recipe = withLowerCaseKeys(node)
   return {
     title: textOf(recipe.name) || textOf(recipe.headline),
     url: addressesOf([recipe.url, recipe.mainentityofpage])[0],
@@ -40,7 +40,7 @@ function stepsOf(value, depth = 0) {
   if (depth > DEEPEST_NESTING) return []
   return listOf(value).flatMap(item => {
     if (typeof item !== 'object') return linesOfMarkup(String(item)).map(text => ({ text }))
-    const parts = stepsOf(item.itemListElement ?? item.steps ?? item.item, depth + 1)
+    const parts = stepsOf(withLowerCaseKeys(item).itemlistelement ?? item.steps ?? item.item, depth + 1)
     const name = textOf(item.name)
     if (parts.length > 0) return name ? [{ text: name, isHeading: true }, ...parts] : parts
     return stepsOf(item.text || item.description || item.name, depth + 1)
@@ -65,6 +65,10 @@ function textOf(value) {
 
 function listOf(value) {
   return [value].flat(DEEPEST_NESTING).filter(item => item !== null && item !== undefined && item !== '')
+}
+
+function withLowerCaseKeys(node) {
+  return Object.fromEntries(Object.entries(node).map(([key, value]) => [key.toLowerCase(), value]))
 }
 
 function lastSegment(name) {

@@ -5,6 +5,8 @@ export const INGREDIENT_NAMES = /ingredi|zutat|skladnik|ainekset|hozzaval|malzem
 export const STEP_NAMES =
   /instructi|direction|method|prepara[tczi]|(?<![a-z])steps?(?![a-z])|recipe-?steps?|procedure|zubereitung|bereiding|etape/i
 
+export const PLUGIN_NAMES = /wprm-|tasty-recipes|mv-create|wpzoom|wpurp|easyrecipe|zlrecipe/
+
 export const HEADING_NAMES = /(?:title|head(?:er|ing|line)?|group-?name|subtitle)(?:\s|$)/i
 
 export const AMOUNT_NAMES = /amount|quantit|qty|measure|menge|unit(?:\s|$)/i

@@ -17,7 +17,7 @@ export const CLOSING_HEADING = new RegExp(
     equipment, special equipment, tools, utensils, you may also, you might also, related, more recipes, more from,
     similar recipes, comments, reviews, leave a, share, did you, have you, tried this, rate this, faq, faqs,
     frequently asked, video, watch, tags, per serving, nutrition, nutritional, about the author, serving suggestions,
-    see also, ustensile, utensilien, kommentare, ähnliche, weitere, keukenspullen, reacties, ustensiles, matériel, commentaires,
+    see also, ustensile, materiaal, utensilien, kommentare, ähnliche, weitere, keukenspullen, reacties, ustensiles, matériel, commentaires,
     voir aussi, utensilios, comentarios, commenti, kommentarer, komentarze`)}(?!\\p{L})`,
   'u',
 )
@@ -44,36 +44,34 @@ export const NUTRIENT = new RegExp(
   `^[\\d .,mg]*${anyOf(`
     calories, energy, carbs, carbohydrates, carbohydrate, total carbohydrate, total carbohydrates, protein, fat, total fat,
     saturated fat, saturates, fibre, fiber, dietary fiber, sugars, cholesterol, sodium, calcium, iron, potassium, magnesium,
-    zinc, vitamin \\w+, kalorien, energie, kohlenhydrate, fett, ballaststoffe, koolhydraten, eiwitten, vet, vezels, glucides,
+    zinc, vitamin \\w+, kalorien, energie, kohlenhydrate, fett, ballaststoffe, koolhydraten, vet, vezels, glucides,
     protéines, lipides, matières grasses, fibres, calorías, proteínas, grasas, carboidratos, carboidrati, proteine, grassi,
-    kolhydrater, 炭水化物, 脂質, たんぱく質`)}(?: ?[:(\\d]|$)|\\d ?(?:kcal|kj)(?![a-z])|^kcal`,
+    kolhydrater, 炭水化物, 脂質, たんぱく質`)}(?: ?[:(\\d]|$)|\\d ?(?:kcals?|kj)(?![a-z])|^kcal`,
 )
 
 /** Words that nearly every method has, for telling steps without a heading from other prose. */
 export const COOKING_WORD = new RegExp(
-  `(?<![a-z])${anyOf(`
+  wholeWords(`
     add, bake, beat, blend, boil, chop, combine, cook, drain, fry, heat, melt, mix, place, pour, preheat, roast, season,
     serve, shake, simmer, slice, spread, sprinkle, stir, whisk, minutes, minuten, minutos, minuti, minuter, minutter, minut,
     perc, минут, oven, ofen, backofen, horno, forno, ugn, ovn, geben, schneiden, mischen, verrühren, voeg, meng, snijd,
     ajouter, ajoutez, mélanger, mélangez, cuire, añade, añadir, mezcla, mezclar, adicione, misture, aggiungete, mescolate,
-    blanda, tilsett, dodaj`)}(?![a-z])`,
+    blanda, tilsett, dodaj`),
 )
 
-export const TOTAL_TIME = new RegExp(
-  `(?<![a-z])${anyOf(`
-    total time, total, ready in, time, takes, gesamtzeit, totale tijd, temps total, tiempo total, tempo total, tempo totale,
-    total tid, tid, czas`)}(?![a-z])`,
-)
+export const TOTAL_TIME = wholeWords(`
+  total time, total, ready in, time, takes, gesamtzeit, totale tijd, temps total, tiempo total, tempo total, tempo totale,
+  total tid, tid, czas`)
 
-export const PREPARATION_TIME = new RegExp(
-  `(?<![a-z])${anyOf(`
-    prep time, preparation time, prep, preparation, active time, hands-on time, arbeitszeit, vorbereitungszeit,
-    zubereitungszeit, voorbereidingstijd, bereidingstijd, temps de préparation, tiempo de preparación, tempo de preparo,
-    preparazione`)}(?![a-z])`,
-)
+export const PREPARATION_TIME = wholeWords(`
+  prep time, preparation time, prep, preparation, active time, hands-on time, arbeitszeit, vorbereitungszeit,
+  zubereitungszeit, voorbereidingstijd, bereidingstijd, temps de préparation, tiempo de preparación, tempo de preparo,
+  preparazione`)
 
-export const COOKING_TIME = new RegExp(
-  `(?<![a-z])${anyOf(`
-    cook time, cooking time, bake time, baking time, cook, cooking, kochzeit, backzeit, kooktijd, oventijd,
-    temps de cuisson, cuisson, tiempo de cocción, cottura`)}(?![a-z])`,
-)
+export const COOKING_TIME = wholeWords(`
+  cook time, cooking time, bake time, baking time, cook, cooking, kochzeit, backzeit, kooktijd, oventijd,
+  temps de cuisson, cuisson, tiempo de cocción, cottura`)
+
+function wholeWords(list) {
+  return `(?<![a-z])${anyOf(list)}(?![a-z])`
+}
