@@ -13,9 +13,10 @@ const TAB_BAR_CLEARANCE = theme.size.tabBar + theme.size.plus
 
 /**
  * The frame of every screen: header, sync status, content, and a `footer` that stays in view above the keyboard.
- * `wayOut` is 'back' or 'close'. The content scrolls itself, as a ScrollBody or a list padded by useBottomClearance.
+ * A `band` continues the header. `wayOut` is 'back' or 'close'. The content scrolls itself, as
+ * a ScrollBody or a list padded by useBottomClearance.
  */
-export default function Screen({ title, wayOut, actions, footer, isWide, children }) {
+export default function Screen({ title, wayOut, actions, band, footer, isWide, children }) {
   const { bottom, left, right } = useSafeAreaInsets()
   const isTab = useContext(BottomTabBarHeightContext) !== undefined
   const clearance = footer ? theme.space.gutter : bottom + (isTab ? TAB_BAR_CLEARANCE : theme.space.lg)
@@ -23,6 +24,7 @@ export default function Screen({ title, wayOut, actions, footer, isWide, childre
   return (
     <KeyboardAvoidingView behavior='padding' style={styles.screen}>
       <ScreenHeader title={title} wayOut={wayOut} actions={actions} />
+      {band}
       <SyncStatus />
       <View style={[styles.content, !isWide && column, { paddingLeft: left, paddingRight: right }]}>
         <BottomClearance value={clearance}>{children}</BottomClearance>
