@@ -1,3 +1,4 @@
+import { searchWordsOf } from '../../domain/recipeSearch'
 import { compareText, foldText } from '../../domain/text'
 import newId from '../platform/newId'
 import makeStore from './makeStore'
@@ -32,6 +33,20 @@ export default class CollectionStore {
 
   find(id) {
     return this.all.find(collection => collection.id === id) ?? null
+  }
+
+  /** Those that match by name, or hold a recipe that does. */
+  search(query) {
+    const words = searchWordsOf(query)
+    return this.all.filter(
+      ({ name, recipes }) =>
+        words.every(word => foldText(name).includes(word)) || this.#recipes.search(query, recipes).length > 0,
+    )
+  }
+
+  holding(recipe) {
+    const ids = this.#recipes.mine(recipe)?.collectionIds ?? []
+    return this.all.filter(collection => ids.includes(collection.id))
   }
 
   /** Returns the new collection's id. */

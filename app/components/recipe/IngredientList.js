@@ -1,0 +1,45 @@
+import { Fragment } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { theme } from '../../style/theme'
+import ServingsStepper from '../core/ServingsStepper'
+import Text from '../core/Text'
+import GroupHeading from './GroupHeading'
+import IngredientText from './IngredientText'
+import PartHeading from './PartHeading'
+
+/** A recipe's ingredients at `servings`, under their headings, with the stepper that changes them. */
+export default function IngredientList({ recipe: { ingredients, baseServings }, servings, onServings, isLarge }) {
+  return (
+    <View testID='ingredients'>
+      <PartHeading title='Ingredients'>
+        <ServingsStepper servings={servings} onChange={onServings} />
+      </PartHeading>
+      {ingredients.length === 0 && <Text color='olive'>No ingredients are listed.</Text>}
+      {ingredients.map((ingredient, index) => {
+        const startsGroup = (ingredient.section ?? null) !== (ingredients[index - 1]?.section ?? null)
+        return (
+          <Fragment key={index}>
+            {startsGroup &&
+              (ingredient.section ? (
+                <GroupHeading title={ingredient.section} isLarge={isLarge} />
+              ) : (
+                <View style={styles.endOfGroup} />
+              ))}
+            <IngredientText
+              ingredient={ingredient}
+              factor={servings / baseServings}
+              variant={isLarge ? 'large' : 'body'}
+              style={styles.line}
+            />
+          </Fragment>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: theme.space.sm, borderBottomWidth: 1, borderBottomColor: theme.colors.cream },
+  endOfGroup: { height: theme.space.lg },
+})

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native'
+
+import { theme } from '../../style/theme'
+import Text from '../core/Text'
+
+export default function StepText({ number, text, isLarge, style }) {
+  const variant = isLarge ? 'large' : 'body'
+  const { lineHeight } = theme.type[variant]
+
+  return (
+    <View style={[styles.step, style]}>
+      <Text variant={isLarge ? 'title' : 'name'} color='brick' style={{ lineHeight, minWidth: lineHeight }}>
+        {number}
+      </Text>
+      <Text variant={variant} style={styles.words}>
+        {text}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: theme.space.xs },
+  words: { flex: 1 },
+})

@@ -1,0 +1,59 @@
+import { useKeepAwake } from 'expo-keep-awake'
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import Pending from '../../components/core/Pending'
+import Screen from '../../components/core/Screen'
+import ScrollBody from '../../components/core/ScrollBody'
+import IngredientList from '../../components/recipe/IngredientList'
+import StepList from '../../components/recipe/StepList'
+import useChosenServings from '../../hooks/useChosenServings'
+import useRecipe from '../../hooks/useRecipe'
+import { theme } from '../../style/theme'
+
+const NARROWEST_FOR_TWO_PANES = 600
+
+export default observer(function Cooking({ route: { params } }) {
+  const { recipe, failure, reload } = useRecipe(params.id)
+  const [chosenServings, chooseServings] = useChosenServings(params.servings)
+  const hasTwoPanes = useWindowDimensions().width >= NARROWEST_FOR_TWO_PANES
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+
+  if (!recipe) {
+    return (
+      <Screen wayOut='close'>
+        <Pending failure={failure} onRetry={reload} />
+      </Screen>
+    )
+  }
+
+  const servings = chosenServings ?? recipe.baseServings
+  const ingredients = <IngredientList isLarge recipe={recipe} servings={servings} onServings={chooseServings} />
+  const steps = <StepList isLarge recipe={recipe} />
+
+  return (
+    <Screen isWide title={recipe.title} wayOut='close'>
+      {hasTwoPanes ? (
+        <View style={styles.panes}>
+          <View style={styles.ingredients}>
+            <ScrollBody>{ingredients}</ScrollBody>
+          </View>
+          <View style={styles.steps}>
+            <ScrollBody tabIndex={0}>{steps}</ScrollBody>
+          </View>
+        </View>
+      ) : (
+        <ScrollBody>
+          {ingredients}
+          {steps}
+        </ScrollBody>
+      )}
+    </Screen>
+  )
+})
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: 1.6 * theme.size.column },
+  ingredients: { flex: 2, borderRightWidth: 1, borderRightColor: theme.colors.divider },
+  steps: { flex: 3 },
+})
