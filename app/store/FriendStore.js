@@ -1,6 +1,7 @@
 import { observableRef, runInAction } from 'mobx'
 
 import RequestFailure from '../api/RequestFailure'
+import InviteStore from './InviteStore'
 import makeStore from './makeStore'
 
 /** The user's connections. Every change needs the server, and rejects with a RequestFailure without it. */
@@ -20,7 +21,8 @@ export default class FriendStore {
     this.#client = client
     this.#feed = feed
     this.#userId = userId
-    makeStore(this, { connections: observableRef, failure: observableRef, unsentReasons: false })
+    this.invites = new InviteStore({ client })
+    makeStore(this, { invites: false, connections: observableRef, failure: observableRef, unsentReasons: false })
   }
 
   get byPerson() {

@@ -5,6 +5,7 @@ import { useApp } from '../../context/AppContext'
 import useRemote from '../../hooks/useRemote'
 import { theme } from '../../style/theme'
 import Notice from '../core/Notice'
+import OpenInAppLink from '../friends/OpenInAppLink'
 
 const CARRY_ON = 'Sign up or sign in, and it will open.'
 
@@ -17,12 +18,15 @@ export default observer(function WaitingLinkNotice() {
   if (invite) {
     const title = `${invite.inviter.displayName} invited you`
     return (
-      <Notice
-        icon='account-heart-outline'
-        title={title}
-        message='Sign up or sign in to accept.'
-        style={styles.notice}
-      />
+      <>
+        <Notice
+          icon='account-heart-outline'
+          title={title}
+          message='Sign up or sign in to accept.'
+          style={styles.notice}
+        />
+        <OpenInAppLink token={token} />
+      </>
     )
   }
   if (failure?.isRefusal) return <Notice isProblem icon='alert-circle-outline' title={failure.message} />

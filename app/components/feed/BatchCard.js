@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native'
+import { useRecyclingState } from '@shopify/flash-list'
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { describeBatch, nameMeal } from '../../../domain/feed/describeEvents'
+import { capitalised, compareText } from '../../../domain/text'
+import { useApp } from '../../context/AppContext'
+import { theme } from '../../style/theme'
+import Button from '../core/Button'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+import AddToListButton from '../list/AddToListButton'
+import AddToPlanButton from '../plan/AddToPlanButton'
+import factsOf from '../recipe/factsOf'
+import HeartButton from '../recipe/HeartButton'
+import RecipePicture from '../recipe/RecipePicture'
+import SaveButton from '../recipe/SaveButton'
+import ActorLine from './ActorLine'
+
+const FIRST_SHOWN = 3
+const MORE_AT_A_TIME = 10
+
+const BatchRecipe = observer(function BatchRecipe({ event }) {
+  const { calendar } = useApp()
+  const navigation = useNavigation()
+  const { recipe } = event
+  const caption = event.date && capitalised(nameMeal(event, calendar.today))
+
+  return (
+    <View testID='batch-recipe' style={styles.recipe}>
+      <Touchable
+        role='link'
+        aria-label={recipe.title}
+        onPress={() => navigation.navigate('Recipe', { id: recipe.id })}
+        style={styles.link}
+      >
+        <RecipePicture recipe={recipe} size={64} />
+        <View style={styles.words}>
+          <Text variant='name' numberOfLines={2}>
+            {recipe.title}
+          </Text>
+          <Text variant='small' color='olive' numberOfLines={2}>
+            {[caption, factsOf(recipe)].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.actions}>
+        <AddToPlanButton recipe={recipe} kind='white' style={styles.plan} />
+        <AddToListButton recipe={recipe} isCompact />
+        <SaveButton recipe={recipe} isCompact />
+        <HeartButton recipe={recipe} />
+      </View>
+    </View>
+  )
+})
+
+/** The recipes of one Plan my week or one board sync. */
+export default function BatchCard({ card }) {
+  const [shownCount, setShownCount] = useRecyclingState(FIRST_SHOWN, [card.id])
+  const events = [...card.events].sort((a, b) => compareText(a.date, b.date))
+  const moreCount = Math.min(events.length - shownCount, MORE_AT_A_TIME)
+
+  return (
+    <View testID='feed-card' style={styles.card}>
+      <ActorLine card={card} />
+      <Text variant='title'>{describeBatch(events)}</Text>
+      {events.slice(0, shownCount).map(event => (
+        <BatchRecipe key={event.id} event={event} />
+      ))}
+      {moreCount > 0 && (
+        <Button
+          title={`Show ${moreCount} more`}
+          kind='plain'
+          icon='chevron-down'
+          onPress={() => setShownCount(shownCount + moreCount)}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: theme.space.sm,
+    marginBottom: theme.space.gutter,
+    padding: theme.space.md,
+    paddingTop: theme.space.sm,
+    backgroundColor: theme.colors.cream,
+    borderRadius: theme.radius.card,
+  },
+  recipe: { gap: theme.space.sm, paddingTop: theme.space.md, borderTopWidth: 1, borderTopColor: theme.colors.divider },
+  link: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
+  words: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', marginRight: -theme.space.sm },
+  plan: { flexShrink: 1, marginRight: 'auto' },
+})

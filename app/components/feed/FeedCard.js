@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { describeEvent } from '../../../domain/feed/describeEvents'
+import { useApp } from '../../context/AppContext'
+import { theme } from '../../style/theme'
+import Icon from '../core/Icon'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+import AddToListButton from '../list/AddToListButton'
+import AddToPlanButton from '../plan/AddToPlanButton'
+import factsOf from '../recipe/factsOf'
+import HeartButton from '../recipe/HeartButton'
+import RecipePicture from '../recipe/RecipePicture'
+import Recommenders from '../recipe/Recommenders'
+import SaveButton from '../recipe/SaveButton'
+import ActorLine from './ActorLine'
+
+const ICONS = { favourited: 'heart-outline', planned: 'calendar-blank-outline', collected: 'bookshelf' }
+const PLATE_HEIGHT = 150
+
+/** One recipe, and what a friend did with it. */
+export default observer(function FeedCard({ card }) {
+  const { calendar } = useApp()
+  const navigation = useNavigation()
+  const [{ recipe, recommenders }] = card.events
+
+  return (
+    <View testID='feed-card' style={styles.card}>
+      <View style={styles.top}>
+        <ActorLine card={card} />
+        <HeartButton recipe={recipe} size={24} />
+      </View>
+      <View>
+        <Touchable
+          role='link'
+          aria-label={recipe.title}
+          onPress={() => navigation.navigate('Recipe', { id: recipe.id })}
+        >
+          <RecipePicture
+            recipe={recipe}
+            size={PLATE_HEIGHT}
+            style={[styles.picture, recipe.imageUrl && styles.photo]}
+          />
+          <View style={styles.naming}>
+            <Text variant='title' numberOfLines={2}>
+              {recipe.title}
+            </Text>
+            <Text variant='small' color='olive' numberOfLines={1}>
+              {factsOf({ ...recipe, recommendCount: 0 })}
+            </Text>
+          </View>
+        </Touchable>
+        <SaveButton recipe={recipe} kind='white' style={styles.save} />
+      </View>
+      <View style={styles.body}>
+        {card.events.map(event => (
+          <View key={event.id} style={styles.deed}>
+            <Icon name={ICONS[event.kind]} color='brick' size={18} />
+            <Text style={styles.deedText}>{describeEvent(event, calendar.today)}</Text>
+          </View>
+        ))}
+        <Recommenders recipe={{ ...recipe, recommenders }} />
+        <View style={styles.actions}>
+          <AddToPlanButton recipe={recipe} style={styles.action} />
+          <AddToListButton recipe={recipe} kind='white' style={styles.action} />
+        </View>
+      </View>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  card: { marginBottom: theme.space.gutter, backgroundColor: theme.colors.cream, borderRadius: theme.radius.card },
+  top: {
+    flexDirection: 'row',
+    paddingVertical: theme.space.sm,
+    paddingLeft: theme.space.md,
+    paddingRight: theme.space.xs,
+  },
+  picture: { width: '100%', borderRadius: 0 },
+  photo: { height: 'auto', aspectRatio: 3 / 2, maxHeight: 340 },
+  save: { position: 'absolute', top: theme.space.md, right: theme.space.md },
+  naming: { paddingHorizontal: theme.space.md, paddingTop: theme.space.md },
+  body: { gap: theme.space.xs, padding: theme.space.md, paddingTop: theme.space.sm },
+  deed: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
+  deedText: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm, marginTop: theme.space.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+})

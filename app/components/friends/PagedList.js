@@ -1,0 +1,38 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet } from 'react-native'
+
+import { theme } from '../../style/theme'
+import FailureNotice from '../core/FailureNotice'
+import LongList from '../core/LongList'
+import Pending from '../core/Pending'
+import Spinner from '../core/Spinner'
+
+/** A LongList over RemotePages, which fetches on as it is scrolled. `empty` shows when the server has nothing. */
+export default observer(function PagedList({ pages, header, empty, ...props }) {
+  const { items, failure, nextCursor } = pages
+  const refresh = () => pages.refresh()
+  const notice = onRetry => <FailureNotice failure={failure} onRetry={onRetry} style={styles.notice} />
+
+  return (
+    <LongList
+      data={items ?? []}
+      ListHeaderComponent={
+        <>
+          {header}
+          {/* Being offline is already said under the screen's header. */}
+          {items && !failure?.isOffline && notice(refresh)}
+        </>
+      }
+      ListEmptyComponent={items ? empty : <Pending failure={failure} onRetry={refresh} />}
+      ListFooterComponent={nextCursor ? failure ? notice(pages.loadMore) : <Spinner /> : null}
+      onEndReached={pages.loadMore}
+      onEndReachedThreshold={1}
+      onRefresh={refresh}
+      {...props}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  notice: { marginVertical: theme.space.sm },
+})

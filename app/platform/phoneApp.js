@@ -1,0 +1,4 @@
+/** Only the web app has another app to hand over to. */
+export function phoneAppLinkTo() {
+  return null
+}

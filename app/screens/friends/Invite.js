@@ -1,0 +1,66 @@
+import { observer } from 'mobx-react-lite'
+
+import Button from '../../components/core/Button'
+import EmptyState from '../../components/core/EmptyState'
+import Pending from '../../components/core/Pending'
+import Screen from '../../components/core/Screen'
+import ScrollBody from '../../components/core/ScrollBody'
+import InviteOffer from '../../components/friends/InviteOffer'
+import { useAccount } from '../../context/AccountContext'
+import useRefreshOnFocus from '../../hooks/useRefreshOnFocus'
+import useRemote from '../../hooks/useRemote'
+
+export default observer(function Invite({ navigation, route }) {
+  const { token } = route.params
+  const { friends } = useAccount()
+  const { data, failure, reload } = useRemote(`/invites/by-token/${encodeURIComponent(token)}`)
+  const inviter = data?.inviter
+  const standing = inviter && friends.standingWith(inviter)
+  useRefreshOnFocus(friends.refresh)
+
+  function content() {
+    const toFriends = <Button title='Go to Friends' kind='olive' onPress={() => navigation.popTo('Friends')} />
+    if (failure?.isRefusal) {
+      return (
+        <EmptyState icon='link-variant-off' title="This invite doesn't work" message={failure.message}>
+          {toFriends}
+        </EmptyState>
+      )
+    }
+    if (!inviter) return <Pending failure={failure} onRetry={reload} />
+    if (!friends.connections && !friends.failure) return <Pending />
+    if (standing === 'self') {
+      return (
+        <EmptyState
+          icon='account-outline'
+          title='This is your own invite'
+          message='It still works. Send it to a friend.'
+        >
+          {toFriends}
+        </EmptyState>
+      )
+    }
+    if (standing === 'friend') {
+      return (
+        <EmptyState
+          icon='account-heart-outline'
+          title='You are already friends'
+          message={`There is no need to accept this invite from ${inviter.displayName}.`}
+        >
+          <Button
+            title='See their profile'
+            kind='olive'
+            onPress={() => navigation.replace('FriendProfile', { id: inviter.id })}
+          />
+        </EmptyState>
+      )
+    }
+    return <InviteOffer inviter={inviter} token={token} />
+  }
+
+  return (
+    <Screen title='Invite' wayOut='close'>
+      <ScrollBody>{content()}</ScrollBody>
+    </Screen>
+  )
+})
