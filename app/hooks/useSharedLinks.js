@@ -1,1 +1,22 @@
-export default function useSharedLinks() {}
+import { useEffect, useEffectEvent } from 'react'
+
+import { useShareSheet } from '../platform/shareSheet'
+
+const LINK_WAITS = "You're offline. The link will open when you are back."
+
+/** Hands what arrives through the share sheet to the waiting links, which open it as soon as they can. */
+export default function useSharedLinks({ session, waitingLinks, toasts }) {
+  const { text, clear } = useShareSheet()
+  const { isRestored } = session
+
+  const receive = useEffectEvent(async () => {
+    waitingLinks.hold({ name: 'Import', params: { text } })
+    clear()
+    const failure = await session.account?.refresh()
+    if (failure?.isOffline) toasts.show({ icon: 'cloud-off-outline', message: LINK_WAITS })
+  })
+
+  useEffect(() => {
+    if (text && isRestored) receive()
+  }, [text, isRestored])
+}

@@ -1,8 +1,13 @@
+import { sourceKey } from '../../domain/links'
 import { searchTextOf, searchWordsOf } from '../../domain/recipeSearch'
 import { compareText } from '../../domain/text'
+import loadPage from '../platform/loadPage'
 import newId from '../platform/newId'
 import makeStore from './makeStore'
 import { ownIdOf } from './sync/changes/edits'
+
+// Sites say these things to servers that they would not say to a phone.
+const WORTH_A_TRY_FROM_HERE = ['refused', 'rate_limited']
 
 // A recipe object is replaced when it changes, so its search text can hang from it.
 const searchTexts = new WeakMap()
@@ -48,6 +53,27 @@ export default class RecipeStore {
   /** The user's member of the recipe's family, if they hold one. */
   mine(recipe) {
     return this.byId.get(recipe.id) ?? this.byFamily.get(recipe.familyId) ?? null
+  }
+
+  savedFrom(url) {
+    const key = sourceKey(url)
+    return this.all.find(recipe => recipe.sourceUrl && sourceKey(recipe.sourceUrl) === key) ?? null
+  }
+
+  /** Resolves to `{preview}`, or to `{existingRecipeId}` for a page that is saved. It saves nothing. */
+  async readLink(url) {
+    const saved = this.savedFrom(url)
+    if (saved) return { existingRecipeId: saved.id }
+    // The server must not offer a recipe whose deletion is still on its way.
+    if (this.#sync.unsentCount > 0) await this.#sync.refresh()
+
+    try {
+      return await this.#client.post('/imports/url', { url })
+    } catch (failure) {
+      const page = WORTH_A_TRY_FROM_HERE.includes(failure.details?.reason) && (await loadPage(url))
+      if (!page) throw failure
+      return this.#client.post('/imports/url', page)
+    }
   }
 
   /** Needs a connection. Pass the same `id` on a retry. Resolves to the recipe, with `alreadySaved` if it was. */

@@ -28,6 +28,12 @@ export default class WaitingLinks {
     if (!this.links.some(waiting => compareStructural(waiting, link))) this.replace([...this.links, link])
   }
 
+  /** For a link that has opened by other means. */
+  drop(link) {
+    const rest = this.links.filter(waiting => !compareStructural(waiting, link))
+    if (rest.length < this.links.length) this.replace(rest)
+  }
+
   /** Removes and returns the one that has waited longest. */
   take() {
     const [link, ...rest] = this.links

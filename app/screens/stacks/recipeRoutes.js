@@ -1,9 +1,25 @@
+import { readShared } from '../../store/draft/readShared'
 import Collection from '../recipes/Collection'
 import Cooking from '../recipes/Cooking'
+import Import from '../recipes/Import'
 import RecipeDetail from '../recipes/RecipeDetail'
+import RecipeEditor from '../recipes/RecipeEditor'
+
+// A second link never replaces a preview that is being edited, and the same link never opens twice.
+const byLink = params => readShared(params).link ?? params.text ?? params.url
 
 export const recipeRoutes = [
   { name: 'Recipe', component: RecipeDetail, title: 'Recipe', path: 'recipes/:id', waits: true },
   { name: 'Cooking', component: Cooking, title: 'Cooking', path: 'recipes/:id/cook', rises: true },
+  { name: 'RecipeEditor', component: RecipeEditor, title: 'Recipe editor', path: 'write', rises: true },
+  {
+    name: 'Import',
+    component: Import,
+    title: 'Save from the web',
+    path: 'import',
+    rises: true,
+    waits: true,
+    identify: byLink,
+  },
   { name: 'Collection', component: Collection, title: 'Collection', path: 'collections/:id' },
 ]

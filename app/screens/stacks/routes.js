@@ -9,7 +9,8 @@ import { planRoutes } from './planRoutes'
 import { recipeRoutes } from './recipeRoutes'
 
 // A route is `{name, component, title, path}`. `rises` makes it come up from below, as editors and pickers do. A link
-// to a route that `waits` is kept while nobody is signed in.
+// to a route that `waits` is kept while nobody is signed in. A screen is open only once for each `id` parameter, or for
+// each result of its route's `identify(params)`.
 
 export const TAB_ROUTES = [
   { name: 'Home', component: Home, title: 'Home', path: '', icon: 'home-variant-outline' },

@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native'
+
+import useScrollToFault from '../../hooks/useScrollToFault'
+import { theme } from '../../style/theme'
+import FailureNotice from '../core/FailureNotice'
+import Field from '../core/Field'
+import ScrollBody from '../core/ScrollBody'
+import PhotoField from '../photo/PhotoField'
+import PartHeading from '../recipe/PartHeading'
+import RecipeBanner from '../recipe/RecipeBanner'
+import DiscardSheet from './DiscardSheet'
+import GrowingField from './GrowingField'
+import IngredientRows from './IngredientRows'
+import RecipeTextField from './RecipeTextField'
+import StepRows from './StepRows'
+
+const TOP_TO_BOTTOM = [
+  'title',
+  'baseServings',
+  'totalMinutes',
+  'ingredients',
+  'steps',
+  'sourceUrl',
+  'yieldText',
+  'author',
+  'dietTags',
+]
+
+/** The one form for writing, editing and previewing a recipe. `form` is useRecipeForm's; the children lead it. */
+export default function RecipeForm({ form, children }) {
+  const { values: draft, errors } = form
+  const { scroller, fault } = useScrollToFault(form.submissions)
+  const errorOf = name => Object.entries(errors).find(([path]) => path.split('.')[0] === name)?.[1]
+  const refOf = name => (name === TOP_TO_BOTTOM.find(errorOf) ? fault : undefined)
+  const field = name => ({ ...form.field(name), error: errorOf(name), ref: refOf(name) })
+  const isEmpty = draft.ingredients.length === 0 && draft.steps.length === 0
+
+  function changeTitle(text) {
+    const isRecipe = draft.title === '' && text.trim().split('\n').length > 2
+    if (isRecipe) form.fillFrom(text)
+    else form.set('title', text.replace(/\s*\n\s*/g, ' '))
+  }
+
+  function changeServings(text) {
+    form.set('baseServings', text)
+    form.set('areServingsGuessed', false)
+  }
+
+  return (
+    <>
+      <FailureNotice failure={form.failure} onRetry={() => form.submit(form.intent)} style={styles.failure} />
+      <ScrollBody ref={scroller}>
+        {children}
+        {draft.imageUrl && <RecipeBanner recipe={draft} />}
+        {(isEmpty || draft.recipeText !== '') && <RecipeTextField form={form} />}
+        <GrowingField label='Title' {...field('title')} onChangeText={changeTitle} inputStyle={styles.title} />
+        <View style={styles.pair}>
+          <Field
+            label='Servings'
+            inputMode='numeric'
+            hint={draft.areServingsGuessed && 'A guess: the recipe does not say'}
+            {...field('baseServings')}
+            onChangeText={changeServings}
+            style={styles.half}
+            inputStyle={draft.areServingsGuessed && styles.guess}
+          />
+          <Field label='Time in minutes' inputMode='numeric' {...field('totalMinutes')} style={styles.half} />
+        </View>
+        <IngredientRows form={form} faultRef={refOf('ingredients')} />
+        <StepRows form={form} faultRef={refOf('steps')} />
+        <PartHeading title='Details' />
+        <PhotoField label='Photo' url={draft.imageUrl} seed={draft.title} onChange={url => form.set('imageUrl', url)} />
+        <Field
+          label='Source address'
+          inputMode='url'
+          autoCapitalize='none'
+          autoCorrect={false}
+          {...field('sourceUrl')}
+        />
+        <View style={styles.pair}>
+          <Field label='Makes' placeholder='1 loaf' {...field('yieldText')} style={styles.half} />
+          <Field label='Author' autoCapitalize='words' {...field('author')} style={styles.half} />
+        </View>
+        <Field label='Diet tags' placeholder='vegetarian, gluten-free' autoCapitalize='none' {...field('dietTags')} />
+      </ScrollBody>
+      {form.unsaved.isAsking && <DiscardSheet onDiscard={form.unsaved.discard} onClose={form.unsaved.stay} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  failure: { marginHorizontal: theme.space.gutter, marginVertical: theme.space.sm },
+  title: { ...theme.type.title, paddingVertical: theme.space.sm },
+  pair: { flexDirection: 'row', gap: theme.space.md },
+  half: { flex: 1 },
+  guess: { backgroundColor: theme.colors.blush },
+})

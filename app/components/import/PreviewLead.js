@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native'
+
+import { isDoubtful } from '../../../domain/ingredients/parseLine'
+import { countOf } from '../../../domain/text'
+import { theme } from '../../style/theme'
+import Notice from '../core/Notice'
+import Text from '../core/Text'
+import SourceLink from '../recipe/SourceLink'
+
+/** Where a preview came from, and what in it deserves a look before saving. */
+export default function PreviewLead({ sourceUrl, draft: { ingredients, steps, areServingsGuessed } }) {
+  const lines = ingredients.filter(row => !row.isHeading && row.text.trim())
+  const doubtful = lines.filter(row => isDoubtful({ rawText: row.text, ...row.parts }))
+  const stepCount = steps.filter(row => !row.isHeading).length
+  const doubts = [
+    areServingsGuessed && 'The servings are a guess.',
+    doubtful.length > 0 && `Check the ${countOf(doubtful.length, 'marked ingredient line')}.`,
+    lines.length === 0 && 'No ingredients were found.',
+    stepCount === 0 && 'No steps were found.',
+  ].filter(Boolean)
+
+  return (
+    <View>
+      <View style={styles.source}>
+        <SourceLink url={sourceUrl} />
+        <Text variant='small' color='olive'>
+          {countOf(lines.length, 'ingredient')} · {countOf(stepCount, 'step')}
+        </Text>
+      </View>
+      {doubts.length > 0 && <Notice icon='eye-outline' title='Worth a look' message={doubts.join(' ')} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  source: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -theme.space.md,
+    columnGap: theme.space.md,
+  },
+})

@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useEffect, useRef, useState } from 'react'
+
+import { warnBeforeUnload } from '../platform/unloadWarning'
+
+/**
+ * Holds up every way out of a screen while it `isUnsaved`. Then `isAsking` is set until `stay` or `discard` is called.
+ * Call `release` once the work is saved.
+ */
+export default function useUnsavedWork(isUnsaved) {
+  const navigation = useNavigation()
+  const [heldAction, setHeldAction] = useState(null)
+  const isReleased = useRef(false)
+
+  usePreventRemove(isUnsaved, ({ data }) =>
+    isReleased.current ? navigation.dispatch(data.action) : setHeldAction(data.action),
+  )
+  useEffect(() => (isUnsaved ? warnBeforeUnload() : undefined), [isUnsaved])
+
+  return {
+    isAsking: heldAction !== null,
+    stay: () => setHeldAction(null),
+    discard: () => navigation.dispatch(heldAction),
+    release: () => {
+      isReleased.current = true
+    },
+  }
+}

@@ -1,0 +1,2 @@
+/** A phone asks nothing before it closes an app. */
+export function warnBeforeUnload() {}

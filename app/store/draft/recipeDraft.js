@@ -1,0 +1,89 @@
+import { linesOf } from '../../../domain/recipeText/lines'
+import { readRecipeText } from '../../../domain/recipeText/readRecipeText'
+import { ingredientRowsOf, ingredientsOf, readIngredientRows } from './ingredientRows'
+import { readStepRows, stepRowsOf, stepsOf } from './stepRows'
+
+const USUAL_SERVINGS = '4'
+
+const BLANK = { ingredients: [], steps: [], stepSections: [], dietTags: [] }
+
+/**
+ * What the recipe form holds, made from a recipe, a preview or any few of their fields. `recipeText`, `newIngredients`
+ * and `newSteps` are boxes whose text has not been turned into fields and rows yet.
+ */
+export function draftOf(known = {}) {
+  const recipe = { ...BLANK, ...known }
+  return {
+    title: recipe.title ?? '',
+    baseServings: String(recipe.baseServings ?? USUAL_SERVINGS),
+    areServingsGuessed: recipe.baseServings === null,
+    totalMinutes: String(recipe.totalMinutes ?? ''),
+    yieldText: recipe.yieldText ?? '',
+    author: recipe.author ?? '',
+    sourceUrl: recipe.sourceUrl ?? '',
+    imageUrl: recipe.imageUrl ?? null,
+    dietTags: recipe.dietTags.join(', '),
+    ingredients: ingredientRowsOf(recipe.ingredients),
+    steps: stepRowsOf(recipe),
+    recipeText: '',
+    newIngredients: '',
+    newSteps: '',
+  }
+}
+
+/** Whether one change brought several lines, which typing cannot. */
+export const isPaste = (before, after) => linesOf(after).length - linesOf(before).length > 1
+
+/** Whether a text has a recipe's steps under their own heading, below something else. */
+export const isWholeRecipe = text => linesOf(text).findIndex(line => line.heading === 'steps') > 0
+
+/** Fills the draft from a whole recipe's text. What is already there stays. */
+export function withRecipeText(draft, text) {
+  const read = readRecipeText(text)
+  const filled = draftOf(read)
+  const keepsServings = read.baseServings === null && draft.baseServings !== USUAL_SERVINGS
+  const { baseServings, areServingsGuessed } = keepsServings ? draft : filled
+
+  return {
+    ...draft,
+    baseServings,
+    areServingsGuessed,
+    title: draft.title.trim() ? draft.title : filled.title,
+    totalMinutes: draft.totalMinutes || filled.totalMinutes,
+    yieldText: draft.yieldText || filled.yieldText,
+    ingredients: [...draft.ingredients, ...filled.ingredients],
+    steps: [...draft.steps, ...filled.steps],
+    recipeText: '',
+  }
+}
+
+/** The draft with whatever still stands in its boxes taken in, as saving must. */
+export function settled(draft) {
+  const filled = draft.recipeText.trim() ? withRecipeText(draft, draft.recipeText) : draft
+  return {
+    ...filled,
+    ingredients: [...filled.ingredients, ...readIngredientRows(draft.newIngredients)],
+    steps: [...filled.steps, ...readStepRows(draft.newSteps)],
+    newIngredients: '',
+    newSteps: '',
+  }
+}
+
+const numberIn = text => (/^\d+$/.test(text.trim()) ? Number(text) : NaN)
+
+/** The draft in the shape that `recipeInput` checks. */
+export function inputOf(unsettled) {
+  const draft = settled(unsettled)
+  return {
+    title: draft.title,
+    baseServings: numberIn(draft.baseServings),
+    totalMinutes: draft.totalMinutes.trim() ? numberIn(draft.totalMinutes) : null,
+    yieldText: draft.yieldText,
+    author: draft.author,
+    sourceUrl: draft.sourceUrl.trim() || null,
+    imageUrl: draft.imageUrl,
+    dietTags: draft.dietTags.split(',').filter(tag => tag.trim()),
+    ingredients: ingredientsOf(draft.ingredients),
+    ...stepsOf(draft.steps),
+  }
+}
