@@ -6,7 +6,10 @@ import { loadPeople } from '../friends/people.js'
 import { requireVisible, sharingWith } from '../friends/visibility.js'
 import { forbidden, notFound } from '../http/errors.js'
 import { pageOf } from '../http/paging.js'
+import { loadSummaries } from './readRecipes.js'
 import { RECOMMEND_COUNT, summaryOf, summaryRows } from './recipeRow.js'
+
+const ABOVE_ANY_COUNT = 1e9
 
 /** Newest first. In a collection the most recommended come before that, and in a search the matches by title. */
 export async function listRecipes(db, viewerId, ownerId, { q, collectionId, favourites, ...paging }) {
@@ -23,28 +26,33 @@ export async function listRecipes(db, viewerId, ownerId, { q, collectionId, favo
     .$if(favourites, query => query.where('favouritedAt', 'is not', null))
     .$if(words.length > 0, query => query.where(holdsAll('searchText', words)))
 
-  return readPage(recipes, collectionId ? RECOMMEND_COUNT : titleMatch(words), paging)
+  const { items, nextCursor } = await readPage(recipes, collectionId ? RECOMMEND_COUNT : titleMatch(words), paging)
+  return { items: items.map(summaryOf), nextCursor }
 }
 
 /** Friends' recipes that the viewer lacks, one of each family: matches by title first, then the most recommended. */
 export async function searchFriendsRecipes(db, viewerId, { q, ...paging }) {
   const words = searchWordsOf(q)
+  const score = sql`max(${titleMatch(words) ?? sql`0`}) * ${sql.lit(ABOVE_ANY_COUNT)} + ${RECOMMEND_COUNT}`
   const oneOfEach = db
     .selectFrom('recipes')
-    .select(sql`min(id)`.as('id'))
+    .select([sql`min(id)`.as('id'), sql`max("createdAt")`.as('createdAt'), score.as('score')])
     .where('ownerId', 'in', sharingWith(viewerId, 'recipes'))
     .$if(words.length > 0, query => query.where(holdsAll('searchText', words)))
     .where('familyId', 'not in', db.selectFrom('recipes').select('familyId').where('ownerId', '=', viewerId))
     .groupBy('familyId')
 
-  const rank = sql`${titleMatch(words) ?? sql`0`} * 1000000 + ${RECOMMEND_COUNT}`
-  const { items, nextCursor } = await readPage(summaryRows(db).where('id', 'in', oneOfEach), rank, paging)
+  const { items, nextCursor } = await readPage(db.selectFrom(oneOfEach.as('found')).selectAll(), sql`score`, paging)
+  const summaries = await loadSummaries(
+    db,
+    items.map(item => item.id),
+  )
   const owners = await loadPeople(
     db,
-    items.map(recipe => recipe.ownerId),
+    [...summaries.values()].map(recipe => recipe.ownerId),
   )
-  const withOwners = items.map(recipe => ({ ...recipe, owner: owners.get(recipe.ownerId) }))
-  return { items: withOwners.filter(recipe => recipe.owner), nextCursor }
+  const recipes = items.map(({ id }) => ({ ...summaries.get(id), owner: owners.get(summaries.get(id)?.ownerId) }))
+  return { items: recipes.filter(recipe => recipe.owner), nextCursor }
 }
 
 const holdsAll = (column, words) =>
@@ -65,7 +73,7 @@ async function readPage(recipes, rank, { limit, cursor }) {
     .limit(limit + 1)
     .execute()
 
-  return pageOf(rows.map(summaryOf), limit, recipe => [recipe.rank ?? 0, recipe.createdAt, recipe.id])
+  return pageOf(rows, limit, recipe => [recipe.rank ?? 0, recipe.createdAt, recipe.id])
 }
 
 async function requireCollectionOf(db, ownerId, collectionId) {

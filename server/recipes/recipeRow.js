@@ -24,19 +24,19 @@ export function recipeRows(db) {
   return db.selectFrom('recipes').selectAll().select(RECOMMEND_COUNT.as('recommendCount'))
 }
 
+// These two complete the row in place, which is much quicker than copying it.
 export function summaryOf(row) {
-  return { ...row, imageUrl: imagePath(row.imageId), linkOnly: Boolean(row.linkOnly) }
+  return Object.assign(row, { imageUrl: imagePath(row.imageId), linkOnly: Boolean(row.linkOnly) })
 }
 
 export function recipeOf(row) {
-  return {
-    ...summaryOf(row),
+  return Object.assign(summaryOf(row), {
     favourite: row.favouritedAt !== null,
     dietTags: JSON.parse(row.dietTags),
     steps: JSON.parse(row.steps),
     stepSections: JSON.parse(row.stepSections),
-    ingredients: JSON.parse(row.ingredients).map((line, position) => ({ ...line, recipeId: row.id, position })),
-  }
+    ingredients: JSON.parse(row.ingredients).map((line, position) => ({ recipeId: row.id, position, ...line })),
+  })
 }
 
 /** The columns that hold what a recipe says, with those worked out from it. Its ingredients are already parsed. */
