@@ -1,0 +1,170 @@
+import { around, at, disc, oval, ring, scatter, slab, strew, through, times } from './drawing.js'
+import * as food from './foods.js'
+import { bowl, onTable, plate, pool, skillet, tray } from './table.js'
+
+const TABLES = {
+  sage: { wood: '#b4c0a4', stripe: '#b34b29' },
+  oak: { wood: '#d9b88a', stripe: '#33566e' },
+  slate: { wood: '#7f9aa6', stripe: '#d97757' },
+  clay: { wood: '#dfa58b', stripe: '#706b57' },
+  mustard: { wood: '#e5c877', stripe: '#33566e' },
+}
+
+const serve = (table, spare, ...layers) => onTable({ ...TABLES[table], spare, dish: layers.join('') })
+
+const pancake =
+  through('resting', through('uneven', disc(196, '#f0cf8c'))) +
+  through('soft', disc(164, '#cf8d3c') + disc(90, '#dba14e'))
+
+/** Each dish's picture, as SVG. */
+export const DISHES = {
+  shakshuka: serve(
+    'sage',
+    food.tomato,
+    skillet,
+    pool(304, '#c8391d', '#96240f', '#e4622f'),
+    scatter(26, 270, slab(44, 13, 6, '#e8792f')),
+    through('resting', around(5, 168, food.egg, 20)),
+    strew(26, 270, food.crumb),
+    strew(20, 270, food.herb),
+    scatter(70, 270, food.pepper),
+  ),
+  dal: serve(
+    'slate',
+    food.lime,
+    bowl('#b34b29'),
+    pool(280, '#eaa92c', '#c9821a', '#f5c650'),
+    scatter(330, 262, oval(8, 6, '#f7d171', 0.8)),
+    at(-14, 10, food.swirl),
+    at(90, -70, strew(13, 110, food.herb)),
+    strew(9, 210, food.chilli),
+    scatter(50, 200, food.pepper),
+  ),
+  pesto: serve(
+    'clay',
+    food.basil,
+    plate('#33566e'),
+    through('soft', disc(205, '#7d8a2e')),
+    strew(60, 150, food.strand('#b9c257')),
+    strew(26, 90, food.strand('#d8d274')),
+    scatter(130, 205, oval(5, 3, '#47702f')),
+    strew(7, 205, food.tomato),
+    strew(22, 150, food.crumb),
+    through('resting', around(3, 34, food.basil)),
+  ),
+  pizza: serve(
+    'slate',
+    food.tomato,
+    through('raised', disc(365, '#b98a55')),
+    through('resting', through('uneven', disc(330, '#e2ac5e') + ring(304, '#f0cb88', 22))),
+    through('soft', around(11, 310, oval(10, 20, '#8a4d1c', 0.7))),
+    through('uneven', pool(278, '#cf3f1f', '#a82c14', '#e56333')),
+    through('uneven', scatter(10, 235, oval(54, 44, '#f6e2b0') + oval(46, 37, '#fffaea'))),
+    through('soft', scatter(9, 230, disc(9, '#d69a45'))),
+    strew(9, 225, food.basil),
+  ),
+  pancakes: serve(
+    'sage',
+    food.blueberry,
+    plate('#d97757'),
+    through('uneven', at(40, 60, oval(200, 180, '#c9822b', 0.75))),
+    at(-42, 36, pancake),
+    at(34, 14, pancake),
+    at(-4, -30, pancake),
+    through('uneven', at(0, -20, oval(104, 84, '#a95f17', 0.7))),
+    at(-4, -34, through('resting', slab(76, 66, 12, '#fdeaa2')), { turn: 18 }),
+    at(110, 110, strew(13, 104, food.blueberry)),
+    strew(8, 230, food.blueberry),
+  ),
+  salad: serve(
+    'mustard',
+    food.olive,
+    bowl('#33566e'),
+    through('soft', disc(262, '#a9a04a')),
+    strew(27, 236, food.cucumber),
+    strew(20, 236, food.tomato),
+    strew(12, 215, food.redOnion),
+    strew(13, 230, food.olive),
+    strew(12, 200, food.feta),
+    scatter(110, 240, oval(4, 2, '#4c5a2b')),
+  ),
+  soup: serve(
+    'sage',
+    food.bean('#55682e'),
+    bowl('#2f2c2a'),
+    pool(280, '#ec8a26', '#d06d15', '#f5a544'),
+    at(0, 14, food.swirl, { scale: 1.45, turn: 60 }),
+    at(-30, -20, strew(24, 130, oval(15, 8, '#55682e'))),
+    at(120, 110, strew(6, 80, slab(44, 40, 8, '#b97a2c') + slab(34, 30, 6, '#edc677'))),
+    scatter(50, 220, food.pepper),
+  ),
+  salmon: serve(
+    'oak',
+    food.lime,
+    bowl('#3d5c4f'),
+    disc(280, '#efe8d4'),
+    strew(900, 270, food.grain('#fffef8')),
+    through(
+      'resting',
+      times(5, index => at(-150 + index * 26, 90 + index * 24, food.avocado, { turn: 200 + index * 8 })),
+    ),
+    at(140, 120, strew(6, 78, food.cucumber)),
+    at(-176, -60, strew(22, 66, food.bean('#7db548'))),
+    through('resting', at(40, -104, food.salmon, { turn: 18 })),
+    strew(16, 180, food.springOnion),
+  ),
+  chilli: serve(
+    'mustard',
+    food.lime,
+    bowl('#4f7f86'),
+    pool(280, '#8f2c15', '#641b0c', '#b4451f'),
+    strew(84, 255, food.bean('#34191a')),
+    strew(22, 245, slab(38, 34, 9, '#e9832c')),
+    strew(40, 250, oval(9, 8, '#f6cd45')),
+    through('resting', through('uneven', disc(72, '#fffaf0'))),
+    through(
+      'resting',
+      times(3, index => at(120 + index * 22, -110 + index * 26, food.avocado, { turn: 50 })),
+    ),
+    strew(14, 170, food.herb),
+    strew(4, 70, food.chilli),
+  ),
+  risotto: serve(
+    'slate',
+    food.mushroom,
+    plate('#706b57'),
+    through('resting', through('uneven', disc(236, '#e3cb94'))),
+    strew(640, 222, food.grain('#f8ebc6')),
+    strew(13, 180, food.mushroom),
+    strew(14, 190, food.herb),
+    strew(9, 110, slab(44, 18, 3, '#fff6d6')),
+    scatter(60, 200, food.pepper),
+  ),
+  traybake: serve(
+    'clay',
+    food.lemon,
+    tray,
+    through('soft', scatter(20, 230, oval(70, 30, '#c98f3c', 0.7))),
+    ...[-150, 150].map(x =>
+      at(x, 0, strew(17, 228, food.potato) + strew(5, 210, food.redOnion) + strew(3, 220, food.lemon)),
+    ),
+    through(
+      'resting',
+      times(6, index => at((index % 3) * 236 - 236, index < 3 ? -118 : 118, food.chicken, { turn: index * 47 })),
+    ),
+    strew(5, 260, food.rosemary),
+  ),
+  tart: serve(
+    'slate',
+    food.appleSlice,
+    through('raised', around(36, 318, disc(30, '#d29a4c')) + disc(322, '#d29a4c')),
+    ring(306, '#e8bd76', 16),
+    disc(292, '#b9772c'),
+    ...[
+      [30, 212],
+      [20, 128],
+      [9, 44],
+    ].map(([count, radius]) => through('resting', around(count, radius, at(0, 0, food.appleSlice, { turn: 58 })))),
+    scatter(150, 280, disc(2.2, '#fffaf0', 0.85)),
+  ),
+}
