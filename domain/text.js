@@ -3,6 +3,9 @@ const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd',
 
 /** Text as search compares it: no case, no accents, single spaces. */
 export function foldText(text) {
+  // Most text has no accents, and the page reader folds a great deal of it.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase().replace(/ {2,}/g, ' ').trim()
+
   return text
     .normalize('NFKD')
     .toLowerCase()
