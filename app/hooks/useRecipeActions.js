@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 
-import { OFFLINE_MESSAGE } from '../api/RequestFailure'
+import RequestFailure from '../api/RequestFailure'
 import { useAccount } from '../context/AccountContext'
 import { useApp } from '../context/AppContext'
 
@@ -9,15 +9,18 @@ const undoWith = undo => ({ label: 'Undo', onPress: undo })
 /** The one-tap actions on a recipe, the user's own or a friend's. Each happens at once and says so in a toast. */
 export default function useRecipeActions() {
   const { recipes, plan, list } = useAccount()
-  const { calendar, connectivity, toasts } = useApp()
+  const { connectivity, toasts } = useApp()
   const navigation = useNavigation()
 
   const openWith = (label, id) => ({ label, onPress: () => navigation.navigate('Recipe', { id }) })
 
-  /** Runs an action that returns its toast, unless it would need to copy a friend's recipe while offline. */
+  /** Runs an action that returns its toast, unless it would need to copy a friend's recipe while offline. Says if it ran. */
   function act(recipe, action) {
     const mine = recipes.mine(recipe)
-    if (!mine && !connectivity.isOnline) return toasts.showFailure({ message: OFFLINE_MESSAGE, isOffline: true })
+    if (!mine && !connectivity.isOnline) {
+      toasts.showFailure(RequestFailure.offline())
+      return false
+    }
 
     const { message, actions, icon } = action()
     const isOtherVersion = mine && mine.id !== recipe.id && mine.contentKey !== recipe.contentKey
@@ -26,6 +29,7 @@ export default function useRecipeActions() {
       message: isOtherVersion ? `${message} (your version)` : message,
       actions: [isOtherVersion && openWith('Open', mine.id), ...actions],
     })
+    return true
   }
 
   /** `slot` holds any of date, meal and servings. Without a date it is the next empty dinner. */
@@ -34,7 +38,7 @@ export default function useRecipeActions() {
       const { entry, undo } = plan.add(recipe, slot)
       return {
         icon: 'calendar-check',
-        message: `Planned for ${calendar.nameDay(entry.date, { long: true })} ${entry.meal}`,
+        message: `Planned for ${plan.nameSlot(entry)}`,
         actions: [{ label: 'Change', onPress: () => plan.openSheet({ recipe, entryId: entry.id }) }, undoWith(undo)],
       }
     })
@@ -42,12 +46,14 @@ export default function useRecipeActions() {
   /** `shownServings` is what the stepper says. The list takes the recipe's own, and the toast offers the other. */
   const addToList = (recipe, { shownServings } = {}) =>
     act(recipe, () => {
+      const { baseServings, linkOnly } = recipes.mine(recipe) ?? recipe
+      if (linkOnly) return { icon: 'link-variant', message: 'This recipe has no ingredients yet', actions: [] }
+
       const isPlanned = list.coverageOf(recipe) === 'planned'
-      const { baseServings } = recipes.mine(recipe) ?? recipe
       const { undo } = list.addRecipe(recipe)
       const rescale = () => {
         list.addRecipe(recipe, { servings: shownServings })
-        toasts.show({ icon: 'cart-check', message: `On your list for ${shownServings}`, actions: [undoWith(undo)] })
+        toasts.showDone({ icon: 'cart-check', message: `On your list for ${shownServings}` }, { undo })
       }
       const offersOther = !isPlanned && shownServings && shownServings !== baseServings
       return {
@@ -56,11 +62,6 @@ export default function useRecipeActions() {
         actions: [offersOther && { label: `Make it ${shownServings}`, onPress: rescale }, undoWith(undo)],
       }
     })
-
-  function removeFromList(recipe) {
-    const { undo } = list.removeRecipe(recipes.mine(recipe).id)
-    toasts.show({ icon: 'cart-remove', message: 'Taken off your list', actions: [undoWith(undo)] })
-  }
 
   const save = recipe =>
     act(recipe, () => {
@@ -77,5 +78,5 @@ export default function useRecipeActions() {
       return { icon: isFavourite ? 'heart' : 'heart-outline', message, actions: [undoWith(undo)] }
     })
 
-  return { act, addToPlan, addToList, removeFromList, save, toggleFavourite }
+  return { act, addToPlan, addToList, save, toggleFavourite }
 }

@@ -1,5 +1,6 @@
-import { computed } from 'mobx'
+import { compareStructural, computed, computedStruct } from 'mobx'
 
+import { LIMITS } from '../../domain/limits'
 import { buildList } from '../../domain/list/buildList'
 import { leftoversOf } from '../../domain/list/leftovers'
 import { isBought } from '../../domain/list/tickState'
@@ -8,7 +9,22 @@ import newId from '../platform/newId'
 import makeStore from './makeStore'
 import { listInputOf, ownIdOf, weekIn } from './sync/changes/edits'
 
+/** A week's rows, each of which keeps its identity until it changes. So a tick redraws one row. */
+function liveRows(build) {
+  let known = new Map()
+  return computed(
+    () => {
+      const rows = build().map(row => (compareStructural(known.get(row.id), row) ? known.get(row.id) : row))
+      known = new Map(rows.map(row => [row.id, row]))
+      return rows
+    },
+    { equals: compareStructural },
+  )
+}
+
 export default class ListStore {
+  hidesChecked = false
+
   #sync
   #recipes
   #calendar
@@ -18,17 +34,41 @@ export default class ListStore {
     this.#sync = sync
     this.#recipes = recipes
     this.#calendar = calendar
-    makeStore(this)
+    makeStore(this, { coverage: computedStruct })
   }
 
   rowsOf(weekStart) {
     if (!this.#rowsByWeek.has(weekStart)) {
       this.#rowsByWeek.set(
         weekStart,
-        computed(() => buildList(listInputOf(this.#sync.state, weekStart))),
+        liveRows(() => buildList(listInputOf(this.#sync.state, weekStart))),
       )
     }
     return this.#rowsByWeek.get(weekStart).get()
+  }
+
+  boughtRowsOf(weekStart) {
+    return this.rowsOf(weekStart).filter(isBought)
+  }
+
+  sourcesOf(row) {
+    return row.sourceRecipeIds.flatMap(id => this.#recipes.byId.get(id) ?? [])
+  }
+
+  /** The parameters that open a recipe at the servings for which the week's list has it. */
+  linkTo({ id }, weekStart) {
+    const { entries, list } = weekIn(this.#sync.state, weekStart)
+    const meal = [...entries, ...list.additions].find(({ recipeId }) => recipeId === id)
+    return { id, servings: meal && String(meal.servings) }
+  }
+
+  isPlannedIn(weekStart, recipeId) {
+    return weekIn(this.#sync.state, weekStart).entries.some(entry => entry.recipeId === recipeId)
+  }
+
+  /** How many more manual items the week can take. */
+  roomIn(weekStart) {
+    return LIMITS.manualItemsPerWeek - weekIn(this.#sync.state, weekStart).list.manualItems.length
   }
 
   /** The recipes added to the week directly, as `{recipeId, servings}`. */
@@ -36,12 +76,17 @@ export default class ListStore {
     return weekIn(this.#sync.state, weekStart).list.additions
   }
 
+  get coverage() {
+    const { entries, list } = weekIn(this.#sync.state, this.#calendar.thisWeek)
+    return Object.fromEntries([
+      ...list.additions.map(({ recipeId }) => [recipeId, 'added']),
+      ...entries.map(({ recipeId }) => [recipeId, 'planned']),
+    ])
+  }
+
   /** Whether this week's list covers the recipe: 'planned', 'added', or null. */
   coverageOf(recipe) {
-    const recipeId = this.#recipes.mine(recipe)?.id
-    const { entries, list } = weekIn(this.#sync.state, this.#calendar.thisWeek)
-    if (entries.some(entry => entry.recipeId === recipeId)) return 'planned'
-    return list.additions.some(addition => addition.recipeId === recipeId) ? 'added' : null
+    return this.coverage[this.#recipes.mine(recipe)?.id] ?? null
   }
 
   addRecipe(recipe, { servings, weekStart = this.#calendar.thisWeek } = {}) {
@@ -82,6 +127,10 @@ export default class ListStore {
   toggle(row) {
     const { id, key, quantity, weekStart } = row
     this.#sync.change('tick', { weekStart, row: { id, key, quantity }, checked: !isBought(row) })
+  }
+
+  toggleHidingChecked() {
+    this.hidesChecked = !this.hidesChecked
   }
 
   clearChecked(weekStart) {

@@ -1,13 +1,15 @@
-import { observableRef } from 'mobx'
+import { action, computedStruct, observableRef } from 'mobx'
 
 import { nextEmptyDinner } from '../../domain/plan/nextEmptyDinner'
 import { weekToPlan } from '../../domain/plan/planMyWeek'
 import { compareText } from '../../domain/text'
+import { MEALS } from '../../domain/vocabulary'
+import { addWeeks } from '../../domain/weeks'
 import newId from '../platform/newId'
 import makeStore from './makeStore'
-import { weekIn } from './sync/changes/edits'
 
-const inCookingOrder = (a, b) => compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt)
+const inCookingOrder = (a, b) =>
+  compareText(a.date, b.date) || MEALS.indexOf(a.meal) - MEALS.indexOf(b.meal) || compareText(a.createdAt, b.createdAt)
 
 export default class PlanStore {
   /** What the Add to plan sheet is open for: `{recipe, entryId?, servings?}`, or null. */
@@ -23,15 +25,12 @@ export default class PlanStore {
     this.#sync = sync
     this.#recipes = recipes
     this.#calendar = calendar
-    makeStore(this, { sheet: observableRef })
-  }
-
-  get weeks() {
-    return this.#sync.state.weeks
+    // Compared by value, so that a tick, or the server's echo of a change, redraws no recipe's button.
+    makeStore(this, { sheet: observableRef, entries: computedStruct, upcoming: computedStruct })
   }
 
   get entries() {
-    return [...this.weeks.values()].flatMap(week => week.entries)
+    return [...this.#sync.state.weeks.values()].flatMap(week => week.entries)
   }
 
   get upcoming() {
@@ -43,7 +42,8 @@ export default class PlanStore {
   }
 
   entriesOfWeek(weekStart) {
-    return [...weekIn(this, weekStart).entries].sort(inCookingOrder)
+    const weekEnd = addWeeks(weekStart, 1)
+    return this.entries.filter(({ date }) => date >= weekStart && date < weekEnd).sort(inCookingOrder)
   }
 
   find(entryId) {
@@ -54,6 +54,11 @@ export default class PlanStore {
   nextEntryOf(recipe) {
     const recipeId = this.#recipes.mine(recipe)?.id
     return this.upcoming.find(entry => entry.recipeId === recipeId) ?? null
+  }
+
+  /** "Thursday dinner". */
+  nameSlot({ date, meal }) {
+    return `${this.#calendar.nameDay(date, { long: true })} ${meal}`
   }
 
   add(recipe, { date = this.nextEmptyDinner, meal = 'dinner', servings } = {}) {
@@ -93,7 +98,7 @@ export default class PlanStore {
     const from = this.#calendar.firstPlannableDate
     const { items: entries, needsMoreRecipes } = await this.#client.post('/plan/auto', { weekStart, from })
     await this.#sync.refresh()
-    const undo = () => entries.forEach(({ id }) => this.#sync.change('removeEntry', { id }))
+    const undo = action(() => entries.forEach(({ id }) => this.#sync.change('removeEntry', { id })))
     return { weekStart, entries, needsMoreRecipes, undo }
   }
 

@@ -17,6 +17,11 @@ export default class Toasts {
     this.current = { id: ++this.#shown, message, icon, actions: actions.filter(Boolean) }
   }
 
+  /** Announces a quick action, given what the store returned for it. */
+  showDone(toast, { undo }) {
+    this.show({ ...toast, actions: [{ label: 'Undo', onPress: undo }] })
+  }
+
   showFailure(failure, retry) {
     this.show({
       message: failure.message,

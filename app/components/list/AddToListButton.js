@@ -2,18 +2,22 @@ import { observer } from 'mobx-react-lite'
 
 import { useAccount } from '../../context/AccountContext'
 import useDoubleTapGuard from '../../hooks/useDoubleTapGuard'
+import useListActions from '../../hooks/useListActions'
 import useRecipeActions from '../../hooks/useRecipeActions'
 import QuickButton from '../recipe/QuickButton'
 
 /** Puts the recipe on this week's list, or takes it off again. `shownServings` is the stepper's number. */
 export default observer(function AddToListButton({ recipe, shownServings, ...props }) {
-  const { list } = useAccount()
-  const { addToList, removeFromList } = useRecipeActions()
+  const { list, recipes } = useAccount()
+  const { addToList } = useRecipeActions()
+  const { removeRecipe } = useListActions()
   const guard = useDoubleTapGuard()
   const isAdded = () => list.coverageOf(recipe) === 'added'
 
   const press = () =>
-    isAdded() ? guard.second(() => removeFromList(recipe)) : guard.first(() => addToList(recipe, { shownServings }))
+    isAdded()
+      ? guard.second(() => removeRecipe(recipes.mine(recipe).id))
+      : guard.first(() => addToList(recipe, { shownServings }))
 
   return (
     <QuickButton

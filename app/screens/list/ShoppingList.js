@@ -1,5 +1,27 @@
-import Screen from '../../components/core/Screen'
+import { observer } from 'mobx-react-lite'
 
-export default function ShoppingList() {
-  return <Screen title='ShoppingList' />
-}
+import Screen from '../../components/core/Screen'
+import WhenLoaded from '../../components/core/WhenLoaded'
+import AddItemField from '../../components/list/AddItemField'
+import Aisles from '../../components/list/Aisles'
+import ListTools from '../../components/list/ListTools'
+import OtherWeeks from '../../components/list/OtherWeeks'
+import WeekControls from '../../components/plan/WeekControls'
+import { useApp } from '../../context/AppContext'
+import useShownWeek from '../../hooks/useShownWeek'
+
+export default observer(function ShoppingList() {
+  const { calendar } = useApp()
+  const [weekStart, showWeek] = useShownWeek()
+  const otherWeeks = weekStart === calendar.thisWeek ? <OtherWeeks weekStart={weekStart} onShowWeek={showWeek} /> : null
+
+  return (
+    <Screen title='Shopping list' actions={<WeekControls weekStart={weekStart} onChange={showWeek} />}>
+      <WhenLoaded>
+        <AddItemField weekStart={weekStart} />
+        <ListTools weekStart={weekStart} />
+        <Aisles key={weekStart} weekStart={weekStart} header={otherWeeks} />
+      </WhenLoaded>
+    </Screen>
+  )
+})

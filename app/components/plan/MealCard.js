@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { capitalised, countOf } from '../../../domain/text'
+import { useAccount } from '../../context/AccountContext'
+import { theme } from '../../style/theme'
+import IconButton from '../core/IconButton'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+import RecipePicture from '../recipe/RecipePicture'
+import DragHandle from './DragHandle'
+
+export default observer(function MealCard({ entry, drag }) {
+  const { plan, recipes } = useAccount()
+  const navigation = useNavigation()
+  const recipe = recipes.byId.get(entry.recipeId)
+  if (!recipe) return null
+
+  const isDinner = entry.meal === 'dinner'
+  const facts = `${capitalised(entry.meal)} · ${countOf(entry.servings, 'serving')}`
+
+  return (
+    <View testID='meal' style={[styles.card, isDinner && styles.dinner, drag.entry?.id === entry.id && styles.lifted]}>
+      <DragHandle entry={entry} drag={drag} />
+      <Touchable
+        role='link'
+        aria-label={`${recipe.title}, ${facts}`}
+        onPress={() => navigation.navigate('Recipe', { id: recipe.id, servings: String(entry.servings) })}
+        style={styles.link}
+      >
+        <RecipePicture recipe={recipe} size={isDinner ? 56 : 40} />
+        <View style={styles.words}>
+          <Text variant='name' numberOfLines={3}>
+            {recipe.title}
+          </Text>
+          <Text variant='small' color='olive'>
+            {facts}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon='dots-horizontal'
+        label={`Move or change ${recipe.title}`}
+        color='olive'
+        onPress={() => plan.openSheet({ recipe, entryId: entry.id })}
+        style={styles.change}
+      />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: theme.colors.divider,
+    borderRadius: theme.radius.surface,
+  },
+  dinner: { backgroundColor: theme.colors.cream, borderColor: theme.colors.cream },
+  lifted: { opacity: theme.opacity.disabled },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.md, paddingVertical: theme.space.sm },
+  words: { flex: 1 },
+  change: { alignSelf: 'stretch' },
+})
