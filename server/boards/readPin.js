@@ -4,7 +4,7 @@ import { recipeInput } from '../../domain/schemas/recipe.js'
 import { parseJson, storableText } from '../http/json.js'
 import { preparePicture } from '../images/preparePicture.js'
 import { ImportFailure } from '../imports/ImportFailure.js'
-import { shorten } from '../imports/reader/toPreview.js'
+import { shorten } from '../imports/reader/page/text.js'
 
 // A recipe must have servings, and there is nobody to ask.
 const USUAL_SERVINGS = 4
