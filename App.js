@@ -5,7 +5,6 @@ import { observer } from 'mobx-react-lite'
 import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { ThemeProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import CrashBoundary from './app/components/core/CrashBoundary'
@@ -14,7 +13,6 @@ import useSharedLinks from './app/hooks/useSharedLinks'
 import Navigation from './app/navigation/Navigation'
 import AppStores from './app/store/AppStores'
 import { fontFiles } from './app/style/fontFiles'
-import { themeForPaper } from './app/style/libraryThemes'
 
 SplashScreen.preventAutoHideAsync()
 
@@ -37,12 +35,10 @@ export default observer(function App({ stores: givenStores }) {
   return (
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider>
-        <ThemeProvider theme={themeForPaper}>
-          <AppContext value={stores}>
-            <StatusBar style='dark' />
-            <CrashBoundary>{isReady && <Navigation />}</CrashBoundary>
-          </AppContext>
-        </ThemeProvider>
+        <AppContext value={stores}>
+          <StatusBar style='dark' />
+          <CrashBoundary>{isReady && <Navigation />}</CrashBoundary>
+        </AppContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   )

@@ -8,7 +8,7 @@ import AddToPlanSheet from '../components/plan/AddToPlanSheet'
 import { AccountContext } from '../context/AccountContext'
 import { useApp } from '../context/AppContext'
 import RootStack from '../screens/stacks/RootStack'
-import { themeForNavigation } from '../style/libraryThemes'
+import { themeForNavigation } from '../style/themeForNavigation'
 import { linkingFor } from './linking'
 import WaitingLinkOpener from './WaitingLinkOpener'
 
