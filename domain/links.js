@@ -52,11 +52,14 @@ function findBareAddress(text) {
 
 // A closing bracket belongs to the address only if the address opened it: /wiki/Dal_(dish).
 function withoutClosingMarks(word) {
-  const closesSentence = mark =>
-    SENTENCE_MARKS.includes(mark) || (mark in OPENING_BRACKETS && !word.includes(OPENING_BRACKETS[mark]))
-  let end = word.length
-  while (end > 0 && closesSentence(word[end - 1])) end -= 1
-  return word.slice(0, end)
+  let kept = word
+  while (kept && closesSentence(kept.slice(-1), kept)) kept = kept.slice(0, -1)
+  return kept
+}
+
+function closesSentence(mark, word) {
+  const count = character => word.split(character).length
+  return SENTENCE_MARKS.includes(mark) || (mark in OPENING_BRACKETS && count(mark) > count(OPENING_BRACKETS[mark]))
 }
 
 // The phone's URL class is incomplete, so addresses are split by hand.

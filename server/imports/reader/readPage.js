@@ -1,4 +1,3 @@
-import { LIMITS } from '../../../domain/limits.js'
 import { ImportFailure } from '../ImportFailure.js'
 import { chooseIngredients } from './choices/ingredients.js'
 import { isRecipe } from './choices/isRecipe.js'
@@ -10,7 +9,7 @@ import { chooseTitle } from './details/title.js'
 import { parsePage } from './page/parsePage.js'
 import { readShown } from './shown/readShown.js'
 import { readStatedRecipe } from './sources/mainRecipe.js'
-import { shorten, toPreview } from './toPreview.js'
+import { toPreview } from './toPreview.js'
 
 /** The recipe on a page: what its data states, checked against what it shows. Throws an ImportFailure without one. */
 export function readPage(html, url) {
@@ -20,9 +19,7 @@ export function readPage(html, url) {
   const ingredients = chooseIngredients(stated.ingredients, shown.ingredients)
   const steps = chooseSteps(stated.steps, shown.steps)
   const title = chooseTitle(page, stated)
-  if (!title || !isRecipe({ stated, shown, ingredients, steps })) {
-    throw new ImportFailure('no_recipe', { title: title ? shorten(title, LIMITS.title) : undefined })
-  }
+  if (!title || !isRecipe({ stated, shown, ingredients, steps })) throw new ImportFailure('no_recipe', { title })
 
   return toPreview({
     title,

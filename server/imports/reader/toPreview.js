@@ -1,25 +1,28 @@
 import { toIngredient } from '../../../domain/ingredients/ingredient.js'
 import { LIMITS } from '../../../domain/limits.js'
 import { headingKind } from '../../../domain/recipeWords/headings.js'
-import { likeness, wordsOf } from './page/text.js'
+import { ImportFailure } from '../ImportFailure.js'
+import { likeness, shorten, wordsOf } from './page/text.js'
 import { hasNumber } from './shown/lineKinds.js'
+
+const TOO_MANY_LINES = `A recipe can have ${LIMITS.ingredientLines} ingredients and ${LIMITS.steps} steps at most.`
+const LONGEST_STEP = new RegExp(`.{1,${LIMITS.stepLength - 1}}(?: |$)|.{${LIMITS.stepLength}}`, 'g')
 
 /** Puts what was read into the shape, and within the limits, of a recipe. */
 export function toPreview({ title, author, totalMinutes, ingredients, steps, ...details }) {
+  const ingredientItems = underHeadings(ingredients, title)
+  const stepItems = underHeadings(steps.flatMap(divideLongStep), title)
+  if (ingredientItems.length > LIMITS.ingredientLines || stepItems.length > LIMITS.steps) {
+    throw new ImportFailure('too_large', { message: TOO_MANY_LINES, title })
+  }
   return {
     ...details,
-    title: shorten(title, LIMITS.title),
+    title,
     author: author && shorten(author, LIMITS.shortText),
     totalMinutes: totalMinutes <= LIMITS.totalMinutes ? totalMinutes : null,
-    ingredients: toIngredients(underHeadings(ingredients, title)),
-    ...toSteps(underHeadings(steps, title)),
+    ingredients: toIngredients(ingredientItems),
+    ...toSteps(stepItems),
   }
-}
-
-export function shorten(text, limit) {
-  if (text.length <= limit) return text
-  const kept = text.slice(0, limit - 1).replace(/\s\S{0,20}$|[\ud800-\udbff]$/, '')
-  return `${kept}…`
 }
 
 function toIngredients(items) {
@@ -36,9 +39,14 @@ function tidyIngredient(text) {
     .replace(/\(, */g, '(')
 }
 
+function divideLongStep(entry) {
+  if (entry.isHeading || entry.text.length <= LIMITS.stepLength) return [entry]
+  return entry.text.match(LONGEST_STEP).map(text => ({ text: text.trim() }))
+}
+
 function toSteps(items) {
   return {
-    steps: items.map(item => shorten(item.text, LIMITS.stepLength)),
+    steps: items.map(item => item.text),
     stepSections: items
       .map((item, start) => ({ title: item.section, start }))
       .filter(({ title, start }) => title && title !== items[start - 1]?.section),

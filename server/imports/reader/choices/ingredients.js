@@ -1,7 +1,6 @@
-import { foldUnit } from '../../../../domain/ingredients/units.js'
 import { itemsOf, wordsOfList } from '../lists.js'
 import { shareAmong, shareOf, wordsOf } from '../page/text.js'
-import { hasLetter, hasMeasure, hasNumber, startsWithAmount } from '../shown/lineKinds.js'
+import { hasAmount, hasLetter, hasMeasure, hasNumber, startsWithAmount } from '../shown/lineKinds.js'
 import { borrowHeadings, markHeadings } from './headings.js'
 
 // UTF-8 that the site's own software once took for Latin-1.
@@ -15,7 +14,7 @@ export function chooseIngredients(stated, shown) {
   return FAULTS.some(hasFault => hasFault(comparison)) ? shown.entries : borrowHeadings(entries, shown.entries)
 }
 
-const FAULTS = [isStub, lacksAmounts, isRunTogether, isCutShort, isWordedOtherwise, hasStrayLines, isGarbled]
+const FAULTS = [isStub, lacksAmounts, isRunTogether, isCutShort, lacksDetails, hasStrayLines, isGarbled]
 
 // `onPage` is the share of the data's words that the page's list has too; `inData` is the reverse.
 function compare(entries, shown) {
@@ -49,20 +48,20 @@ function isRunTogether({ data, page, onPage, inData }) {
 
 function isCutShort({ data, page, onPage, inData }) {
   const measured = lines => new Set(lines.filter(hasMeasure)).size
-  return onPage >= 0.9 && inData < 0.85 && page.length > data.length && measured(page) >= measured(data) + 2
+  return (
+    onPage >= 0.9 &&
+    inData < 0.85 &&
+    page.length > data.length &&
+    shareOf(page, hasAmount) >= 0.6 &&
+    measured(page) >= measured(data) + 2
+  )
 }
 
-// The page has been edited since, or the data drops notes and second measures. Not so with a plugin, which writes its
-// card and its data from one record and punctuates the data better.
-function isWordedOtherwise({ data, page, onPage, isPluginCard }) {
-  if (isPluginCard || onPage < 0.7 || page.length !== data.length) return false
-  const differs = place => {
-    if (page[place] === data[place] || !startsWithAmount(page[place])) return false
-    const [own, shown] = [data[place], page[place]].map(wordsOf)
-    const isNew = among => word => hasLetter(word) && !among.includes(word) && !foldUnit(word)
-    return shown.length >= own.length + 2 || shown.some(isNew(own)) || own.some(isNew(shown))
-  }
-  return shareOf([...data.keys()], differs) >= 0.4
+// Notes and second measures. A plugin writes card and data from one record, and punctuates the data better.
+function lacksDetails({ data, page, onPage, isPluginCard }) {
+  if (isPluginCard || onPage < 0.8 || page.length !== data.length) return false
+  const saysMore = (line, place) => startsWithAmount(line) && wordsOf(line).length >= wordsOf(data[place]).length + 2
+  return shareOf(page, saysMore) >= 0.4
 }
 
 function hasStrayLines({ data, page, onPage, inData }) {

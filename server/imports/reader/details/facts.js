@@ -26,7 +26,7 @@ export function findMinutes(page, stated, shownIngredients) {
 }
 
 export function findAuthor(page, stated) {
-  const names = [stated.author, textOfMarkup(metaContent(page, 'author') ?? '')]
+  const names = [stated.author, textOfMarkup(metaContent(page, 'author'))]
   return names.find(name => name && !/^https?:|@/.test(name))?.replace(/^by:? /i, '') ?? null
 }
 

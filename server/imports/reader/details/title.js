@@ -1,6 +1,7 @@
+import { LIMITS } from '../../../../domain/limits.js'
 import { headingRank, metaContent } from '../page/elements.js'
 import { textOfMarkup } from '../page/markupText.js'
-import { likeness, wordsOf } from '../page/text.js'
+import { likeness, shorten, wordsOf } from '../page/text.js'
 import { partOpenedBy } from '../shown/landmarks.js'
 
 const MOST_HEADINGS = 50
@@ -18,7 +19,8 @@ export function pageTitles(page) {
 export function chooseTitle(page, stated) {
   // Careless microdata names a recipe after its author or its rating.
   const isDoubtful = stated.ingredients.length === 0 && stated.fit === 0
-  return (isDoubtful ? findTitle(page) : stated.title) || findTitle(page) || stated.title
+  const title = (!isDoubtful && stated.title) || findTitle(page) || stated.title
+  return title ? shorten(title, LIMITS.title) : undefined
 }
 
 // The heading that best agrees with the page's own title, or else that title without the site's name.
@@ -35,7 +37,7 @@ function findTitle(page) {
   return best?.rating > 0.7 ? best.text : (ownTitles[0] ?? best?.text)
 }
 
-function withoutSiteName(title, site = '') {
+function withoutSiteName(title, site) {
   const parts = title.split(SITE_SEPARATOR)
   return parts.find(part => part.toLowerCase() !== site.toLowerCase()) ?? title
 }

@@ -23,7 +23,7 @@ export function lineCount(element) {
 
 export function metaContent(page, name) {
   const isNamed = ({ tag, attributes }) => tag === 'meta' && (attributes.property ?? attributes.name) === name
-  return page.elements.find(isNamed)?.attributes.content
+  return page.elements.find(isNamed)?.attributes.content ?? ''
 }
 
 export function spans(element, line) {
@@ -41,6 +41,6 @@ export function listItemOf(line) {
 
 /** Elements that a template made for the same purpose have the same shape. */
 export function shapeOf(element) {
-  const firstClass = element.attributes.class?.trim().split(/\s/, 1)[0] ?? ''
+  const firstClass = element.attributes.class.trim().split(/\s/, 1)[0]
   return `${element.tag}.${firstClass.replace(/\d+/g, '')}`
 }

@@ -1,7 +1,17 @@
 import { decodeHTML } from 'entities'
 import { Parser } from 'htmlparser2'
 import { ImportFailure } from '../../ImportFailure.js'
-import { BLOCK_TAGS, BOLD_TAGS, hidesItself, leadsAway, namesOf, stacksUnder, UNSHOWN_TAGS } from './markup.js'
+import {
+  BLOCK_TAGS,
+  BOLD_TAGS,
+  createAttributes,
+  hidesItself,
+  leadsAway,
+  namesOf,
+  stacksUnder,
+  UNSHOWN_TAGS,
+  USED_ATTRIBUTES,
+} from './markup.js'
 import { tidy } from './text.js'
 
 // Browsers stop nesting at about this depth too.
@@ -22,10 +32,24 @@ export function parsePage(html) {
 class PageBuilder {
   page = { elements: [], lines: [], pieces: [] }
   current = createRoot()
+  opening = null
   justClosed = null
   line = null
 
-  onopentag(tag, attributes) {
+  onopentagname(tag) {
+    this.openElement()
+    this.opening = { tag, attributes: createAttributes() }
+  }
+
+  onattribute(name, value) {
+    if (USED_ATTRIBUTES.has(name)) this.opening.attributes[name] = value
+  }
+
+  // The parser does not say when a tag's attributes end, so whatever comes next opens its element.
+  openElement() {
+    if (!this.opening) return
+    const { tag, attributes } = this.opening
+    this.opening = null
     if (this.current.depth >= MAX_DEPTH || this.page.elements.length >= MAX_ELEMENTS) {
       throw new ImportFailure('too_large', { message: 'The page is too complex to read.' })
     }
@@ -37,6 +61,7 @@ class PageBuilder {
   }
 
   ontext(source) {
+    this.openElement()
     if (!this.current.isShown) {
       this.current.source += source
     } else if (this.current.block.tag === 'pre') {
@@ -47,6 +72,7 @@ class PageBuilder {
   }
 
   onclosetag() {
+    this.openElement()
     const element = this.current
     if (element.block === element) this.breakLine()
     element.endLine = this.page.lines.length + (this.line ? 1 : 0)
@@ -56,6 +82,7 @@ class PageBuilder {
   }
 
   onend() {
+    this.opening = null
     this.onclosetag()
   }
 
@@ -100,7 +127,7 @@ class PageBuilder {
 }
 
 function createRoot() {
-  const root = createElement('body', {}, { depth: -1, isShown: true }, { lines: [], pieces: [] })
+  const root = createElement('body', createAttributes(), { depth: -1, isShown: true }, { lines: [], pieces: [] })
   root.parent = null
   return root
 }

@@ -2,13 +2,13 @@ import { foldText } from '../../../../domain/text.js'
 
 const WORD = /\d+|[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}]|[^\P{L}\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}]+/gu
 
+const INVISIBLE = /[\u00ad\u200b\ufeff▢□☐]/g
+const ODD_SPACE = /[\s\0-\x1f]{2,}|[^\S ]|[\0-\x1f]/g
+const SPACE_AT_MARK = / (?=[,.)](?: |$))|(?<=\() /g
+
 /** One line of plain text, without invisible characters or the tick boxes that recipe cards print. */
 export function tidy(text) {
-  return text
-    .replace(/[\u00ad\u200b\ufeff▢□☐]/g, '')
-    .replace(/[\s\x00-\x1f]+/g, ' ')
-    .replace(/ (?=[,.)](?: |$))|(?<=\() /g, '')
-    .trim()
+  return text.trim().replace(INVISIBLE, '').replace(ODD_SPACE, ' ').replace(SPACE_AT_MARK, '').trim()
 }
 
 /** The words and numbers by which two texts are compared. Scripts written without spaces count by the character. */
@@ -28,4 +28,11 @@ export function shareOf(items, test) {
 /** From 0 to 1: how far two lists of words hold each other. */
 export function likeness(words, others) {
   return (shareAmong(words, new Set(others)) + shareAmong(others, new Set(words))) / 2
+}
+
+/** Cuts a text that is too long at a word, and says so with an ellipsis. */
+export function shorten(text, limit) {
+  if (text.length <= limit) return text
+  const kept = text.slice(0, limit - 1).replace(/\s\S{0,20}$|[\ud800-\udbff]$/, '')
+  return `${kept}…`
 }

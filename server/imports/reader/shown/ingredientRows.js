@@ -20,15 +20,19 @@ const LONGEST_LEAD_IN = 12
 const LONGEST_GAP = 3
 const LOOK_AHEAD = 4
 const TIME_FACT = /^[\p{L} ]{0,20}:? ?\d+ ?(?:mins?|minutes?|minut\p{L}+|h|hrs?|hours?)\.?$/iu
+const AMOUNT_AT_END = /^\D{1,40}[ :–—]\d{1,4}(?:[.,/]\d+)?$/
 const ENERGY = /^\D{0,20}\d[\d.,]* ?(?:kcal|kj|calories)|^calories/i
 const CONVERSION = /^[^=]{1,20} = \d/
 
 /** The rows of a stretch that are ingredients or their headings, until the page moves on to something else. */
 export function takeIngredientRows(lines, heading) {
-  const rows = joinCells(beforeNutrients(lines)).filter(row => !isCardFact(row.text))
-  const leadIn = rows.slice(0, LONGEST_LEAD_IN)
+  const allRows = joinCells(beforeNutrients(lines)).filter(row => !isCardFact(row.text) && !isColumnTitles(row))
+  const leadIn = allRows.slice(0, LONGEST_LEAD_IN)
   const model = leadIn.find(isMeasured) ?? leadIn.find(row => row.holder.tag === 'li')
   if (!model) return []
+  // Remarks on the ingredients often come first, under a heading of their own.
+  const ownHeading = leadIn.findLastIndex(row => row.index < model.index && partOpenedBy(row) === 'ingredients')
+  const rows = allRows.slice(Math.max(0, ownHeading))
   const isItem = itemTest(rows, model)
 
   const taken = []
@@ -83,11 +87,17 @@ function repeatsList(taken, next, gap) {
 
 function isMeasured({ text, isJoined, block }) {
   if (!hasLetter(text) || isSentence(text)) return false
-  return isJoined ? hasNumber(text) : headingRank({ block }) === NO_HEADING && hasAmount(text)
+  return isJoined
+    ? hasNumber(text)
+    : headingRank({ block }) === NO_HEADING && (hasAmount(text) || AMOUNT_AT_END.test(text))
 }
 
 function isGroupHeading(row) {
   return !row.isJoined && looksLikeHeading(row) && !(row.isBold && row.isLink) && !hasAmount(row.text)
+}
+
+function isColumnTitles(row) {
+  return row.isJoined && row.lastCell.block.tag === 'th'
 }
 
 function canLabelGroup({ text, isLink }) {

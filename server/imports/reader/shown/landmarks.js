@@ -7,15 +7,21 @@ import { endsSentence, LONGEST_HEADING, looksLikeHeading } from './lineKinds.js'
 
 const ASIDE_TAGS = new Set(['aside', 'figcaption', 'footer', 'nav'])
 const ABOUT_TIME = /time|tijd|zeit|\d ?min/i
+const LONGEST_PLAIN_HEADING = 35
 const SHORTEST_TELLING_WORD = 7
 
 const openedParts = new WeakMap()
 
 /** The part of a recipe page that a line opens: 'ingredients', 'steps', 'notes', 'other', or null. */
 export function partOpenedBy(line) {
-  if (line.text.length > LONGEST_HEADING || (line.isLink && headingRank(line) === NO_HEADING)) return null
+  if (!mayOpenPart(line)) return null
   if (!openedParts.has(line)) openedParts.set(line, headingKind(line.text) ?? partByFirstWord(line) ?? otherPart(line))
   return openedParts.get(line)
+}
+
+function mayOpenPart(line) {
+  if (line.isLink) return headingRank(line) < NO_HEADING
+  return line.text.length <= LONGEST_PLAIN_HEADING || looksLikeHeading(line)
 }
 
 // "Ingredients topping", "Method: the day before"
@@ -32,7 +38,7 @@ function otherPart(line) {
 
 /** A button, caption, advert or the like within the part of the page that begins at the line `anchor`. */
 export function isAside(line, anchor, part) {
-  if (line.isControl || !/[\p{L}\p{N}]/u.test(line.text)) return true
+  if (isControl(line) || !/[\p{L}\p{N}]/u.test(line.text)) return true
   if (line.text.length < LONGEST_HEADING && CARD_LABEL.test(foldText(line.text))) return true
   // Some cards repeat under each step the ingredients that it uses.
   const mayBeReminder = part === 'steps' && !endsSentence(line.text)
@@ -40,6 +46,11 @@ export function isAside(line, anchor, part) {
     ASIDE_TAGS.has(tag) || ASIDE_NAMES.test(names) || (mayBeReminder && INGREDIENT_NAMES.test(names))
   const holdsAnchor = element => !element.parent || (spans(element, anchor) && lineCount(element) > 1)
   return !holdsAnchor(closest(line.element, element => holdsAnchor(element) || isAsideElement(element)))
+}
+
+// Some lists make each ingredient a button, to be ticked off.
+function isControl(line) {
+  return line.isControl && !(line.block.tag === 'li' && lineCount(line.block) === 1)
 }
 
 /** In a menu, or in the readers' comments, which may hold recipes of their own. */

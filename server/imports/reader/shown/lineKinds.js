@@ -2,7 +2,7 @@ import { foldUnit } from '../../../../domain/ingredients/units.js'
 import { foldText } from '../../../../domain/text.js'
 import { headingRank, NO_HEADING } from '../page/elements.js'
 import { HEADING_NAMES } from '../words/classNames.js'
-import { NUTRIENT, STEP_NUMBER } from '../words/pageWords.js'
+import { NUTRIENT, OTHER_UNIT, STEP_NUMBER } from '../words/pageWords.js'
 
 export const LONGEST_HEADING = 80
 const LONGEST_INGREDIENT = 200
@@ -16,12 +16,14 @@ const WORD_AFTER_NUMBER = /[\d¼-¾⅐-⅞][ -]?(\p{L}{1,20})/gu
 
 export const hasNumber = text => NUMBER.test(text)
 
+export const isUnit = word => OTHER_UNIT.test(foldText(word)) || foldUnit(word) !== null
+
 export const hasLetter = text => /\p{L}/u.test(text)
 
 export const startsWithAmount = text => LEADING_AMOUNT.test(text)
 
 /** A number with a unit, anywhere in the text. */
-export const hasMeasure = text => [...text.matchAll(WORD_AFTER_NUMBER)].some(([, word]) => foldUnit(word))
+export const hasMeasure = text => [...text.matchAll(WORD_AFTER_NUMBER)].some(([, word]) => isUnit(word))
 
 export const startsWithMeasure = text => startsWithAmount(text) && hasMeasure(text.slice(0, OPENING))
 

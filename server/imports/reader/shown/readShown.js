@@ -4,6 +4,7 @@ import { cookingShare, usedShare } from './evidence.js'
 import { findLabelledLists, findUnlabelledLists } from './ingredientLists.js'
 import { hasAmount, hasNumber, isSentence } from './lineKinds.js'
 import { findStepLists } from './stepLists.js'
+import { isLabelled } from './stretches.js'
 
 // How far each way of finding a list can be trusted.
 const TRUST = { heading: 1, name: 0.98, order: 0.5, amounts: 0.4, place: 0.4 }
@@ -65,8 +66,7 @@ function rateSteps(list, statedWords, foods) {
   const items = itemsOf(list.entries)
   const words = wordsOfList(list.entries)
   const [used, cooking] = [usedShare(foods, words), cookingShare(items)]
-  const isLabelled = TRUST[list.foundBy] > TRUST.order
-  if (!isLabelled && used < 0.3 && cooking < 0.5) return 0
+  if (!isLabelled(list) && used < 0.3 && cooking < 0.5) return 0
   const fullness = Math.min(new Set(words).size, WORDS_OF_A_FULL_METHOD) ** 0.4 * (new Set(items).size / items.length)
   return (0.2 + used) * (0.5 + Math.min(cooking, 0.5)) * (0.3 + likeness(statedWords, words)) ** 2 * fullness
 }

@@ -1,7 +1,6 @@
-import { foldUnit } from '../../../../domain/ingredients/units.js'
 import { closest, headingRank, lineCount, NO_HEADING, shapeOf } from '../page/elements.js'
 import { AMOUNT_NAMES } from '../words/classNames.js'
-import { hasNumber, startsWithAmount } from './lineKinds.js'
+import { hasNumber, isUnit, startsWithAmount } from './lineKinds.js'
 
 const MOST_CELLS = 5
 const LONGEST_AMOUNT = 24
@@ -37,8 +36,9 @@ function joined(row, line) {
 function continuesRow(row, line, holder) {
   const awaitsFood = isAmountCell(row)
   if (headingRank(row) < NO_HEADING && !awaitsFood) return false
-  if (row.holder !== holder) return awaitsFood && isFoodCell(line) && lineCount(row.holder) !== 2
-  const isLineBreak = row.block === line.block
+  const sharesHolder = row.holder === holder && (lineCount(holder) <= MOST_CELLS || !row.isJoined)
+  if (!sharesHolder) return awaitsFood && isFoodCell(line) && lineCount(row.holder) !== 2
+  const isLineBreak = row.lastCell.block === line.block
   if (isLineBreak) return awaitsFood ? !startsWithAmount(line.text) : isAmountCell(line)
   return awaitsFood || !(startsWithAmount(row.text) && startsWithAmount(line.text))
 }
@@ -46,7 +46,7 @@ function continuesRow(row, line, holder) {
 function isAmountCell(line) {
   if (line.text.length > LONGEST_AMOUNT || !hasNumber(line.text)) return false
   const unit = line.text.match(BARE_AMOUNT)?.[1]
-  return unit === '' || Boolean(unit && foldUnit(unit)) || (!line.isJoined && AMOUNT_NAMES.test(line.element.names))
+  return unit === '' || Boolean(unit && isUnit(unit)) || (!line.isJoined && AMOUNT_NAMES.test(line.element.names))
 }
 
 function isFoodCell(line) {

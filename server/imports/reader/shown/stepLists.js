@@ -28,7 +28,7 @@ function isPieceOf(list, other) {
 }
 
 function readList({ lines, heading, foundBy }) {
-  const isFullStep = line => line.text.length >= SHORTEST_OPENING_STEP && isStepText(line)
+  const isFullStep = line => (line.text.length >= SHORTEST_OPENING_STEP || line.text.endsWith('。')) && isStepText(line)
   const opening = lines.slice(0, LONGEST_LEAD_IN).find(isFullStep)
   if (!opening) return null
   const isBounded = foundBy === 'name' || foundBy === 'order'

@@ -7,6 +7,9 @@ const LONGEST_STRETCH = 700
 
 // A stretch is a run of lines that may hold one of a recipe's lists: `{lines, heading, foundBy}`.
 
+/** Whether the page itself says what a list is, by a heading or a class name. */
+export const isLabelled = ({ foundBy }) => foundBy === 'heading' || foundBy === 'name'
+
 /** The lines after each heading that announces `part`. */
 export function stretchesUnderHeadings(page, part) {
   return page.lines

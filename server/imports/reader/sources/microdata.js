@@ -31,7 +31,7 @@ function typeOf({ attributes }) {
 }
 
 function isScope(element) {
-  return element.attributes.itemscope !== undefined || typeOf(element) !== undefined
+  return element.attributes.itemscope !== null || typeOf(element) !== null
 }
 
 function valueOf(page, element, property) {

@@ -49,6 +49,13 @@ export const NUTRIENT = new RegExp(
     kolhydrater, 炭水化物, 脂質, たんぱく質`)}(?: ?[:(\\d]|$)|\\d ?(?:kcals?|kj)(?![a-z])|^kcal`,
 )
 
+/** Units that show a line to be an ingredient, in languages that the ingredient parser leaves whole. */
+export const OTHER_UNIT = new RegExp(
+  `^${anyOf(`
+    msk, tsk, krm, ss, ts, spsk, stk, st, rkl, kpl, szt, łyżka, łyżki, łyżek, łyżeczka, łyżeczki, szklanka, szklanki, ks,
+    lžíce, lžička, dkg, db, ek, tk, adet, г, гр, кг, мл, л, шт, ст, ч, γρ, κ, φλ, 克, 毫升, 个, 勺, 個, 本, 枚, 개, 큰술, 작은술`)}$`,
+)
+
 /** Words that nearly every method has, for telling steps without a heading from other prose. */
 export const COOKING_WORD = new RegExp(
   wholeWords(`
@@ -56,7 +63,7 @@ export const COOKING_WORD = new RegExp(
     serve, shake, simmer, slice, spread, sprinkle, stir, whisk, minutes, minuten, minutos, minuti, minuter, minutter, minut,
     perc, минут, oven, ofen, backofen, horno, forno, ugn, ovn, geben, schneiden, mischen, verrühren, voeg, meng, snijd,
     ajouter, ajoutez, mélanger, mélangez, cuire, añade, añadir, mezcla, mezclar, adicione, misture, aggiungete, mescolate,
-    blanda, tilsett, dodaj`),
+    blanda, tilsett, dodaj, dodać, wymieszaj, přidejte, ekleyin, dakika, λεπτά, добавить, добавьте`),
 )
 
 export const TOTAL_TIME = wholeWords(`

@@ -1,0 +1,2 @@
+<!doctype html>
+<html lang="en"><head><title>Quick dinners</title></head><body><h1>Quick dinners</h1><aside><h2>Ingredients</h2><ul><li><a href="/chicken">Chicken (42)</a></li><li><a href="/rice">Rice (17)</a></li><li><a href="/eggs">Eggs (9)</a></li></ul></aside><div itemscope itemtype="https://schema.org/Recipe"><a href="/fried-rice" itemprop="name">15 minute fried rice</a></div><div itemscope itemtype="https://schema.org/Recipe"><a href="/omelette" itemprop="name">3 egg omelette</a></div></body></html>

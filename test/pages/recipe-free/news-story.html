@@ -1,0 +1,2 @@
+<!doctype html>
+<html lang="en"><head><title>Flour prices climb again</title></head><body><article><h1>Flour prices climb again</h1><p>A 1 kg bag of flour now costs a fifth more than last year, and bakers say that butter and sugar have followed.</p><p>One bakery uses 400 kg of flour and 90 kg of butter a week.</p><h2>Steps</h2><p>The ministry says that it will add flour to the list of goods whose prices it watches.</p></article></body></html>

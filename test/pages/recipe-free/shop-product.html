@@ -1,0 +1,2 @@
+<!doctype html>
+<html lang="en"><head><title>Tomato passata 500 g</title></head><body><script type="application/ld+json">{"@type":"Product","name":"Tomato passata 500 g"}</script><h1>Tomato passata 500 g</h1><p>£1.20</p><h2>Ingredients</h2><ul><li>Tomatoes (99%)</li><li>Salt</li><li>Citric acid</li></ul><h2>Directions</h2><p>Shake well. Once open, keep in the fridge and use within 3 days.</p><h2>Nutrition</h2><table><tr><td>Energy</td><td>31 kcal</td></tr><tr><td>Fat</td><td>0.2 g</td></tr><tr><td>Protein</td><td>1.4 g</td></tr></table></body></html>
