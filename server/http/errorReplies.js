@@ -23,7 +23,10 @@ export function sendError(error, request, reply) {
   // Hanging up on a client that is still sending would hide the message from it.
   if (status === 413) reply.removeHeader('connection')
 
-  reply.code(status).send({ code, message, ...details })
+  reply
+    .code(status)
+    .header('cache-control', 'no-store')
+    .send({ code, message, ...details })
 }
 
 function refusalFor(error, request) {

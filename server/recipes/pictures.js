@@ -40,6 +40,8 @@ export async function withPictureIfQuick(context, recipe) {
     await rates.count(db, 'pictures', recipe.ownerId)
     await fetchPendingPicture(context, recipe)
   })
-  await Promise.race([fetching, pause(LONGEST_WAIT, null, { ref: false })])
+  const waiting = new AbortController()
+  await Promise.race([fetching, pause(LONGEST_WAIT, null, { signal: waiting.signal })])
+  waiting.abort()
   return { ...recipe, ...(await findOwnRecipe({ db, userId: recipe.ownerId }, recipe.id)) }
 }

@@ -1,0 +1,161 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { test } from 'node:test'
+
+import { addRecipe, listLines, planDinner, titlesOf } from '../support/actions.js'
+import { assertRefused } from '../support/client.js'
+import { MONDAY, startWith } from '../support/server.js'
+
+test('an ingredient is a line to parse or its fields, and a recipe reads back as it was saved', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const { alreadySaved, ...recipe } = await ada.post('/recipes', {
+    title: ' Pancakes ',
+    baseServings: 4,
+    ingredients: [{ rawText: '200 g flour' }, { rawText: ' ' }, { quantity: 2, unit: 'Cups', name: 'milk' }],
+    steps: ['Whisk.', '', 'Fry.'],
+  })
+
+  assert.deepEqual(
+    [recipe.title, recipe.sourceKind, recipe.steps, alreadySaved],
+    ['Pancakes', 'manual', ['Whisk.', 'Fry.'], false],
+  )
+  assert.deepEqual(
+    recipe.ingredients.map(line => [line.recipeId, line.position, line.quantity, line.unit, line.name, line.category]),
+    [
+      [recipe.id, 0, 200, 'g', 'flour', 'pantry'],
+      [recipe.id, 1, 2, 'cup', 'milk', 'dairy'],
+    ],
+  )
+  const owner = { id: ada.id, displayName: 'Ada', avatarUrl: null }
+  assert.deepEqual(await ada.get(`/recipes/${recipe.id}`), {
+    ...recipe,
+    owner,
+    recommenders: [],
+    copiedFrom: null,
+    myRecipeId: recipe.id,
+  })
+})
+
+test('bad fields are named, and nothing is saved', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const body = { title: ' ', baseServings: 0, sourceUrl: 'javascript:alert(1)', ingredients: [{ quantity: 2 }] }
+
+  const { fields } = await assertRefused(ada.try.post('/recipes', body), 422, /Enter a title/)
+  assert.deepEqual(Object.keys(fields).sort(), ['baseServings', 'ingredients.0.name', 'sourceUrl', 'title'])
+  assert.deepEqual(await ada.list('/recipes'), [])
+})
+
+test('an edit changes only the fields that it gives', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const recipe = await addRecipe(ada, 'Pancakes', ['200 g flour'], { totalMinutes: 20, author: 'Gran' })
+
+  const renamed = await ada.patch(`/recipes/${recipe.id}`, { title: 'Crêpes', author: null })
+  assert.deepEqual([renamed.title, renamed.author, renamed.totalMinutes], ['Crêpes', null, 20])
+  assert.deepEqual([renamed.ingredients, renamed.contentKey], [recipe.ingredients, recipe.contentKey])
+
+  const changed = await ada.patch(`/recipes/${recipe.id}`, { ingredients: [{ rawText: '3 eggs' }] })
+  assert.notEqual(changed.contentKey, recipe.contentKey)
+  assert.deepEqual(titlesOf(await ada.list('/recipes?q=egg')), ['Crêpes'])
+  assert.deepEqual(await ada.list('/recipes?q=flour'), [])
+})
+
+test("a client's id makes one recipe, is refused to others, and brings nothing back", async t => {
+  const { ada, ben } = await startWith(t, ['Ada', 'Ben'])
+  const body = { id: randomUUID(), title: 'Soup', baseServings: 2, sourceUrl: 'https://example.com/soup' }
+
+  const [first, second] = await Promise.all([ada.post('/recipes', body), ada.post('/recipes', body)])
+  assert.deepEqual([first.id, second], [body.id, first])
+  await assertRefused(ben.try.post('/recipes', body), 403)
+  await ada.delete(`/recipes/${body.id}`)
+  await assertRefused(ada.try.post('/recipes', body), 404)
+  assert.deepEqual(await ada.list('/recipes'), [])
+})
+
+test('saving a page again opens the saved recipe with its edits', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const save = sourceUrl => addRecipe(ada, 'Soup', [], { sourceUrl })
+  const recipe = await save('https://www.example.com/soup/?id=7')
+  await ada.patch(`/recipes/${recipe.id}`, { title: 'My soup' })
+
+  const again = await save('http://example.com/soup?utm_source=x&id=7#top')
+  assert.deepEqual([again.id, again.title, again.sourceKind, again.alreadySaved], [recipe.id, 'My soup', 'web', true])
+  assert.equal((await save('https://example.com/soup?id=8')).alreadySaved, false)
+
+  const written = await addRecipe(ada, 'Written')
+  await ada.patch(`/recipes/${written.id}`, { sourceUrl: 'example.com/bread' })
+  assert.equal((await save('https://example.com/bread')).id, written.id)
+})
+
+test('a recipe with a source and nothing to cook from is link-only', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const link = await ada.post('/recipes', { title: 'Soup', baseServings: 4, sourceUrl: 'https://example.com/soup' })
+
+  assert.equal(link.linkOnly, true)
+  assert.equal((await ada.patch(`/recipes/${link.id}`, { steps: ['Boil.'] })).linkOnly, false)
+})
+
+test('search reads titles and ingredients without case or accents, titles first', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  await addRecipe(ada, 'Crème brûlée', ['4 eggs'])
+  await addRecipe(ada, 'Tart', ['200 ml crème fraîche', '2 leeks'])
+  await addRecipe(ada, '100% rye', ['500 g rye flour'])
+  const search = async q => titlesOf(await ada.list(`/recipes?q=${encodeURIComponent(q)}`))
+
+  assert.deepEqual(await search(' CREME '), ['Crème brûlée', 'Tart'])
+  assert.deepEqual(await search('leek tart'), ['Tart'])
+  assert.deepEqual(await search('%'), ['100% rye'])
+  assert.deepEqual(await search('_'), [])
+  assert.deepEqual(await search('\\'), [])
+})
+
+test('pages follow on, newest first, whatever is added in between', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  for (const title of ['Pie 1', 'Pie 2', 'Pie 3']) await addRecipe(ada, title)
+  const firstPages = [await ada.get('/recipes?limit=2'), await ada.get('/recipes?limit=2&q=pie')]
+  await addRecipe(ada, 'Pie 4')
+
+  for (const [index, query] of ['', '&q=pie'].entries()) {
+    const last = await ada.get(`/recipes?limit=2${query}&cursor=${firstPages[index].nextCursor}`)
+    assert.deepEqual(titlesOf([...firstPages[index].items, ...last.items]), ['Pie 3', 'Pie 2', 'Pie 1'])
+    assert.equal(last.nextCursor, undefined)
+  }
+  await assertRefused(ada.try.get('/recipes?cursor=nonsense'), 422, /cursor/)
+})
+
+test('deleting a recipe takes its plan entries, collection links and list shares', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const [recipe, other] = [await addRecipe(ada), await addRecipe(ada, 'Scones', ['100 g flour'])]
+  const collection = await ada.post('/collections', { name: 'Brunch' })
+  await ada.put(`/collections/${collection.id}/recipes/${recipe.id}`)
+  await planDinner(ada, recipe)
+  await planDinner(ada, other)
+  await ada.post('/list/recipes', { weekStart: '2027-03-15', recipeId: recipe.id })
+
+  assert.equal((await ada.delete(`/recipes/${recipe.id}`)).title, 'Pancakes')
+  await assertRefused(ada.try.get(`/recipes/${recipe.id}`), 404)
+  assert.equal((await ada.list('/collections'))[0].recipeCount, 0)
+  assert.deepEqual(await listLines(ada), ['100 g flour'])
+  assert.deepEqual(
+    (await ada.get('/sync')).weeks.flatMap(week => week.list.additions),
+    [],
+  )
+})
+
+test('ifUnused deletes only a recipe that nothing points at', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const collection = await ada.post('/collections', { name: 'Brunch' })
+  const uses = {
+    collected: ({ id }) => ada.put(`/collections/${collection.id}/recipes/${id}`),
+    favourite: ({ id }) => ada.put(`/recipes/${id}/favourite`),
+    listed: ({ id }) => ada.post('/list/recipes', { weekStart: MONDAY, recipeId: id }),
+    planned: recipe => planDinner(ada, recipe),
+    unused: () => {},
+  }
+
+  for (const [title, use] of Object.entries(uses)) {
+    const recipe = await addRecipe(ada, title)
+    await use(recipe)
+    await ada.delete(`/recipes/${recipe.id}?ifUnused=true`)
+  }
+  assert.deepEqual(titlesOf(await ada.list('/recipes')).sort(), ['collected', 'favourite', 'listed', 'planned'])
+})
