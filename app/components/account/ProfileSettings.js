@@ -46,7 +46,9 @@ export default observer(function ProfileSettings() {
         value={name}
         onSubmitEditing={() => isEdited && form.submit()}
         accessory={
-          isEdited && <Button title='Save' aria-label='Save name' isBusy={form.isBusy} onPress={form.submit} />
+          isEdited && (
+            <Button title='Save' kind='plain' aria-label='Save name' isBusy={form.isBusy} onPress={form.submit} />
+          )
         }
       />
       <FailureNotice failure={form.failure} onRetry={form.submit} />

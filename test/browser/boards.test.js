@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { button, expectAccessible, expectNoText, expectText, field, sheet, startApp, text } from '../support/browser.js'
+import { FAULTS } from '../support/pinterest.js'
+import { connect, linkBoard, sendRecipe, startOutsideWorld, titlesIn } from '../support/pinterestUser.js'
+
+async function start(t, routes) {
+  const { pinterest, site, env } = await startOutsideWorld(t, routes)
+  const { server, open } = await startApp(t, { env })
+  const ada = await server.signUp('Ada')
+  const board = pinterest.addBoard('Weeknights')
+  return { pinterest, site, server, ada, board, openAt: path => open({ user: ada, path }) }
+}
+
+async function syncNow(page) {
+  await Promise.all([page.waitForResponse('**/boards/sync'), button(page, 'Sync now').click()])
+  await page
+    .getByRole('button', { name: 'Sync now', exact: true })
+    .and(page.locator(':not([aria-busy=true])'))
+    .waitFor()
+}
+
+test('acceptance check 10: Board sync', async t => {
+  const { site, ada, board, openAt } = await start(t)
+  board.pin(site.pageOf('Leek soup'))
+  const page = await openAt('')
+
+  await button(page, 'Add a recipe').click()
+  await button(page, 'Connect a pin board').click()
+  await button(page, 'Connect Pinterest').waitFor()
+  await expectAccessible(page)
+  await button(page, 'Connect Pinterest').click()
+  await button(page, /Weeknights/).click()
+  await field(sheet(page), 'New collection').fill('Dinners')
+  await expectAccessible(page)
+  await button(sheet(page), 'Create and import').click()
+  await expectText(page, /Goes to Dinners\s+Synced/)
+  await expectAccessible(page)
+  assert.equal(new URL(page.url()).search, '')
+
+  board.pin(site.pageOf('Bean stew'))
+  await syncNow(page)
+  await syncNow(page)
+
+  const [link] = await ada.list('/boards/links')
+  assert.deepEqual(await titlesIn(ada, link), ['Bean stew', 'Leek soup'])
+  await button(page, 'Back').click()
+  await page.getByRole('tab', { name: 'Recipes', exact: true }).click()
+  await page.getByRole('tab', { name: 'Collections' }).click()
+  await text(page, 'Dinners').click()
+  await page.getByRole('heading', { name: 'Dinners' }).waitFor()
+  await expectText(page, 'Bean stew')
+  assert.equal(await text(page, 'Bean stew').count(), 1)
+})
+
+test('a board goes to an existing collection, and its first import shows its progress', async t => {
+  let release
+  const released = new Promise(resolve => (release = resolve))
+  const { site, ada, board, openAt } = await start(t, {
+    '/slow': (...call) => released.then(() => sendRecipe(...call)),
+  })
+  board.pin(site.pageOf('Leek soup'))
+  board.pin(`${site.url}/slow?id=Stew`)
+  await ada.post('/collections', { name: 'Suppers' })
+  await connect(ada)
+  const page = await openAt('boards')
+
+  await button(page, /Weeknights/).click()
+  await button(sheet(page), /Suppers/).click()
+  await expectText(page, /Goes to Suppers\s+Importing: 1 of 2 pins/)
+  release()
+  await expectText(page, /Goes to Suppers\s+Synced/)
+
+  await button(page, /Weeknights/).click()
+  await button(sheet(page), /Suppers\s*2 recipes/).waitFor()
+  await button(sheet(page), 'Stop syncing this board').click()
+  await expectText(page, 'Pick a board to import')
+})
+
+test('a revoked authorisation shows the banner, and Reconnect catches up', async t => {
+  const { pinterest, site, server, ada, board, openAt } = await start(t)
+  await connect(ada)
+  const link = await linkBoard(ada, board)
+  pinterest.revoke()
+  board.pin(site.pageOf('Leek soup'))
+  await ada.post('/boards/sync')
+  await server.settled()
+  const page = await openAt('recipes')
+
+  await expectText(page, 'Pinterest is no longer connected')
+  await button(page, 'Reconnect').click()
+
+  await expectText(page, /Goes to Dinners\s+Synced/)
+  await expectNoText(page, 'Pinterest is no longer connected')
+  assert.deepEqual(await titlesIn(ada, link), ['Leek soup'])
+})
+
+test('Settings shows a deleted board without the banner, and Disconnect keeps the recipes', async t => {
+  const { pinterest, site, ada, board, openAt } = await start(t)
+  board.pin(site.pageOf('Leek soup'))
+  await connect(ada)
+  const link = await linkBoard(ada, board)
+  await ada.post('/boards/sync')
+  pinterest.boards.length = 0
+  await ada.post('/boards/sync')
+  const page = await openAt('settings')
+
+  await expectText(page, /This board was deleted/)
+  await expectText(page, 'Connected')
+  await button(page, /Disconnect/).click()
+
+  await expectText(page, 'Not connected')
+  assert.deepEqual(await titlesIn(ada, link), ['Leek soup'])
+})
+
+test('saying no on Pinterest, and a refused kind of account, are each explained', async t => {
+  const { pinterest, openAt } = await start(t)
+  const page = await openAt('boards')
+
+  pinterest.refusesSignIn = true
+  await button(page, 'Connect Pinterest').click()
+  await expectText(page, /Access was not given/)
+  await expectAccessible(page)
+  await button(page, 'Back to pin boards').click()
+
+  pinterest.refusesSignIn = false
+  pinterest.intercept = call => (call.path === '/boards' ? FAULTS.personalAccount : null)
+  await button(page, 'Connect Pinterest').click()
+  await expectText(page, /personal accounts/)
+})
+
+test('a server without Pinterest credentials says so', async t => {
+  const { server, open } = await startApp(t)
+  await expectText(await open({ user: await server.signUp('Ada'), path: 'boards' }), 'Pin boards are not set up here')
+})
