@@ -111,6 +111,28 @@ describe('steps on a page without data', () => {
   })
 })
 
+describe('a second recipe after the method', () => {
+  const SAUCE = `<h2>Lemon sauce</h2>${list(['2 lemons', '50 g sugar'])}<p>Simmer the juice of the lemons with the sugar.</p>`
+
+  it('is taken in when the ingredients call for it', () => {
+    const calling = [...INGREDIENTS, 'Lemon sauce (recipe follows)']
+    const { lines, steps, stepSections } = read(HEADING + list(calling) + SHOWN_STEPS + SAUCE)
+    assert.deepEqual(lines, [...calling, '2 lemons', '50 g sugar'])
+    assert.deepEqual([steps.length, stepSections], [3, [{ title: 'Lemon sauce', start: 2 }]])
+  })
+
+  it('is left out otherwise', () => {
+    const { lines, steps } = read(SHOWN_INGREDIENTS + SHOWN_STEPS + SAUCE)
+    assert.deepEqual({ lines, steps }, { lines: INGREDIENTS, steps: STEPS })
+  })
+})
+
+it('refuses amounts whose units a script would fill in', () => {
+  assert.throws(() => read(HEADING + list(['200 flour', '120 eggs', '300 milk', '0.5 salt']) + SHOWN_STEPS), {
+    reason: 'no_recipe',
+  })
+})
+
 describe('other languages', () => {
   const recipes = {
     German: [

@@ -1,4 +1,4 @@
-import { useAgent } from 'request-filtering-agent'
+import { globalHttpAgent, globalHttpsAgent } from 'request-filtering-agent'
 import { ImportFailure } from '../ImportFailure.js'
 
 const DEFAULT_PORTS = { 'http:': '80', 'https:': '443' }
@@ -9,7 +9,7 @@ const DEFAULT_PORTS = { 'http:': '80', 'https:': '443' }
  */
 export function agentFor(url, importHosts) {
   if (!Object.hasOwn(DEFAULT_PORTS, url.protocol)) throw new ImportFailure('not_a_page')
-  if (!importHosts) return useAgent(url.href)
+  if (!importHosts) return url.protocol === 'https:' ? globalHttpsAgent : globalHttpAgent
   const host = `${url.hostname}:${url.port || DEFAULT_PORTS[url.protocol]}`
   if (importHosts.some(allowed => allowed.toLowerCase() === host)) return false
   throw new ImportFailure('private_address', { message: 'This server is not set up to read from that site.' })

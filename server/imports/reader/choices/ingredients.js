@@ -1,6 +1,6 @@
 import { itemsOf, wordsOfList } from '../lists.js'
 import { shareAmong, shareOf, wordsOf } from '../page/text.js'
-import { hasAmount, hasLetter, hasMeasure, hasNumber, startsWithAmount } from '../shown/lineKinds.js'
+import { hasAmount, hasLetter, hasMeasure, hasNumber, startsWithAmount, startsWithMeasure } from '../shown/lineKinds.js'
 import { borrowHeadings, markHeadings } from './headings.js'
 
 // UTF-8 that the site's own software once took for Latin-1.
@@ -25,6 +25,7 @@ function compare(entries, shown) {
     onPage: shareAmong(dataWords, new Set(pageWords)),
     inData: shareAmong(pageWords, new Set(dataWords)),
     isPluginCard: shown.isPluginCard,
+    hasSubRecipe: shown.hasSubRecipe,
   }
 }
 
@@ -34,7 +35,11 @@ function isStub({ data, page }) {
 
 function lacksAmounts({ data, page, onPage }) {
   const gain = test => shareOf(page, test) - shareOf(data, test)
-  return onPage >= 0.7 && page.length >= data.length * 0.7 && Math.max(gain(hasNumber), gain(startsWithAmount)) >= 0.4
+  return (
+    onPage >= 0.7 &&
+    page.length >= data.length * 0.7 &&
+    Math.max(gain(hasNumber), gain(startsWithMeasure), gain(startsWithAmount)) >= 0.4
+  )
 }
 
 function isRunTogether({ data, page, onPage, inData }) {
@@ -46,15 +51,10 @@ function isRunTogether({ data, page, onPage, inData }) {
   )
 }
 
-function isCutShort({ data, page, onPage, inData }) {
+function isCutShort({ data, page, onPage, inData, hasSubRecipe }) {
   const measured = lines => new Set(lines.filter(hasMeasure)).size
-  return (
-    onPage >= 0.9 &&
-    inData < 0.85 &&
-    page.length > data.length &&
-    shareOf(page, hasAmount) >= 0.6 &&
-    measured(page) >= measured(data) + 2
-  )
+  const isClean = hasSubRecipe || shareOf(page, hasAmount) >= 0.6
+  return isClean && onPage >= 0.9 && inData < 0.85 && page.length > data.length && measured(page) >= measured(data) + 2
 }
 
 // Notes and second measures. A plugin writes card and data from one record, and punctuates the data better.

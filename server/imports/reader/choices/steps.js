@@ -18,7 +18,8 @@ export function chooseSteps(stated, shown) {
   const isOneBlock = itemsOf(entries).length === 1 && itemsOf(shownEntries).length > 1
 
   const isMissing = wordsOfList(entries).length < FEWEST_WORDS
-  const isCutShort = onPage > 0.9 && pageWords.size > dataWords.size * 1.8 && shown.foundBy !== 'place'
+  const isCutShort =
+    onPage > 0.9 && pageWords.size > dataWords.size * 1.8 && (shown.foundBy !== 'place' || shown.hasSubRecipe)
   const isIntroduction = isOneBlock && onPage < 0.6 && shown.isOrdered
   if (isMissing || isCutShort || isIntroduction) return shownEntries
   if (isOneBlock && onPage > 0.9) return shownEntries.filter(({ text }) => shareAmong(wordsOf(text), dataWords) > 0.8)

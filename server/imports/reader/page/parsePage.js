@@ -1,4 +1,4 @@
-import { decodeHTML } from 'entities'
+import { decodeHTML, decodeHTMLAttribute } from 'entities'
 import { Parser } from 'htmlparser2'
 import { ImportFailure } from '../../ImportFailure.js'
 import {
@@ -21,10 +21,11 @@ const MAX_ELEMENTS = 200_000
 /**
  * A page as the reader needs it: `lines` of text as a browser would break them, and `elements` in document order.
  * A line knows its `block` and the smallest `element` that holds its words. An element knows its `parent`, and which
- * lines and `pieces` of text it spans. Attributes and the `source` of scripts keep their entities.
+ * lines and `pieces` of text it spans. What is not shown, such as a script, is kept as its `source`.
  */
 export function parsePage(html) {
   const builder = new PageBuilder()
+  // Entities are decoded later, and only where they matter, which lets the parser skip through long runs of text.
   new Parser(builder, { decodeEntities: false, detachStrings: false }).end(html)
   return builder.page
 }
@@ -42,7 +43,7 @@ class PageBuilder {
   }
 
   onattribute(name, value) {
-    if (USED_ATTRIBUTES.has(name)) this.opening.attributes[name] = value
+    if (USED_ATTRIBUTES.has(name)) this.opening.attributes[name] = decodeHTMLAttribute(value)
   }
 
   // The parser does not say when a tag's attributes end, so whatever comes next opens its element.
@@ -67,7 +68,7 @@ class PageBuilder {
     } else if (this.current.block.tag === 'pre') {
       for (const row of source.split('\n')) this.writeRow(decodeHTML(row))
     } else {
-      this.write(source.includes('&') ? decodeHTML(source) : source)
+      this.write(decodeHTML(source))
     }
   }
 

@@ -7,6 +7,7 @@ import { hasMeasure, hasNumber, isNutrient, isSentence, startsWithAmount } from 
 import { distinct, stretchesInNamedElements, stretchesUnderHeadings, stretchOf } from './stretches.js'
 
 const MOST_RUNS = 20
+const LONGEST_RUN = 120
 const LONGEST_RUN_LINE = 120
 
 /** The lists that a class name or a heading calls ingredients. Each is `{entries, first, last, foundBy, ...}`. */
@@ -26,12 +27,16 @@ export function findUnlabelledLists(page, known) {
     const holdsLine = list => list.first <= line.index && line.index <= list.last
     if (known.some(holdsLine) || lists.some(holdsLine) || isAmongNutrients(page, line) || isOutsideContent(line))
       continue
-    const list = readList(stretchOf(page, { from: startOfRun(page, line), part: 'ingredients', foundBy: 'amounts' }))
+    const list = readListAt(page, startOfRun(page, line))
     if (list) lists.push(list)
     runs += 1
     if (runs === MOST_RUNS) break
   }
   return lists
+}
+
+export function readListAt(page, from) {
+  return readList(stretchOf(page, { from, to: from + LONGEST_RUN, part: 'ingredients', foundBy: 'amounts' }))
 }
 
 function mayOpenRun({ text, isLink }) {

@@ -5,6 +5,7 @@ import { findLabelledLists, findUnlabelledLists } from './ingredientLists.js'
 import { hasAmount, hasNumber, isSentence } from './lineKinds.js'
 import { findStepLists } from './stepLists.js'
 import { isLabelled } from './stretches.js'
+import { withSubRecipe } from './subRecipe.js'
 
 // How far each way of finding a list can be trusted.
 const TRUST = { heading: 1, name: 0.98, order: 0.5, amounts: 0.4, place: 0.4 }
@@ -20,7 +21,7 @@ export function readShown(page, stated) {
     findStepLists(page, ingredients),
     list => rateSteps(list, statedMethod, foods) * nearness(list, ingredients),
   )
-  return { ingredients, steps }
+  return withSubRecipe(page, { ingredients, steps })
 }
 
 function bestIngredients(page, statedWords) {

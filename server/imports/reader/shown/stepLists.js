@@ -15,10 +15,13 @@ export function findStepLists(page, ingredientList) {
     ...stretchesInNamedElements(page, 'steps', STEP_NAMES),
     ...stretchesUnderHeadings(page, 'steps'),
     ...stretchesInOrderedLists(page),
-    ...(ingredientList ? [stretchOf(page, { from: ingredientList.last + 1, part: 'steps', foundBy: 'place' })] : []),
   ]
-  const lists = stretches.map(readList).filter(Boolean)
+  const lists = [...stretches.map(readList), ingredientList && readStepsAfter(page, ingredientList)].filter(Boolean)
   return lists.filter(list => !lists.some(other => isPieceOf(list, other)))
+}
+
+export function readStepsAfter(page, ingredientList) {
+  return readList(stretchOf(page, { from: ingredientList.last + 1, part: 'steps', foundBy: 'place' }))
 }
 
 // Class names mark single steps and groups of steps as well as the whole method.

@@ -1,3 +1,4 @@
+import { decodeHTML } from 'entities'
 import { jsonrepair } from 'jsonrepair'
 import { isOfType } from './schemaRecipe.js'
 
@@ -19,6 +20,7 @@ function parseLeniently(source) {
   const readings = [
     () => source,
     () => source.replace(/[\n\r\t]/g, ' '),
+    () => decodeHTML(source),
     () => (json.length <= LONGEST_REPAIRABLE && /recipe/i.test(json) ? jsonrepair(json) : 'null'),
   ]
   for (const reading of readings) {

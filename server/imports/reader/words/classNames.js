@@ -1,3 +1,5 @@
+import { wholeWords } from '../../../../domain/recipeWords/wordList.js'
+
 // What recipe plugins, microformats and hand-made themes call the parts of a page, in class names and ids.
 
 export const INGREDIENT_NAMES = /ingredi|zutat|skladnik|ainekset|hozzaval|malzeme/i
@@ -14,32 +16,9 @@ export const AMOUNT_NAMES = /amount|quantit|qty|measure|menge|unit(?:\s|$)/i
 export const COMMENT_NAMES = /(?:^|\s)(?:comments?|comment-?(?:list|body|content|s-area)|reviews)(?:\s|$)/i
 
 export const ASIDE_NAMES = new RegExp(
-  `(?<![a-z])(?:${[
-    'ads?',
-    'advert\\w*',
-    'affiliate',
-    'banner',
-    'btn',
-    'buttons?',
-    'caption',
-    'comments?',
-    'cook-?mode',
-    'credits?',
-    'equipment',
-    'newsletter',
-    'nutrition\\w*',
-    'prevent-sleep',
-    'promo\\w*',
-    'ratings?',
-    'related',
-    'shar(?:e|ing)',
-    'social',
-    'substitutes?',
-    'tags',
-    'tips?',
-    'toggle',
-    'tooltip',
-    'video',
-  ].join('|')})(?![a-z])`,
+  wholeWords(`
+    ad, ads, advert, adverts, advertisement, advertising, affiliate, banner, btn, button, buttons, caption, comment,
+    comments, cook-mode, cookmode, credit, credits, equipment, newsletter, nutrition, nutritional, prevent-sleep, promo,
+    promotion, rating, ratings, related, share, sharing, social, substitute, substitutes, tags, tip, tips, tooltip, video`),
   'i',
 )

@@ -1,6 +1,6 @@
-import { anyOf } from '../../../../domain/recipeWords/wordList.js'
+import { anyOf, wholeWords } from '../../../../domain/recipeWords/wordList.js'
 
-// Every pattern here is for folded text.
+// Every pattern here is for folded text. An entry of a list may itself be a small pattern.
 
 const STEP = anyOf(`
   step, schritt, stap, étape, paso, passo, passaggio, fase, steg, trin, trinn, vaihe, krok, lépés, adım, βήμα, шаг, крок,
@@ -60,10 +60,14 @@ export const OTHER_UNIT = new RegExp(
 export const COOKING_WORD = new RegExp(
   wholeWords(`
     add, bake, beat, blend, boil, chop, combine, cook, drain, fry, heat, melt, mix, place, pour, preheat, roast, season,
-    serve, shake, simmer, slice, spread, sprinkle, stir, whisk, minutes, minuten, minutos, minuti, minuter, minutter, minut,
-    perc, минут, oven, ofen, backofen, horno, forno, ugn, ovn, geben, schneiden, mischen, verrühren, voeg, meng, snijd,
-    ajouter, ajoutez, mélanger, mélangez, cuire, añade, añadir, mezcla, mezclar, adicione, misture, aggiungete, mescolate,
-    blanda, tilsett, dodaj, dodać, wymieszaj, přidejte, ekleyin, dakika, λεπτά, добавить, добавьте`),
+    serve, shake, simmer, slice, spread, sprinkle, stir, whisk, minutes, oven,
+    minuten, ofen, backofen, geben, schneiden, mischen, verrühren, kochen, servieren, voeg, meng, snijd, roer, serveer,
+    ajouter, ajoutez, mélanger, mélangez, cuire, versez, servez, servir,
+    minutos, horno, añade, añadir, agrega, mezcla, mezclar, forno, adicione, acrescente, coloque, mexa, misture, sirva,
+    minuti, aggiungete, mescolate, cuocete, versate, servite, adaugă,
+    minuter, minutter, ugn, ovn, blanda, bland, tillsätt, tilsett, tilsæt, servera, lisää, sekoita, minuuttia,
+    minut, dodaj, dodać, wymieszaj, přidejte, perc, percig, hozzáadjuk, keverjük, sütjük, ekleyin, dakika,
+    λεπτά, ψήνουμε, προσθέτουμε, минут, добавить, добавьте, 混ぜ, 加え, 焼, 炒, 煮, 沸, 加入, 分钟, 넣고`),
 )
 
 export const TOTAL_TIME = wholeWords(`
@@ -78,7 +82,3 @@ export const PREPARATION_TIME = wholeWords(`
 export const COOKING_TIME = wholeWords(`
   cook time, cooking time, bake time, baking time, cook, cooking, kochzeit, backzeit, kooktijd, oventijd,
   temps de cuisson, cuisson, tiempo de cocción, cottura`)
-
-function wholeWords(list) {
-  return `(?<![a-z])${anyOf(list)}(?![a-z])`
-}
