@@ -57,6 +57,10 @@ export async function createApp(settings, { clock, fetcher, logStream } = {}) {
   const context = await openContext(settings, { clock, fetcher, log: app.log, publicUrl })
   app.decorate('context', context)
   app.addHook('onClose', () => context.close())
+  // A connection that is busy when closing begins would otherwise be kept alive, and hold the shutdown up.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1
+  })
 
   speakJson(app)
   answerErrors(app)

@@ -6,8 +6,9 @@ import { test } from 'node:test'
 import { gzipSync } from 'node:zlib'
 
 import { readSettings } from '../../server/settings.js'
-import { addRecipe, invite } from '../support/actions.js'
+import { addRecipe, invite, PICTURE } from '../support/actions.js'
 import { assertRefused } from '../support/client.js'
+import { eventually } from '../support/eventually.js'
 import { routesOf } from '../support/routes.js'
 import { startServer, startWith } from '../support/server.js'
 
@@ -88,6 +89,21 @@ test('a failure is logged by its route, without tokens, and its details stay out
   const [line] = server.logLines
   assert.equal(JSON.parse(line).route, 'POST /invites/by-token/:token/accept')
   for (const secret of [token, ada.token]) assert.equal(line.includes(secret), false)
+})
+
+test('closing answers a request under way, then lets its connection go', { timeout: 60_000 }, async () => {
+  let closed
+  const fetcher = {
+    async fetchPicture() {
+      closed = server.close()
+      await eventually(() => assert.equal(server.app.server.listening, false))
+      return PICTURE
+    },
+  }
+  const { server, ada } = await startWith(null, ['Ada'], { listen: true, fetcher })
+
+  assert.equal((await addRecipe(ada, 'Soup', [], { imageUrl: 'https://slow.example/soup.jpg' })).title, 'Soup')
+  await closed
 })
 
 test('the OpenAPI document describes every route, and its references resolve', async t => {
