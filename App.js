@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import * as z from 'zod'
 
 import CrashBoundary from './app/components/core/CrashBoundary'
 import { AppContext } from './app/context/AppContext'
@@ -15,6 +16,8 @@ import AppStores from './app/store/AppStores'
 import { fontFiles } from './app/style/fontFiles'
 
 SplashScreen.preventAutoHideAsync()
+// Otherwise a schema that is used often compiles itself with eval, which the page's security policy forbids.
+z.config({ jitless: true })
 
 export default observer(function App({ stores: givenStores }) {
   const [stores] = useState(() => givenStores ?? new AppStores())
