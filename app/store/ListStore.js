@@ -4,6 +4,7 @@ import { LIMITS } from '../../domain/limits'
 import { buildList } from '../../domain/list/buildList'
 import { leftoversOf } from '../../domain/list/leftovers'
 import { isBought } from '../../domain/list/tickState'
+import { compareText } from '../../domain/text'
 import { addWeeks } from '../../domain/weeks'
 import newId from '../platform/newId'
 import makeStore from './makeStore'
@@ -52,7 +53,9 @@ export default class ListStore {
   }
 
   sourcesOf(row) {
-    return row.sourceRecipeIds.flatMap(id => this.#recipes.byId.get(id) ?? [])
+    return row.sourceRecipeIds
+      .flatMap(id => this.#recipes.byId.get(id) ?? [])
+      .sort((a, b) => compareText(a.title, b.title))
   }
 
   /** The parameters that open a recipe at the servings for which the week's list has it. */

@@ -46,7 +46,7 @@ const OpenSheet = observer(function OpenSheet({ recipe, entryId, servings: shown
 
   return (
     <Sheet title={own.title} onClose={plan.closeSheet}>
-      <WeekStrip date={date} meal={meal} exceptId={entry?.id} onChange={date => choose({ date })} />
+      <WeekStrip recipe={own} date={date} meal={meal} exceptId={entry?.id} onChange={date => choose({ date })} />
       <Choices label='Meal' words={MEALS} chosen={meal} onChange={meal => choose({ meal })} />
       <ServingsStepper servings={servings} onChange={servings => choose({ servings })} style={styles.stepper} />
       <View style={styles.answers}>

@@ -32,7 +32,6 @@ export default observer(function PickRow({ recipe, onPick }) {
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {recipe.favourite && <Icon name='heart' color='heart' size={16} />}
       <Icon name='plus' color='brick' size={22} />
     </Touchable>
   )

@@ -14,7 +14,9 @@ const PICTURE = 32
 
 const titlesOf = recipes => recipes.map(recipe => recipe.title).join(', ')
 
-function Day({ date, planned, isChosen, isToday, onPress }) {
+function Day({ date, planned, placed, isToday, onPress }) {
+  const isChosen = placed !== null
+  const pictured = placed ?? planned[0]
   const color = isChosen ? 'white' : isToday ? 'brick' : 'olive'
 
   return (
@@ -31,17 +33,17 @@ function Day({ date, planned, isChosen, isToday, onPress }) {
       <Text variant='name' color={isChosen ? 'white' : 'ink'} maxFontSizeMultiplier={1.4}>
         {formatDate(date, 'D')}
       </Text>
-      {planned.length > 0 ? (
-        <RecipePicture recipe={planned[0]} size={PICTURE} style={styles.picture} />
+      {pictured ? (
+        <RecipePicture recipe={pictured} size={PICTURE} style={styles.picture} />
       ) : (
-        <View style={[styles.picture, styles.free, isChosen && styles.chosenFree]} />
+        <View style={[styles.picture, styles.free]} />
       )}
     </Touchable>
   )
 }
 
-/** Chooses a day, showing what each already holds for `meal`. The entry `exceptId` is the one being placed. */
-export default observer(function WeekStrip({ date, meal, exceptId, onChange }) {
+/** Chooses a day for `recipe`, showing what each already holds for `meal`. The entry `exceptId` is the one being placed. */
+export default observer(function WeekStrip({ recipe, date, meal, exceptId, onChange }) {
   const { plan, recipes } = useAccount()
   const { today } = useApp().calendar
   const weekStart = weekStartOf(date)
@@ -59,7 +61,7 @@ export default observer(function WeekStrip({ date, meal, exceptId, onChange }) {
             key={day}
             date={day}
             planned={plannedOn(day)}
-            isChosen={day === date}
+            placed={day === date ? recipe : null}
             isToday={day === today}
             onPress={() => onChange(day)}
           />
@@ -85,5 +87,4 @@ const styles = StyleSheet.create({
   chosenDay: { backgroundColor: theme.colors.brick },
   picture: { width: PICTURE, height: PICTURE, marginTop: theme.space.xs, borderRadius: theme.radius.round },
   free: { borderWidth: 1, borderStyle: 'dashed', borderColor: theme.colors.outline },
-  chosenFree: { borderColor: theme.colors.white },
 })

@@ -1,0 +1,185 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { addWeeks } from '../../domain/weeks.js'
+import { addRecipe, listLines, planDinner } from '../support/actions.js'
+import {
+  button,
+  expectAccessible,
+  expectNoText,
+  expectText,
+  field,
+  link,
+  openTab,
+  sheet,
+  toast,
+} from '../support/browser.js'
+import { eventually } from '../support/eventually.js'
+import { buildList, expectChecked, expectRows, item, radio, startWithAda } from '../support/planning.js'
+import { MONDAY } from '../support/server.js'
+
+const PANCAKE_ROWS = ['2 eggs', 'milk 300 ml', 'flour 200 g']
+
+const expectOnServer = (user, lines) => eventually(async () => assert.deepEqual(await listLines(user), lines))
+
+async function startShopping(t, device) {
+  const started = await startWithAda(t)
+  const pancakes = await addRecipe(started.ada, 'Pancakes', ['200 g flour', '2 eggs', '300 ml milk', '100 ml water'])
+  await planDinner(started.ada, pancakes)
+  const page = await started.openAs('list', device)
+  await expectRows(page, PANCAKE_ROWS)
+  return { ...started, pancakes, page }
+}
+
+async function typeItem(page, line) {
+  await field(page, 'Add an item').fill(line)
+  await page.keyboard.press('Enter')
+}
+
+test('acceptance check 11: offline list', async t => {
+  const { page, openAs } = await startShopping(t, { serviceWorkers: 'allow' })
+  await page.waitForFunction(() => navigator.serviceWorker.controller)
+
+  await page.context().setOffline(true)
+  await item(page, '2 eggs').tap()
+  await item(page, 'flour 200 g').tap()
+  await expectText(page, "You're offline · 2 changes waiting to sync")
+  await page.reload()
+  await expectChecked(page, '2 eggs')
+  await expectChecked(page, 'flour 200 g')
+
+  await page.context().setOffline(false)
+  await expectNoText(page, /waiting to sync/)
+  const otherDevice = await openAs('list')
+  await expectChecked(otherDevice, '2 eggs')
+  await expectChecked(otherDevice, 'flour 200 g')
+  await expectChecked(otherDevice, 'milk 300 ml', false)
+})
+
+test('foil added in airplane mode shows at once and is synced once, and cleared milk stays gone', async t => {
+  const { ada, page } = await startShopping(t)
+
+  await page.context().setOffline(true)
+  await typeItem(page, '1 foil')
+  await item(page, 'milk 300 ml').tap()
+  await button(page, 'Clear checked').tap()
+  await expectRows(page, ['2 eggs', 'flour 200 g', '1 foil'])
+  await page.context().setOffline(false)
+
+  await expectOnServer(ada, ['2 eggs', '200 g flour', '1 foil'])
+  await buildList(page)
+  await expectRows(page, ['2 eggs', 'flour 200 g', '1 foil'])
+})
+
+test('Hide checked and Clear checked spare a row with more to buy, and Undo brings the rest back', async t => {
+  const { page } = await startShopping(t)
+  const grown = 'flour 300 g, 100 g more to buy'
+  await item(page, '2 eggs').tap()
+  await item(page, 'flour 200 g').tap()
+  await typeItem(page, '100g Flour')
+  await expectChecked(page, grown)
+  await expectAccessible(page)
+
+  await page.getByRole('switch', { name: 'Hide checked' }).tap()
+  await expectRows(page, ['milk 300 ml', grown])
+  await page.getByRole('switch', { name: 'Hide checked' }).tap()
+  await button(page, 'Clear checked').tap()
+  await expectRows(page, ['milk 300 ml', grown])
+  await button(toast(page), 'Undo').tap()
+  await expectChecked(page, '2 eggs')
+
+  await item(page, grown).tap()
+  await expectChecked(page, 'flour 300 g')
+})
+
+test('a pasted list is added whole, and an item can be removed again', async t => {
+  const { ada, openAs } = await startWithAda(t)
+  const page = await openAs('list')
+  await expectText(page, 'Nothing to buy yet')
+  await expectAccessible(page)
+
+  await field(page, 'Add an item').fill('Shopping list\n\n- 1 leek\n- 2 leeks\n- 1,5 l milk\n')
+  await expectRows(page, ['3 leeks', 'milk 1.5 l'])
+  await button(page, 'More for leeks').tap()
+  await button(page, 'Remove').tap()
+
+  await expectRows(page, ['milk 1.5 l'])
+  await expectOnServer(ada, ['1.5 l milk'])
+})
+
+test('an item that cannot be added says why, and stays in the field', async t => {
+  const page = await (await startWithAda(t)).openAs('list')
+
+  await typeItem(page, 'x'.repeat(201))
+
+  await expectText(page, 'Keep an item to 200 characters or fewer')
+  assert.equal(await field(page, 'Add an item').inputValue(), 'x'.repeat(201))
+})
+
+test('halloumi moved to another aisle is there next week too', async t => {
+  const page = await (await startWithAda(t)).openAs('list')
+  await typeItem(page, 'halloumi')
+  await item(page.getByTestId('dairy-row'), 'halloumi').waitFor()
+
+  await button(page, 'More for halloumi').tap()
+  await radio(page, 'Frozen').waitFor()
+  await expectAccessible(page)
+  await radio(page, 'Frozen').tap()
+  await button(page, 'Next week').tap()
+  await typeItem(page, '250 g Halloumi')
+
+  await item(page.getByTestId('frozen-row'), 'Halloumi 250 g').waitFor()
+})
+
+test("a row's recipes open on a tap, at the servings that were planned", async t => {
+  const { ada, openAs } = await startWithAda(t)
+  await planDinner(ada, await addRecipe(ada, 'Pancakes', ['200 g flour', '2 eggs']), MONDAY, { servings: 8 })
+  await planDinner(ada, await addRecipe(ada, 'Flatbread', ['100 g flour']))
+  const page = await openAs('list')
+
+  await link(page, 'Open Pancakes').tap()
+  await expectText(page.getByTestId('ingredients'), '400 g flour')
+  await button(page, 'Back').tap()
+  await link(page, 'Open Flatbread, Pancakes').tap()
+  await link(sheet(page), 'Flatbread').tap()
+
+  await expectText(page.getByTestId('ingredients'), '100 g flour')
+})
+
+test("Add to list offers the stepper's servings, never doubles the plan, and can be taken off", async t => {
+  const { ada, openAs } = await startWithAda(t)
+  const pancakes = await addRecipe(ada)
+  const page = await openAs(`recipes/${pancakes.id}`)
+
+  await button(page, 'More servings').tap()
+  await button(page, 'Add to list').tap()
+  await expectOnServer(ada, ['200 g flour'])
+  await button(toast(page), 'Make it 5').tap()
+  await expectOnServer(ada, ['250 g flour'])
+
+  const entry = await planDinner(ada, pancakes)
+  await button(page, 'Back').tap()
+  await openTab(page, 'List')
+  await expectRows(page, ['flour 200 g'])
+  await expectText(page, 'Also planned, so counted once')
+
+  await ada.delete(`/plan/${entry.id}`)
+  await button(page, 'Take Pancakes off the list').tap()
+  await expectRows(page, [])
+})
+
+test("last week's unticked items come over in one tap, without its planned meals", async t => {
+  const { ada, openAs } = await startWithAda(t)
+  const lastWeek = addWeeks(MONDAY, -1)
+  await planDinner(ada, await addRecipe(ada), lastWeek)
+  await ada.post('/list/recipes', { weekStart: lastWeek, recipeId: (await addRecipe(ada, 'Soup', ['2 leeks'])).id })
+  await ada.post('/list/items', { weekStart: lastWeek, name: 'foil' })
+  const page = await openAs('list')
+
+  await expectText(page, '2 items left from last week')
+  await button(page, 'Bring over').tap()
+
+  await expectRows(page, ['2 leeks', 'foil'])
+  await expectNoText(page, /left from last week/)
+  await expectOnServer(ada, ['2 leeks', 'foil'])
+})
