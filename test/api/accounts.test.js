@@ -6,6 +6,7 @@ import { addRecipe, befriend, planDinner, uploadPicture } from '../support/actio
 import { furnish } from '../support/belongings.js'
 import { assertRefused } from '../support/client.js'
 import { dumpTables } from '../support/database.js'
+import { connect, linkBoard, startOutsideWorld } from '../support/pinterestUser.js'
 import { MONDAY, startServer, startWith } from '../support/server.js'
 
 const ADA = { email: 'ada@example.com', password: 'crème brûlée', displayName: 'Ada' }
@@ -165,7 +166,8 @@ test('deleting an account needs its password', async t => {
 })
 
 test("a deleted account leaves no row or unshared picture, and friends' copies stay whole", async t => {
-  const { server, ada, ben, cy, di } = await startWith(t, ['Ada', 'Ben', 'Cy', 'Di'])
+  const { pinterest, site, env } = await startOutsideWorld(t)
+  const { server, ada, ben, cy, di } = await startWith(t, ['Ada', 'Ben', 'Cy', 'Di'], { env })
   await befriend(ada, ben)
   const { recipe, imageUrl, invite } = await furnish(ada)
   const copy = await ben.put(`/recipes/${recipe.id}/favourite`)
@@ -187,6 +189,10 @@ test("a deleted account leaves no row or unshared picture, and friends' copies s
     await from.post('/reports', { userId: to.id, reason: 'Rude' })
   }
   await server.guest.post('/auth/reset', { email: ada.email })
+  const board = pinterest.addBoard('Secret shelf')
+  board.pin(site.pageOf('Unshared'))
+  await connect(ada)
+  await linkBoard(ada, board)
   await server.settled()
 
   await ada.delete('/account', { password: ada.password })

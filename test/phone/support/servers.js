@@ -1,13 +1,16 @@
-// The real server and a recipe site, in a process of their own, since Jest cannot load the server's modules.
+// The real server and what it calls on, in a process of their own, since Jest cannot load the server's modules.
+import { startPinterest } from '../../support/pinterest.js'
 import { startServer } from '../../support/server.js'
 import { startSite } from '../../support/site.js'
 
 const site = await startSite({ '/refusing': (request, reply) => reply.writeHead(403).end('Not for robots') })
+const pinterest = await startPinterest()
+pinterest.addBoard('Weeknights').pin(`${site.url}/lentil-soup.html`)
 const server = await startServer(null, {
   listen: true,
   now: process.argv[2],
-  env: { IMPORT_HOSTS: site.host, RATE_LIMITS: 'off' },
+  env: { ...pinterest.env, IMPORT_HOSTS: site.host, RATE_LIMITS: 'off' },
 })
 
 process.send({ SERVER_URL: server.url, SITE_URL: site.url })
-process.on('disconnect', () => Promise.all([server.close(), site.close()]))
+process.on('disconnect', () => Promise.all([server.close(), site.close(), pinterest.close()]))
