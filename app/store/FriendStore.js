@@ -108,10 +108,13 @@ export default class FriendStore {
         const others = (this.connections ?? []).filter(({ user }) => user.id !== person.id)
         this.connections = stands ? [...others, connection] : others
       })
-      if (!stands) this.#feed.forget(person.id)
-      return connection
-    } finally {
       this.refresh()
+      if (!stands) this.#feed.forget(person.id)
+      if (connection?.status === 'accepted') await this.#feed.refresh()
+      return connection
+    } catch (error) {
+      this.refresh()
+      throw error
     }
   }
 }

@@ -17,7 +17,10 @@ export function describeEvent(event, today) {
 /** What a friend did in one batch. Its events are all of one kind. */
 export function describeBatch(events) {
   const [{ kind, collectionName }] = events
-  if (kind === 'planned') return `Planned ${countOf(events.length, 'dinner')} this week`
+  if (kind === 'planned') {
+    const noun = events.every(event => event.meal === 'dinner') ? 'dinner' : 'meal'
+    return `Planned ${countOf(events.length, noun)} this week`
+  }
 
   const isOneCollection = events.every(event => event.collectionName === collectionName)
   const recipeCount = new Set(events.map(event => event.recipe.id)).size

@@ -12,7 +12,9 @@ import { isHidden, requireOwn } from './visibility.js'
 
 const LIFETIME = 7 * DAY
 
-const noLongerOpen = () => notFound('This invite has expired or was already used. Ask for a new one.')
+const noLongerOpen = cause => notFound(`This invite ${cause}. Ask for a new one.`)
+
+const whyClosed = invite => (invite.usedById === null ? 'has expired' : 'was already used')
 
 const isOpen = (invite, now) => invite.usedById === null && invite.expiresAt > now
 
@@ -57,7 +59,7 @@ export async function revokeInvite({ db, userId }, inviteId) {
 
 export async function findInviter({ db, now }, token) {
   const invite = await requireInvite(db, token)
-  if (!isOpen(invite, now())) throw noLongerOpen()
+  if (!isOpen(invite, now())) throw noLongerOpen(whyClosed(invite))
   return findPerson(db, invite.inviterId)
 }
 
@@ -75,7 +77,7 @@ async function redeem(write, invite) {
 
   // A second tap is harmless, and someone who is a friend already leaves the invite open for whoever it was meant for.
   if (earlier?.status === 'accepted' && (invite.usedById === userId || isOpen(invite, now))) return earlier
-  if (!isOpen(invite, now)) throw noLongerOpen()
+  if (!isOpen(invite, now)) throw noLongerOpen(whyClosed(invite))
   if (await isHidden(db, userId, invite.inviterId)) throw cannotConnect()
 
   await db.updateTable('invites').set({ usedById: userId }).where('id', '=', invite.id).execute()
@@ -88,6 +90,7 @@ async function redeem(write, invite) {
 
 async function requireInvite(db, token) {
   const invite = await findInvite(db, 'tokenHash', digestOf(token))
-  if (!invite) throw noLongerOpen()
+  // Expired invites are swept away in time, and then look like revoked ones.
+  if (!invite) throw noLongerOpen('has expired or was revoked')
   return invite
 }

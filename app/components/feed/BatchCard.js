@@ -25,7 +25,6 @@ const BatchRecipe = observer(function BatchRecipe({ event }) {
   const { calendar } = useApp()
   const navigation = useNavigation()
   const { recipe } = event
-  const caption = event.date && capitalised(nameMeal(event, calendar.today))
 
   return (
     <View testID='batch-recipe' style={styles.recipe}>
@@ -37,11 +36,16 @@ const BatchRecipe = observer(function BatchRecipe({ event }) {
       >
         <RecipePicture recipe={recipe} size={64} />
         <View style={styles.words}>
+          {event.date && (
+            <Text variant='small' color='brick' bold>
+              {capitalised(nameMeal(event, calendar.today))}
+            </Text>
+          )}
           <Text variant='name' numberOfLines={2}>
             {recipe.title}
           </Text>
-          <Text variant='small' color='olive' numberOfLines={2}>
-            {[caption, factsOf(recipe)].filter(Boolean).join(' · ')}
+          <Text variant='small' color='olive' numberOfLines={1}>
+            {factsOf(recipe)}
           </Text>
         </View>
       </Touchable>

@@ -13,11 +13,16 @@ import OpenInAppLink from './OpenInAppLink'
 const FACE = 96
 
 /** Who sent an open invite, and the one tap that accepts it. */
-export default observer(function InviteOffer({ inviter, token }) {
+export default observer(function InviteOffer({ inviter, token, onAnswer }) {
   const { me } = useAccount()
   const navigation = useNavigation()
   const { acceptInvite, isBusy } = useFriendActions(inviter)
   const goHome = () => navigation.popTo('Tabs', { screen: 'Home' })
+
+  function accept() {
+    onAnswer()
+    acceptInvite(token, goHome)
+  }
 
   return (
     <View style={styles.offer}>
@@ -31,7 +36,7 @@ export default observer(function InviteOffer({ inviter, token }) {
       <Text color='olive' centred style={styles.terms}>
         Accept, and you will see {WHAT_FRIENDS_SEE}.
       </Text>
-      <Button title='Accept' isBusy={isBusy} onPress={() => acceptInvite(token, goHome)} />
+      <Button title='Accept' isBusy={isBusy} onPress={accept} />
       <Button title='Not now' kind='cream' onPress={goHome} />
       <OpenInAppLink token={token} />
     </View>

@@ -9,9 +9,15 @@ import InviteButton from './InviteButton'
 import PagedList from './PagedList'
 import standingText from './standingText'
 
-const Match = observer(function Match({ person }) {
+const Match = observer(function Match({ person, onBlocked }) {
   const { friends } = useAccount()
-  return <ConnectionRow person={person} detail={standingText(friends.standingWith(person), person.mutualFriends)} />
+  return (
+    <ConnectionRow
+      person={person}
+      detail={standingText(friends.standingWith(person), person.mutualFriends)}
+      onBlocked={onBlocked}
+    />
+  )
 })
 
 export default function PeopleSearch({ query }) {
@@ -26,7 +32,7 @@ export default function PeopleSearch({ query }) {
   return (
     <PagedList
       pages={pages}
-      renderItem={({ item }) => <Match person={item} />}
+      renderItem={({ item }) => <Match person={item} onBlocked={pages.refresh} />}
       empty={
         <EmptyState
           icon='account-search-outline'

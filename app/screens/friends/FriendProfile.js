@@ -39,7 +39,6 @@ export default observer(function FriendProfile({ navigation, route }) {
 
   return (
     <Screen
-      title='Profile'
       wayOut='back'
       actions={<PersonMenu person={person} onBlocked={() => navigation.popTo('Friends')} />}
       band={<ProfileBand person={person} detail={standingText(standing, person.mutualFriends)} />}

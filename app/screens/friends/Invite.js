@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
 
 import Button from '../../components/core/Button'
 import EmptyState from '../../components/core/EmptyState'
@@ -16,6 +17,8 @@ export default observer(function Invite({ navigation, route }) {
   const { data, failure, reload } = useRemote(`/invites/by-token/${encodeURIComponent(token)}`)
   const inviter = data?.inviter
   const standing = inviter && friends.standingWith(inviter)
+  // Once Accept is tapped the offer stays, or the screen would say "already friends" on its way out.
+  const [hasAnswered, setHasAnswered] = useState(false)
   useRefreshOnFocus(friends.refresh)
 
   function content() {
@@ -40,7 +43,7 @@ export default observer(function Invite({ navigation, route }) {
         </EmptyState>
       )
     }
-    if (standing === 'friend') {
+    if (standing === 'friend' && !hasAnswered) {
       return (
         <EmptyState
           icon='account-heart-outline'
@@ -55,7 +58,7 @@ export default observer(function Invite({ navigation, route }) {
         </EmptyState>
       )
     }
-    return <InviteOffer inviter={inviter} token={token} />
+    return <InviteOffer inviter={inviter} token={token} onAnswer={() => setHasAnswered(true)} />
   }
 
   return (
