@@ -14,10 +14,12 @@ const USAGE = [
   'Usage: tablemates <command>',
   '',
   ...Object.entries(COMMANDS).map(([name, { about }]) => `  ${name.padEnd(18)}${about}`),
+  '',
+  'Each command takes --help.',
 ].join('\n')
 
 async function main([name, ...args]) {
-  if (name === undefined || [name, ...args].some(word => word === '--help' || word === '-h')) return console.log(USAGE)
+  if (name === undefined || ['help', '--help', '-h'].includes(name)) return console.log(USAGE)
   if (!Object.hasOwn(COMMANDS, name)) throw new SetupError(`There is no command "${name}".\n\n${USAGE}`)
 
   const { run } = await COMMANDS[name].load()

@@ -2,10 +2,18 @@ import { createApp } from '../app.js'
 import { describeMailRoute } from '../mail/mailer.js'
 import { readSettings } from '../settings.js'
 import { SetupError } from '../SetupError.js'
+import { sweepHourly } from '../sweeping/sweep.js'
+import { command } from './command.js'
 
 const SHUTDOWN_DEADLINE_MS = 20_000
 
-export async function run() {
+const help = `Usage: tablemates serve
+
+Serves the API, and the web app under /app/. Its settings are environment
+variables, such as HOST, PORT, PUBLIC_URL, DATA_DIR and DATABASE_URL. All of them
+are in docs/running.md.`
+
+export const run = command({ help }, async () => {
   const settings = readSettings(process.env)
   const app = await createApp(settings)
 
@@ -18,10 +26,13 @@ export async function run() {
     )
   }
 
+  const sweeping = sweepHourly(app.context)
+
   // Requests under way are answered first. A second signal ends the process at once.
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => {
       setTimeout(() => process.exit(1), SHUTDOWN_DEADLINE_MS).unref()
+      sweeping.stop()
       app.close()
     })
   }
@@ -30,4 +41,4 @@ export async function run() {
   if (settings.databaseUrl === ':memory:') console.log('The database is in memory, so nothing outlives this process.')
   if (settings.publicUrl) console.log(`Listening on ${app.listeningOrigin}`)
   console.log(`Tablemates is running at ${app.context.publicUrl()}`)
-}
+})
