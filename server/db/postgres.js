@@ -18,7 +18,7 @@ export function postgresEngine(connectionString) {
     description: 'the PostgreSQL database in DATABASE_URL',
     dialect: new PostgresDialect({ pool }),
     // Keys sort by their bytes, as on SQLite, whatever the database's locale.
-    types: { key: 'text collate "C"', bytes: 'bytea', compact: '' },
+    types: { key: 'text collate "C"', bytes: 'bytea', compact: '', carrying: () => '' },
     lockForMigration: trx => sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx),
   }
 }

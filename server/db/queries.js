@@ -25,12 +25,13 @@ export async function countOf(query) {
 
 const literally = text => text.replace(/[\\%_]/g, '\\$&')
 
+// SQLite plans a statement anew on each call if a whole pattern is a parameter, so the wildcards are joined on in SQL.
 export function contains(column, text) {
-  return sql`${sql.ref(column)} like ${`%${literally(text)}%`} escape '\\'`
+  return sql`${sql.ref(column)} like '%' || ${literally(text)} || '%' escape '\\'`
 }
 
 export function startsWith(column, text) {
-  return sql`${sql.ref(column)} like ${`${literally(text)}%`} escape '\\'`
+  return sql`${sql.ref(column)} like ${literally(text)} || '%' escape '\\'`
 }
 
 /** 1 where the condition holds and 0 elsewhere, to sort by. */

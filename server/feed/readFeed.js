@@ -4,18 +4,25 @@ import { addDays } from '../../domain/weeks.js'
 import { rowsWhereIn } from '../db/queries.js'
 import { loadPeople } from '../friends/people.js'
 import { sharingWith } from '../friends/visibility.js'
-import { pageOf } from '../http/paging.js'
+import { pageOf, withOneToSpare } from '../http/paging.js'
 import { loadRecommenders } from '../recipes/families.js'
 import { loadSummaries } from '../recipes/readRecipes.js'
 
 /** A page of what the viewer's friends did, newest first, with all that its cards show. */
 export async function readFeed(db, viewerId, { weekStart, today, limit, cursor }) {
-  const rows = await db
-    .selectFrom(
-      visibleEvents(db, viewerId, weekStart, cursor)
-        .limit(limit + 1)
-        .as('page'),
-    )
+  const events = visibleEvents(db, viewerId, weekStart, cursor)
+
+  // One week mostly fills a page, which spares PostgreSQL sorting everything that these friends ever did.
+  const recent = await readNewest(db, events.where('createdAt', '>=', addDays(cursor?.[0] ?? weekStart, -7)), limit)
+  const rows = recent.length > limit ? recent : await readNewest(db, events, limit)
+
+  const { items, nextCursor } = pageOf(rows, limit, event => [event.createdAt, event.id])
+  return { items: await toCards(db, viewerId, items, today ?? weekStart), nextCursor }
+}
+
+function readNewest(db, events, limit) {
+  return db
+    .selectFrom(events.limit(withOneToSpare(limit)).as('page'))
     .innerJoin('events', 'events.id', 'page.id')
     .leftJoin('planEntries', 'planEntries.id', 'events.planEntryId')
     .leftJoin('collections', 'collections.id', 'events.collectionId')
@@ -24,9 +31,6 @@ export async function readFeed(db, viewerId, { weekStart, today, limit, cursor }
     .orderBy('events.createdAt', 'desc')
     .orderBy('events.id', 'desc')
     .execute()
-
-  const { items, nextCursor } = pageOf(rows, limit, event => [event.createdAt, event.id])
-  return { items: await toCards(db, viewerId, items, today ?? weekStart), nextCursor }
 }
 
 // Reads nothing but one index, since it passes over every event of every friend.

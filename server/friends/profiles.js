@@ -2,7 +2,7 @@ import { sql } from 'kysely'
 
 import { foldText } from '../../domain/text.js'
 import { contains, oneIf, rowsWhereIn, startsWith } from '../db/queries.js'
-import { pageOf } from '../http/paging.js'
+import { pageOf, withOneToSpare } from '../http/paging.js'
 import { pairOf, shownConnections } from './connections.js'
 import { loadPeople } from './people.js'
 import { friendsOf, friendsOfAny, hiddenFrom, maySee, noSuchPerson } from './visibility.js'
@@ -23,7 +23,7 @@ export async function searchPeople(db, viewerId, { q, limit, cursor }) {
     .orderBy(oneIf(startsWith('searchName', name)), 'desc')
     .orderBy('searchName')
     .orderBy('users.id')
-    .limit(limit + 1)
+    .limit(withOneToSpare(limit))
     .offset(skipped)
     .execute()
 

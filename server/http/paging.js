@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import * as z from 'zod'
 
 import { id } from './schemas.js'
@@ -41,7 +42,10 @@ export function pageQuery(size, shape) {
   }
 }
 
-/** `rows` were fetched with one to spare, which shows whether there is a next page. */
+/** A query's limit, with a row to spare that shows whether there is a next page. A literal spares SQLite replanning. */
+export const withOneToSpare = limit => sql.lit(limit + 1)
+
+/** `rows` were fetched `withOneToSpare`. */
 export function pageOf(rows, limit, positionOf) {
   const items = rows.slice(0, limit)
   return { items, nextCursor: rows.length > limit ? encodeCursor(positionOf(items.at(-1))) : undefined }

@@ -5,7 +5,7 @@ import { contains, oneIf } from '../db/queries.js'
 import { loadPeople } from '../friends/people.js'
 import { requireVisible, sharingWith } from '../friends/visibility.js'
 import { forbidden, notFound } from '../http/errors.js'
-import { pageOf } from '../http/paging.js'
+import { pageOf, withOneToSpare } from '../http/paging.js'
 import { loadSummaries } from './readRecipes.js'
 import { RECOMMEND_COUNT, summaryOf, summaryRows } from './recipeRow.js'
 
@@ -70,7 +70,7 @@ async function readPage(recipes, rank, { limit, cursor }) {
     .$if(rank !== null, query => query.select(rank.as('rank')))
     .$if(cursor !== null, query => query.where(sql`(${sql.join(order)}) < (${sql.join(cursor.slice(-order.length))})`))
     .orderBy(sql.join(order.map(part => sql`${part} desc`)))
-    .limit(limit + 1)
+    .limit(withOneToSpare(limit))
     .execute()
 
   return pageOf(rows, limit, recipe => [recipe.rank ?? 0, recipe.createdAt, recipe.id])

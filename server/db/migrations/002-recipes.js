@@ -1,4 +1,4 @@
-export async function up({ run, types: { key, compact } }) {
+export async function up({ run, types: { key, compact, carrying } }) {
   await run(`
     -- The long JSON columns come last, so that lists and searches never read them.
     create table recipes (
@@ -29,7 +29,10 @@ export async function up({ run, types: { key, compact } }) {
       "stepSections" text not null,
       steps text not null
     );
-    create index recipes_newest_first on recipes ("ownerId", "createdAt", id);
+    -- On SQLite a search then reads only this index. PostgreSQL limits an index entry's size, and does well without.
+    create index recipes_newest_first on recipes (
+      "ownerId", "createdAt", id ${carrying('"familyId", "searchTitle", "searchText"')}
+    );
     create unique index recipes_one_per_family on recipes ("ownerId", "familyId");
     create unique index recipes_one_per_pin on recipes ("ownerId", "externalPinId") where "externalPinId" is not null;
     create index recipes_by_source on recipes ("sourceId", "ownerId") where "sourceId" is not null;
