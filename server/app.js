@@ -16,6 +16,7 @@ import { speakJson } from './http/json.js'
 import { loggerOptions } from './http/logging.js'
 import { serveOpenApi } from './http/openApi.js'
 import { sendSecurityHeaders } from './http/securityHeaders.js'
+import { takeTurns } from './http/takeTurns.js'
 import { serveWebApp } from './http/webApp.js'
 import { imageRoutes } from './images/routes.js'
 import { importRoutes } from './imports/routes.js'
@@ -62,6 +63,7 @@ export async function createApp(settings, { clock, fetcher, logStream } = {}) {
     app.server.keepAliveTimeout = 1
   })
 
+  takeTurns(app)
   speakJson(app)
   answerErrors(app)
   sendSecurityHeaders(app, settings)
