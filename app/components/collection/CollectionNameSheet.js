@@ -21,7 +21,7 @@ export default function CollectionNameSheet({ name = '', onNamed, onClose }) {
       <Field
         autoFocus
         label='Name'
-        placeholder='Weeknight dinners'
+        placeholder='e.g. Weeknight dinners'
         enterKeyHint='done'
         Input={SheetInput}
         onSubmitEditing={form.submit}

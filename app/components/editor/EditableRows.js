@@ -25,7 +25,7 @@ function HeadingFields({ row, onChange, onClose }) {
     <Field
       autoFocus={row.text === ''}
       label='Heading'
-      placeholder='For the sauce'
+      placeholder='e.g. For the sauce'
       maxLength={LIMITS.shortText}
       value={row.text}
       onChangeText={text => onChange({ ...row, text })}
@@ -71,7 +71,7 @@ export default function EditableRows({ form, name, title, entries, Summary, Fiel
         [name]: [...draft[name].slice(0, index), row, ...draft[name].slice(index)],
       }))
     change(rows.filter(other => other !== row))
-    toasts.show({ icon: 'trash-can-outline', message: 'Removed', actions: [{ label: 'Undo', onPress: putBack }] })
+    toasts.showDone({ icon: 'trash-can-outline', message: 'Removed' }, { undo: putBack })
   }
 
   function renderRow(row, index) {

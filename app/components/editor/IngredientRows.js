@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { isDoubtful } from '../../../domain/ingredients/parseLine'
@@ -17,7 +18,8 @@ import EditableRows from './EditableRows'
 import GrowingField from './GrowingField'
 import NewRowsField from './NewRowsField'
 
-function IngredientSummary({ row }) {
+// Memoised, or every key typed anywhere in the form would read every line again.
+const IngredientSummary = memo(function IngredientSummary({ row }) {
   const ingredient = { rawText: row.text, ...row.parts }
   if (!row.text.trim())
     return <Text color='olive'>{`${row.quantityText} ${row.parts.unit ?? ''} (no name)`.trim()}</Text>
@@ -35,7 +37,7 @@ function IngredientSummary({ row }) {
       )}
     </>
   )
-}
+})
 
 function IngredientFields({ row, errors, onChange }) {
   const part = name => ({
@@ -91,7 +93,7 @@ export default function IngredientRows({ form, faultRef }) {
         readRows={readIngredientRows}
         label='New ingredient'
         addLabel='Add ingredient'
-        placeholder='200 g flour'
+        placeholder='e.g. 200 g flour'
         hint='One to a line, or paste a whole list. Tap a line for its quantity, unit and name.'
         autoCapitalize='none'
       />

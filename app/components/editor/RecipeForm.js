@@ -5,8 +5,8 @@ import { theme } from '../../style/theme'
 import FailureNotice from '../core/FailureNotice'
 import Field from '../core/Field'
 import ScrollBody from '../core/ScrollBody'
+import Text from '../core/Text'
 import PhotoField from '../photo/PhotoField'
-import PartHeading from '../recipe/PartHeading'
 import RecipeBanner from '../recipe/RecipeBanner'
 import DiscardSheet from './DiscardSheet'
 import GrowingField from './GrowingField'
@@ -37,8 +37,9 @@ export default function RecipeForm({ form, children }) {
 
   function changeTitle(text) {
     const isRecipe = draft.title === '' && text.trim().split('\n').length > 2
-    if (isRecipe) form.fillFrom(text)
-    else form.set('title', text.replace(/\s*\n\s*/g, ' '))
+    if (isRecipe) return form.fillFrom(text)
+    form.set('title', text.replace(/\s*\n\s*/g, ' '))
+    form.set('isTitleGuessed', false)
   }
 
   function changeServings(text) {
@@ -68,7 +69,9 @@ export default function RecipeForm({ form, children }) {
         </View>
         <IngredientRows form={form} faultRef={refOf('ingredients')} />
         <StepRows form={form} faultRef={refOf('steps')} />
-        <PartHeading title='Details' />
+        <Text variant='title' level={2}>
+          Details
+        </Text>
         <PhotoField label='Photo' url={draft.imageUrl} seed={draft.title} onChange={url => form.set('imageUrl', url)} />
         <Field
           label='Source address'
@@ -78,10 +81,15 @@ export default function RecipeForm({ form, children }) {
           {...field('sourceUrl')}
         />
         <View style={styles.pair}>
-          <Field label='Makes' placeholder='1 loaf' {...field('yieldText')} style={styles.half} />
+          <Field label='Makes' placeholder='e.g. 1 loaf' {...field('yieldText')} style={styles.half} />
           <Field label='Author' autoCapitalize='words' {...field('author')} style={styles.half} />
         </View>
-        <Field label='Diet tags' placeholder='vegetarian, gluten-free' autoCapitalize='none' {...field('dietTags')} />
+        <Field
+          label='Diet tags'
+          placeholder='e.g. vegetarian, gluten-free'
+          autoCapitalize='none'
+          {...field('dietTags')}
+        />
       </ScrollBody>
       {form.unsaved.isAsking && <DiscardSheet onDiscard={form.unsaved.discard} onClose={form.unsaved.stay} />}
     </>

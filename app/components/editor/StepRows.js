@@ -33,7 +33,7 @@ export default function StepRows({ form, faultRef }) {
         readRows={readStepRows}
         label='New step'
         addLabel='Add step'
-        placeholder={form.values.steps.length > 0 ? 'And then…' : 'Heat the oven to 200°C.'}
+        placeholder={form.values.steps.length > 0 ? 'And then…' : 'e.g. Heat the oven'}
       />
     </EditableRows>
   )

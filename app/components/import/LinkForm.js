@@ -47,7 +47,7 @@ export default function LinkForm({ handedOver = '' }) {
   return (
     <Screen title='Save from the web' wayOut='close'>
       <ScrollBody>
-        <Text color='olive'>Give it the link to a recipe on any site or blog, and get just the recipe back.</Text>
+        <Text color='olive'>Paste a link from any recipe site or blog. You keep just the recipe.</Text>
         <View style={styles.card}>
           <Field
             label='Recipe link'

@@ -39,7 +39,7 @@ export default function LinkPreview({ link, recipeText }) {
   }
 
   if (failure && !failure.isOffline) {
-    const known = draftOf({ sourceUrl: link, title: failure.details.title })
+    const known = { ...draftOf({ sourceUrl: link, title: failure.details.title }), isTitleGuessed: true }
     return (
       <NewRecipe
         title={TITLE}

@@ -27,6 +27,7 @@ export default observer(function AllRecipes({ query, pausedQuery }) {
 
   return (
     <RecipeList
+      query={query}
       recipes={recipes.search(query)}
       friendsRecipes={isAsking ? undefined : friends.data?.items.filter(recipe => !recipes.mine(recipe))}
       empty={query ? noMatches : NO_RECIPES}

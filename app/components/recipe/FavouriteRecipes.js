@@ -18,6 +18,7 @@ export default observer(function FavouriteRecipes({ query }) {
 
   return (
     <RecipeList
+      query={query}
       recipes={recipes.search(query, recipes.favourites)}
       empty={recipes.favourites.length > 0 ? <NoMatches query={query} /> : NO_FAVOURITES}
     />

@@ -23,5 +23,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: theme.space.md,
     minHeight: theme.size.target,
+    marginBottom: theme.space.xs,
   },
 })

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useAccount } from '../../context/AccountContext'
@@ -16,12 +17,18 @@ function renderItem({ item }) {
   return <RecipeRow recipe={item} caption={item.owner && `from ${item.owner.displayName}`} />
 }
 
-/** The user's recipes as a list that can be pulled to refresh, with any of `friendsRecipes` beneath. */
-export default function RecipeList({ recipes, friendsRecipes = NONE, empty, ...props }) {
+/** The user's recipes with any `friendsRecipes` beneath. A new `query` starts again at the top. */
+export default function RecipeList({ recipes, friendsRecipes = NONE, query, empty, ...props }) {
   const { sync, boards } = useAccount()
+  const list = useRef(null)
+
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false })
+  }, [query])
 
   return (
     <LongList
+      ref={list}
       data={friendsRecipes.length > 0 ? [...recipes, FRIENDS_HEADING, ...friendsRecipes] : recipes}
       renderItem={renderItem}
       getItemType={typeOf}

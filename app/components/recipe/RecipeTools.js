@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
-import { observer } from 'mobx-react-lite'
 
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
-import useRecipeActions from '../../hooks/useRecipeActions'
 import { shareLink } from '../../platform/share'
 import IconButton from '../core/IconButton'
+import HeartButton from './HeartButton'
 
 /** The buttons in a recipe's header: favourite, share and, on the user's own, edit. */
-export default observer(function RecipeTools({ recipe, isMine }) {
-  const { recipes, client } = useAccount()
+export default function RecipeTools({ recipe, isMine }) {
+  const { client } = useAccount()
   const { toasts } = useApp()
-  const { toggleFavourite } = useRecipeActions()
   const navigation = useNavigation()
-  const isFavourite = Boolean(recipes.mine(recipe)?.favourite)
 
   async function share() {
     const url = recipe.sourceUrl ?? `${client.serverUrl}/app/recipes/${recipe.id}`
@@ -26,12 +23,7 @@ export default observer(function RecipeTools({ recipe, isMine }) {
 
   return (
     <>
-      <IconButton
-        icon={isFavourite ? 'heart' : 'heart-outline'}
-        label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
-        color={isFavourite ? 'heart' : 'ink'}
-        onPress={() => toggleFavourite(recipe)}
-      />
+      <HeartButton recipe={recipe} />
       <IconButton icon='share-variant-outline' label='Share link' onPress={share} />
       {isMine && (
         <IconButton
@@ -42,4 +34,4 @@ export default observer(function RecipeTools({ recipe, isMine }) {
       )}
     </>
   )
-})
+}

@@ -1,7 +1,7 @@
 import { formatAmount, parseQuantity } from '../../../domain/ingredients/amounts'
 import { toIngredient } from '../../../domain/ingredients/ingredient'
 import { parseIngredientLine } from '../../../domain/ingredients/parseLine'
-import { hasAmount, headingText, headsGroup, isSubheading } from '../../../domain/recipeText/lineKinds'
+import { hasAmount, headingText, headsGroup, isSubheading, wordCount } from '../../../domain/recipeText/lineKinds'
 import { linesOf } from '../../../domain/recipeText/lines'
 import { locale } from '../../platform/locale'
 import { entriesOf, headingRow, newRow } from './rows'
@@ -26,9 +26,10 @@ export function ingredientRowsOf(ingredients) {
 
 /** Lines as they are typed or pasted, bullets and headings included. */
 export function readIngredientRows(text) {
-  const lines = linesOf(text).filter(line => line.heading !== 'ingredients')
+  // "Ingredients" says nothing, but "Ingredients for the dough" names a group.
+  const lines = linesOf(text).filter(line => line.heading !== 'ingredients' || wordCount(line) > 2)
   return lines.map((line, index) =>
-    headsGroup(line, lines[index + 1]) || (isSubheading(line) && !hasAmount(line))
+    line.heading === 'ingredients' || headsGroup(line, lines[index + 1]) || (isSubheading(line) && !hasAmount(line))
       ? headingRow(headingText(line))
       : newRow(contentOf(parseIngredientLine(line.text))),
   )

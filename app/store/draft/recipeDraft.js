@@ -15,6 +15,7 @@ export function draftOf(known = {}) {
   const recipe = { ...BLANK, ...known }
   return {
     title: recipe.title ?? '',
+    isTitleGuessed: false,
     baseServings: String(recipe.baseServings ?? USUAL_SERVINGS),
     areServingsGuessed: recipe.baseServings === null,
     totalMinutes: String(recipe.totalMinutes ?? ''),
@@ -37,7 +38,7 @@ export const isPaste = (before, after) => linesOf(after).length - linesOf(before
 /** Whether a text has a recipe's steps under their own heading, below something else. */
 export const isWholeRecipe = text => linesOf(text).findIndex(line => line.heading === 'steps') > 0
 
-/** Fills the draft from a whole recipe's text. What is already there stays. */
+/** Fills the draft from a whole recipe's text. What the user entered stays, but for servings that the text states. */
 export function withRecipeText(draft, text) {
   const read = readRecipeText(text)
   const filled = draftOf(read)
@@ -48,7 +49,7 @@ export function withRecipeText(draft, text) {
     ...draft,
     baseServings,
     areServingsGuessed,
-    title: draft.title.trim() ? draft.title : filled.title,
+    title: draft.title.trim() && !draft.isTitleGuessed ? draft.title : filled.title || draft.title,
     totalMinutes: draft.totalMinutes || filled.totalMinutes,
     yieldText: draft.yieldText || filled.yieldText,
     ingredients: [...draft.ingredients, ...filled.ingredients],

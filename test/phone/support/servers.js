@@ -3,7 +3,14 @@ import { startPinterest } from '../../support/pinterest.js'
 import { startServer } from '../../support/server.js'
 import { startSite } from '../../support/site.js'
 
-const site = await startSite({ '/refusing': (request, reply) => reply.writeHead(403).end('Not for robots') })
+const refuse = (request, reply) => reply.writeHead(403).end('Not for robots')
+const isAnonymousPhone = ({ headers }) => headers['user-agent'].includes('Mobile') && !headers.authorization
+
+const site = await startSite({
+  '/refusing': refuse,
+  '/phones-only': (request, reply) =>
+    isAnonymousPhone(request) ? reply.writeHead(302, { location: '/lentil-soup.html' }).end() : refuse(request, reply),
+})
 const pinterest = await startPinterest()
 pinterest.addBoard('Weeknights').pin(`${site.url}/lentil-soup.html`)
 const server = await startServer(null, {
