@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   },
   content: { gap: theme.space.gutter, paddingHorizontal: theme.space.gutter },
   heading: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   close: { marginRight: -theme.space.sm },
 })
