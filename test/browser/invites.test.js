@@ -40,6 +40,20 @@ test("an invite survives a restart and sign-up, and Accept puts the inviter's fa
   assert.deepEqual(namesOf((await ada.list('/friends')).map(({ user }) => user)), ['Ben'])
 })
 
+test('an invite that could not be read offline opens once on reconnecting', async t => {
+  const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
+  const page = await open({ user: ben })
+  await page.route(/by-token|\/sync|\/friends$/, route => route.abort())
+  await page.goto((await invite(ada)).url)
+  await page.getByRole('heading', { name: "You're offline" }).waitFor()
+
+  await page.unrouteAll()
+  await button(page, 'Not now').click()
+
+  await page.getByRole('tab', { name: 'Home', selected: true }).waitFor()
+  assert.equal(await button(page, 'Accept').count(), 0)
+})
+
 test('an open invite can be shown again, and stops working once revoked', async t => {
   const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
   const page = await open({ user: ada, path: 'friends' })

@@ -17,6 +17,9 @@ async function cookWithFavourite(name, title) {
 
 const appLinkOf = invite => `tablemates://invite/${invite.url.split('/').at(-1)}`
 
+// The app carries on while the test talks to the server.
+const meanwhile = work => act(() => work)
+
 const pullToRefresh = () => act(() => screen.getByTestId('feed').props.refreshControl.props.onRefresh())
 
 test('find a friend, see their favourite once they accept, plan it, and keep it when they leave', async () => {
@@ -28,14 +31,14 @@ test('find a friend, see their favourite once they accept, plan it, and keep it 
   await press('Add friend')
   await screen.findByText(`Request sent to ${ben.displayName}`)
   await press('Back')
-  const [request] = await ben.list('/friends')
-  await ben.post(`/friends/${request.id}/accept`)
+  const [request] = await meanwhile(ben.list('/friends'))
+  await meanwhile(ben.post(`/friends/${request.id}/accept`))
   await pullToRefresh()
 
   await screen.findByText('Favourited this')
   await press('Add to plan · Mon')
   await waitFor(async () => expect(await ada.list(`/plan?weekStart=${MONDAY}`)).toHaveLength(1))
-  await ben.delete(`/friends/${request.id}`)
+  await meanwhile(ben.delete(`/friends/${request.id}`))
   await pullToRefresh()
 
   await screen.findByText('Cooking is better with friends')
@@ -57,13 +60,14 @@ test('an invite that starts the app waits through a restart and sign-up, and con
   await press('Accept')
 
   expect(await screen.findByRole('link', { name: 'Dal' })).toBeOnTheScreen()
-  expect(await ben.list('/friends')).toMatchObject([{ status: 'accepted', user: { displayName: 'Ada' } }])
+  expect(await meanwhile(ben.list('/friends'))).toMatchObject([{ status: 'accepted', user: { displayName: 'Ada' } }])
 })
 
 test('an invite that arrives while the app runs is refused offline, and accepted once back', async () => {
   const [ada, ben] = await Promise.all([newUser('Ada'), cookWithFavourite('Ben', 'Dal')])
+  const invite = await ben.post('/invites')
   const { toasts } = await launchApp({ user: ada })
-  await receiveLink(appLinkOf(await ben.post('/invites')))
+  await receiveLink(appLinkOf(invite))
   await screen.findByText('Ben invited you')
 
   await setAirplaneMode(true)
@@ -73,6 +77,21 @@ test('an invite that arrives while the app runs is refused offline, and accepted
   await press('Accept')
 
   expect(await screen.findByRole('link', { name: 'Dal' })).toBeOnTheScreen()
+})
+
+test('an invite that arrives in airplane mode opens after a restart', async () => {
+  const [ada, ben] = await Promise.all([newUser('Ada'), newUser('Ben')])
+  const invite = await ben.post('/invites')
+  const { waitingLinks } = await launchApp({ user: ada })
+  await setAirplaneMode(true)
+  await receiveLink(appLinkOf(invite))
+  await waitFor(() => expect(waitingLinks.links).toHaveLength(1))
+
+  screen.unmount()
+  await setAirplaneMode(false)
+  await launchApp()
+
+  expect(await screen.findByText('Ben invited you')).toBeOnTheScreen()
 })
 
 test("an invite goes to the phone's share sheet", async () => {
@@ -86,7 +105,7 @@ test("an invite goes to the phone's share sheet", async () => {
   await press('Share link')
 
   const [{ url, message }] = share.mock.calls[0]
-  const { inviter } = await ada.get(`/invites/by-token/${(url ?? message).split('/').at(-1)}`)
+  const { inviter } = await meanwhile(ada.get(`/invites/by-token/${(url ?? message).split('/').at(-1)}`))
   expect(inviter.id).toBe(ada.id)
 })
 

@@ -22,7 +22,7 @@ export default observer(function ActorLine({ card: { actor, events } }) {
     <Touchable role='link' onPress={() => navigation.navigate('FriendProfile', { id: actor.id })} style={styles.line}>
       <Avatar person={actor} size={36} style={styles.face} />
       <View style={styles.words}>
-        <Text bold color='brick' numberOfLines={1}>
+        <Text bold color='brick' numberOfLines={1} style={styles.name}>
           {actor.displayName}
         </Text>
         <Text variant='small' color='olive'>
@@ -36,5 +36,7 @@ export default observer(function ActorLine({ card: { actor, events } }) {
 const styles = StyleSheet.create({
   line: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
   face: { borderWidth: 1.5, borderColor: theme.colors.white },
+  // A right-to-left name also stays beside its face.
+  name: { textAlign: 'left' },
   words: { flex: 1 },
 })

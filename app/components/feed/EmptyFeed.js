@@ -5,6 +5,7 @@ import { useAccount } from '../../context/AccountContext'
 import Button from '../core/Button'
 import EmptyState from '../core/EmptyState'
 import Pending from '../core/Pending'
+import PromptCard from './PromptCard'
 
 const QUIET = {
   title: 'Nothing from friends yet',
@@ -23,16 +24,20 @@ const ALONE = {
 }
 
 export default observer(function EmptyFeed() {
-  const { friends } = useAccount()
+  const { friends, recipes } = useAccount()
   const navigation = useNavigation()
   if (!friends.connections) return <Pending failure={friends.failure} onRetry={friends.refresh} />
 
   const hasAny = standing => friends.peopleWith(standing).length > 0
   const { action, ...words } = (hasAny('incoming') && ASKED) || (hasAny('friend') ? QUIET : ALONE)
+  const button = { title: action, kind: 'olive', onPress: () => navigation.navigate('Friends') }
+
+  // Under "Add your first recipe", a small phone has room for a card only.
+  if (recipes.byId.size === 0) return <PromptCard ground='cream' {...words} buttons={[button]} />
 
   return (
     <EmptyState icon='account-heart-outline' {...words}>
-      <Button title={action} kind='olive' onPress={() => navigation.navigate('Friends')} />
+      <Button {...button} />
     </EmptyState>
   )
 })

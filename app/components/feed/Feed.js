@@ -16,6 +16,9 @@ import FeedCard from './FeedCard'
 import FirstRecipeCard from './FirstRecipeCard'
 import Tonight from './Tonight'
 
+// Any wider, and one card's picture would fill a laptop's screen.
+const WIDEST = 460
+
 const renderCard = ({ item }) => (item.isBatch ? <BatchCard card={item} /> : <FeedCard card={item} />)
 
 const typeOf = card => (card.isBatch ? 'batch' : 'recipe')
@@ -58,11 +61,13 @@ export default observer(function Feed() {
       header={header}
       empty={<EmptyFeed />}
       onRefresh={refreshAll}
+      style={styles.feed}
     />
   )
 })
 
 const styles = StyleSheet.create({
+  feed: { alignSelf: 'center', width: '100%', maxWidth: WIDEST },
   header: { gap: theme.space.sm, paddingTop: theme.space.md },
   heading: { flexDirection: 'row', alignItems: 'center', marginTop: -theme.space.sm },
   title: { flex: 1 },

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     paddingRight: theme.space.xs,
   },
   picture: { width: '100%', borderRadius: 0 },
-  photo: { height: 'auto', aspectRatio: 3 / 2, maxHeight: 340 },
+  photo: { height: 'auto', aspectRatio: 3 / 2 },
   save: { position: 'absolute', top: theme.space.md, right: theme.space.md },
   naming: { paddingHorizontal: theme.space.md, paddingTop: theme.space.md },
   body: { gap: theme.space.xs, padding: theme.space.md, paddingTop: theme.space.sm },

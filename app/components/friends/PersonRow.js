@@ -14,7 +14,7 @@ export default function PersonRow({ person, detail, onPress, children }) {
       <Face role={onPress && 'link'} onPress={onPress} style={styles.person}>
         <Avatar person={person} />
         <View style={styles.words}>
-          <Text variant='name' numberOfLines={2}>
+          <Text variant='name' style={styles.name}>
             {person.displayName}
           </Text>
           {detail ? (
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     borderBottomColor: theme.colors.cream,
   },
   person: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 160, gap: theme.space.md },
+  name: { textAlign: 'left' },
   words: { flex: 1 },
 })

@@ -12,7 +12,7 @@ export default function ProfileBand({ person, detail }) {
       <View style={[column, styles.row]}>
         <Avatar person={person} size={FACE} style={styles.face} />
         <View style={styles.words}>
-          <Text variant='title' level={2} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text variant='title' level={1} numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
             {person.displayName}
           </Text>
           {detail ? (
@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
     paddingBottom: theme.space.md,
   },
   face: { borderWidth: 2, borderColor: theme.colors.white },
+  name: { textAlign: 'left' },
   words: { flex: 1 },
 })

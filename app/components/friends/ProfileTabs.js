@@ -8,13 +8,13 @@ import SharedRecipes from './SharedRecipes'
 const NO_FAVOURITES = {
   icon: 'heart-outline',
   title: 'No favourites yet',
-  message: 'Everything they have saved is under Recipes.',
+  message: 'Every saved recipe is under Recipes.',
 }
 
 const NO_RECIPES = {
   icon: 'book-open-page-variant-outline',
   title: 'No recipes yet',
-  message: 'What they save or write will be here.',
+  message: 'Saved and written recipes will be here.',
 }
 
 /** All that a friend shares. */

@@ -26,13 +26,7 @@ export default function SharedCollections({ personId }) {
         />
       )}
       style={styles.grid}
-      empty={
-        <EmptyState
-          icon='bookshelf'
-          title='No collections yet'
-          message='Everything they have saved is under Recipes.'
-        />
-      }
+      empty={<EmptyState icon='bookshelf' title='No collections yet' message='Every saved recipe is under Recipes.' />}
     />
   )
 }

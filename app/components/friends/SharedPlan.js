@@ -37,7 +37,7 @@ export default observer(function SharedPlan({ personId }) {
         <EmptyState
           icon='calendar-blank-outline'
           title='Nothing planned this week'
-          message='Their favourites are a good place to look instead.'
+          message='Favourites is a good place to look instead.'
         />
       }
     />

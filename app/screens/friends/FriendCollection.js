@@ -2,7 +2,7 @@ import Screen from '../../components/core/Screen'
 import SharedRecipes from '../../components/friends/SharedRecipes'
 import useRemote from '../../hooks/useRemote'
 
-const EMPTY = { icon: 'bookshelf', title: 'Nothing in here yet', message: 'Go back to see their other collections.' }
+const EMPTY = { icon: 'bookshelf', title: 'Nothing in here yet', message: 'Go back to see the other collections.' }
 
 export default function FriendCollection({ route }) {
   const { id, personId } = route.params

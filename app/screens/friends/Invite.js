@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 
 import Button from '../../components/core/Button'
 import EmptyState from '../../components/core/EmptyState'
@@ -8,18 +8,27 @@ import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
 import InviteOffer from '../../components/friends/InviteOffer'
 import { useAccount } from '../../context/AccountContext'
+import { useApp } from '../../context/AppContext'
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus'
 import useRemote from '../../hooks/useRemote'
 
 export default observer(function Invite({ navigation, route }) {
   const { token } = route.params
   const { friends } = useAccount()
+  const { waitingLinks } = useApp()
   const { data, failure, reload } = useRemote(`/invites/by-token/${encodeURIComponent(token)}`)
   const inviter = data?.inviter
   const standing = inviter && friends.standingWith(inviter)
   // Once Accept is tapped the offer stays, or the screen would say "already friends" on its way out.
   const [hasAnswered, setHasAnswered] = useState(false)
   useRefreshOnFocus(friends.refresh)
+
+  // An invite that arrives offline waits, across restarts, until it has been read.
+  useEffect(() => {
+    const link = { name: 'Invite', params: { token } }
+    if (data || failure?.isRefusal) waitingLinks.drop(link)
+    else if (failure?.isOffline) waitingLinks.hold(link)
+  }, [data, failure, token, waitingLinks])
 
   function content() {
     const toFriends = <Button title='Go to Friends' kind='olive' onPress={() => navigation.popTo('Friends')} />

@@ -13,6 +13,14 @@ export const friendRoutes = [
     title: 'Collection',
     path: 'people/:personId/collections/:id',
   },
-  { name: 'Invite', component: Invite, title: 'Invite', path: 'invite/:token', rises: true, waits: true },
+  {
+    name: 'Invite',
+    component: Invite,
+    title: 'Invite',
+    path: 'invite/:token',
+    rises: true,
+    waits: true,
+    identify: ({ token }) => token,
+  },
   { name: 'BlockedPeople', component: BlockedPeople, title: 'Blocked people', path: 'blocked' },
 ]
