@@ -41,16 +41,14 @@ function best(lists, rate) {
   return winner?.rating > 0 ? winner.list : null
 }
 
+// A rating is a product of factors. Each has a floor, so that no single one rules a list out.
 function rateIngredients(list, statedWords) {
   const items = itemsOf(list.entries)
   const distinct = [...new Set(items)]
   const worth = distinct.reduce((sum, text) => sum + worthAsIngredient(text), 0) - (items.length - distinct.length) / 10
-  return (
-    Math.max(0.01, worth) *
-    (0.2 + agreement(list, statedWords)) ** 2 *
-    (list.isHidden ? 0.8 : 1) *
-    (1 - list.linkShare / 2)
-  )
+  const fitsData = (0.2 + agreement(list, statedWords)) ** 2
+  const prominence = (list.isHidden ? 0.8 : 1) * (1 - list.linkShare / 2)
+  return Math.max(0.01, worth) * fitsData * prominence
 }
 
 function agreement(list, statedWords) {
@@ -69,7 +67,9 @@ function rateSteps(list, statedWords, foods) {
   const [used, cooking] = [usedShare(foods, words), cookingShare(items)]
   if (!isLabelled(list) && used < 0.3 && cooking < 0.5) return 0
   const fullness = Math.min(new Set(words).size, WORDS_OF_A_FULL_METHOD) ** 0.4 * (new Set(items).size / items.length)
-  return (0.2 + used) * (0.5 + Math.min(cooking, 0.5)) * (0.3 + likeness(statedWords, words)) ** 2 * fullness
+  const soundsLikeMethod = (0.2 + used) * (0.5 + Math.min(cooking, 0.5))
+  const fitsData = (0.3 + likeness(statedWords, words)) ** 2
+  return soundsLikeMethod * fitsData * fullness
 }
 
 // A blog post often tells the method twice; the telling beside the ingredients is the recipe's.
