@@ -3,7 +3,7 @@ import { compareStructural, computed, computedStruct } from 'mobx'
 import { LIMITS } from '../../domain/limits'
 import { buildList } from '../../domain/list/buildList'
 import { leftoversOf } from '../../domain/list/leftovers'
-import { isBought } from '../../domain/list/tickState'
+import { isBought, seenOn } from '../../domain/list/tickState'
 import { compareText } from '../../domain/text'
 import { addWeeks } from '../../domain/weeks'
 import newId from '../platform/newId'
@@ -128,8 +128,8 @@ export default class ListStore {
 
   /** On a ticked row with more to buy, this ticks the rest. */
   toggle(row) {
-    const { id, key, quantity, weekStart } = row
-    this.#sync.change('tick', { weekStart, row: { id, key, quantity }, checked: !isBought(row) })
+    const { id, key, weekStart } = row
+    this.#sync.change('tick', { weekStart, row: { id, key }, seen: seenOn(row), checked: !isBought(row) })
   }
 
   toggleHidingChecked() {

@@ -11,15 +11,16 @@ const spellingOf = needs => needs.map(need => need.name).reduce((a, b) => (a > b
 
 const shelvedAs = needs => CATEGORIES.find(category => needs.some(need => need.category === category))
 
+const distinct = values => [...new Set(values.filter(Boolean))].sort()
+
 function buildRow({ userId, weekStart, list, aisleChoices }, key, needs) {
-  const manualItems = needs.filter(need => !need.recipeId)
   const open = needs.filter(need => !need.clearedAt)
-  const manualItemIds = manualItems.filter(item => !item.clearedAt).map(item => item.id)
+  const manualItemIds = open.filter(need => !need.recipeId).map(item => item.id)
   const spelling = spellingOf(open.length > 0 ? open : needs)
   const foldedName = foldName(spelling)
   const { unit } = needs[0]
   const quantity = totalOf(open)
-  const tick = tickStateOf(list.marks[key], quantity, manualItems)
+  const tick = tickStateOf(list.marks[key], needs)
 
   return {
     id: rowIdOf(userId, weekStart, key),
@@ -30,12 +31,13 @@ function buildRow({ userId, weekStart, list, aisleChoices }, key, needs) {
     name: unit === null && quantity !== null ? nameForCount(spelling, quantity) : spelling,
     quantity,
     unit,
+    sizes: distinct(open.map(need => need.size)),
     category: Object.hasOwn(aisleChoices, foldedName)
       ? aisleChoices[foldedName]
       : (shelvedAs(needs) ?? aisleOf(spelling)),
     manual: manualItemIds.length > 0,
     manualItemIds,
-    sourceRecipeIds: [...new Set(needs.map(need => need.recipeId).filter(Boolean))].sort(),
+    sourceRecipeIds: distinct(needs.map(need => need.recipeId)),
     ...tick,
     cleared: tick.cleared || open.length === 0,
   }

@@ -25,6 +25,9 @@ export function needsOf(meals, recipes) {
   })
 }
 
+/** A need comes from a recipe, or is a manual item. */
+export const originOf = need => need.recipeId ?? need.id
+
 /** Null when none of them states an amount. Sorted, so that every device adds up to the same last digit. */
 export function totalOf(needs) {
   const amounts = needs.map(need => need.quantity).filter(quantity => quantity !== null)

@@ -1,17 +1,20 @@
 import { LIMITS } from '../../domain/limits.js'
-import { buildAllRows } from '../../domain/list/buildList.js'
+import { buildAllRows, buildList } from '../../domain/list/buildList.js'
 import * as changes from '../../domain/list/changes.js'
 import { rowKeyOf } from '../../domain/list/rowIdentity.js'
+import { seenOn } from '../../domain/list/tickState.js'
 import { createOnce } from '../db/createOnce.js'
 import { notFound, overLimit } from '../http/errors.js'
 import { ownMemberOf } from '../recipes/writeRecipes.js'
 import { loadListState, saveListState } from '../weeks/listStates.js'
+import { loadEntries } from '../weeks/planEntries.js'
 import { loadWeek } from './week.js'
 
 export async function addRecipeToList(write, { weekStart, recipeId, servings, copyId }) {
   const recipe = await ownMemberOf(write, recipeId, copyId)
   const addition = { recipeId: recipe.id, servings: servings ?? recipe.baseServings }
-  await changeState(write, weekStart, list => changes.addRecipe(list, addition))
+  const entries = await loadEntries(write.db, write.userId, weekStart)
+  await changeState(write, weekStart, list => changes.addRecipe(list, addition, entries))
   return { ...addition, weekStart, recipe }
 }
 
@@ -45,7 +48,7 @@ export function removeManualItem(write, weekStart, id) {
   return changeState(write, weekStart, list => changes.removeManualItem(list, { id }))
 }
 
-export async function tickItem(write, rowId, { weekStart, checked, quantity, changedAt }) {
+export async function tickItem(write, rowId, { weekStart, checked, changedAt, ...seen }) {
   const week = await loadWeek(write.db, write.userId, weekStart)
   const row = buildAllRows(week).find(({ id }) => id === rowId)
   if (!row) throw notFound("That item is not on this week's list")
@@ -53,7 +56,8 @@ export async function tickItem(write, rowId, { weekStart, checked, quantity, cha
   const list = changes.tickRow(week.list, {
     key: row.key,
     checked,
-    quantity: quantity === undefined ? row.quantity : quantity,
+    ...seenOn(row),
+    ...seen,
     changedAt: momentOf(write, changedAt),
   })
   await saveListState(write, weekStart, list)
@@ -63,7 +67,7 @@ export async function tickItem(write, rowId, { weekStart, checked, quantity, cha
 export async function clearList(write, { weekStart, changedAt }) {
   const week = await loadWeek(write.db, write.userId, weekStart)
   const clearedAt = momentOf(write, changedAt)
-  const list = changes.clearChecked(week.list, buildAllRows(week), { changedAt: clearedAt })
+  const list = changes.clearChecked(week.list, buildList(week), { changedAt: clearedAt })
 
   // Undo names a clearing by the instant that the device sent, which is not the one used if its clock runs ahead.
   await saveListState(write, weekStart, { ...list, lastClearing: { sentAs: changedAt, clearedAt } })

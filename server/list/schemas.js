@@ -31,6 +31,11 @@ export const tick = z.object({
   checked: z.boolean('Give checked as true or false'),
   changedAt: changedAt.nullish(),
   quantity: z.number(NOT_AN_AMOUNT).min(0, NOT_AN_AMOUNT).nullish().describe('The amount that the user saw'),
+  sourceIds: z
+    .array(id)
+    .max(LIMITS.entriesPerWeek + LIMITS.manualItemsPerWeek)
+    .optional()
+    .describe("The row's sourceRecipeIds, then its manualItemIds, as the user saw them"),
 })
 
 export const clearing = z.object({ weekStart, changedAt: changedAt.nullish() })
@@ -51,6 +56,7 @@ export const listItem = z
     name: z.string(),
     quantity: amount,
     unit: z.string().nullable(),
+    sizes: z.array(z.string()).describe('The sizes of its packs, where recipes state them'),
     category,
     checked: z.boolean(),
     moreToBuy: amount,

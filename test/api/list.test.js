@@ -147,6 +147,18 @@ test('Undo brings back what a clear took, even from a clock that runs ahead', as
   }
 })
 
+test('Undo of a clear leaves earlier clears alone', async t => {
+  const { server, ada, rows, addItem, tick } = await startShopping(t)
+  await planDinner(ada, await addRecipe(ada))
+  await tick((await rows())[0])
+  await ada.post('/list/clear', { weekStart })
+  server.passTime(1000)
+  const foil = await tick(await addItem({ name: 'foil' }))
+
+  await ada.post('/list/unclear', { weekStart, ...(await ada.post('/list/clear', { weekStart })) })
+  assert.deepEqual(await rows(), [foil])
+})
+
 test('an aisle correction is remembered for the name, next week too', async t => {
   const { ada, rows, cook } = await startShopping(t)
   await ada.put('/list/aisles', { name: 'Halloumi', category: 'meat' })

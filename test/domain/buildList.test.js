@@ -75,7 +75,8 @@ test("a manual amount adds to a recipe's and outlives it, on the same row", () =
 test('a recipe that is both added and planned counts once, and stays when it leaves the plan', () => {
   const week = shoppingWeek()
   const entry = week.plan(['200 g flour'], 8)
-  week.list = addRecipe(addRecipe(week.list, { ...entry, servings: 4 }), { ...entry, servings: 4 })
+  const addition = { recipeId: entry.recipeId, servings: 4 }
+  week.list = addRecipe(addRecipe(week.list, addition, week.entries), addition, week.entries)
   assert.deepEqual(week.lines(), ['400 g flour'])
 
   week.unplan(entry)

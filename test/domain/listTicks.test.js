@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { addManualItem, undoClear } from '../../domain/list/changes.js'
+import { addManualItem, addRecipe, removeManualItem, removeRecipe, undoClear } from '../../domain/list/changes.js'
 import { leftoversOf } from '../../domain/list/leftovers.js'
 import { EMPTY_LIST } from '../../domain/list/listState.js'
 import { atMinute, shoppingWeek } from '../support/shoppingWeek.js'
@@ -51,6 +51,59 @@ test('typing a ticked item again puts it back to buy', () => {
   week.tick('foil')
   week.type('Foil')
   assert.deepEqual(week.lines(), ['foil'])
+})
+
+test('an item that is ticked, removed and typed again is not ticked', () => {
+  const week = shoppingWeek()
+  week.type('1 l milk')
+  week.tick('milk')
+  week.list = removeManualItem(week.list, week.list.manualItems[0])
+  week.type('1 l milk')
+  assert.deepEqual(week.lines(), ['1 l milk'])
+})
+
+test('what was bought for one meal serves the meal that replaces it', () => {
+  const week = shoppingWeek()
+  const entry = week.plan(['200 g flour'])
+  week.tick('flour')
+  week.unplan(entry)
+  week.plan(['150 g flour'])
+  assert.deepEqual(week.lines(), ['✓ 150 g flour'])
+})
+
+test('a cleared row with no amount comes back for a new recipe', () => {
+  const week = shoppingWeek()
+  week.plan(['tortillas, to serve'])
+  week.tick('tortillas')
+  week.clear()
+  week.plan(['tortillas'])
+  assert.deepEqual(week.lines(), ['tortillas'])
+})
+
+test('a recipe that is taken off the list and added again brings its cleared rows back', () => {
+  const week = shoppingWeek()
+  week.addDirectly(['200 g flour'])
+  const [addition] = week.list.additions
+  week.tick('flour')
+  week.clear()
+  week.list = addRecipe(week.list, addition, [])
+  assert.deepEqual(week.lines(), [])
+
+  week.list = addRecipe(removeRecipe(week.list, addition), addition, [])
+  assert.deepEqual(week.lines(), ['200 g flour'])
+})
+
+test('a later tick from a device that missed the clearing leaves the row gone', () => {
+  const week = shoppingWeek()
+  week.plan(['200 g flour'])
+  week.type('1 l milk')
+  for (const name of ['flour', 'milk']) week.tick(name)
+  week.clear()
+  for (const name of ['flour', 'milk']) week.tick(name)
+  assert.deepEqual(week.lines(), [])
+
+  week.type('1 l milk')
+  assert.deepEqual(week.lines(), ['1 l milk'])
 })
 
 test('the latest tap wins, not the latest to arrive', () => {

@@ -3,6 +3,7 @@ import { parseIngredientLine } from '../../domain/ingredients/parseLine.js'
 import { buildAllRows, buildList } from '../../domain/list/buildList.js'
 import { addManualItem, addRecipe, clearChecked, tickRow } from '../../domain/list/changes.js'
 import { EMPTY_LIST } from '../../domain/list/listState.js'
+import { seenOn } from '../../domain/list/tickState.js'
 
 export const atMinute = minute => new Date(Date.UTC(2027, 2, 8, 9, minute)).toISOString()
 
@@ -31,8 +32,8 @@ export function shoppingWeek() {
   }
 
   function tick(name, checked, minute = ++lastMinute) {
-    const { key, quantity } = [...buildList(week), ...buildAllRows(week)].find(row => row.name === name)
-    week.list = tickRow(week.list, { key, quantity, checked, changedAt: atMinute(minute) })
+    const row = [...buildList(week), ...buildAllRows(week)].find(listed => listed.name === name)
+    week.list = tickRow(week.list, { key: row.key, ...seenOn(row), checked, changedAt: atMinute(minute) })
   }
 
   return Object.assign(week, {
@@ -44,7 +45,7 @@ export function shoppingWeek() {
       week.entries = week.entries.filter(planned => planned !== entry)
     },
     addDirectly(lines) {
-      week.list = addRecipe(week.list, { recipeId: recipeOf(lines), servings: 4 })
+      week.list = addRecipe(week.list, { recipeId: recipeOf(lines), servings: 4 }, week.entries)
     },
     type(line) {
       const item = { ...parseIngredientLine(line), id: `item ${++lastMinute}`, changedAt: atMinute(lastMinute) }

@@ -16,7 +16,9 @@ export default {
   listRecipe: {
     failed: "Couldn't add that recipe to your list",
     apply: (state, { weekStart, target, servings }) =>
-      editList(withCopy(state, target), weekStart, list => addRecipe(list, { recipeId: ownIdOf(target), servings })),
+      editWeek(withCopy(state, target), weekStart, ({ list, entries }) => ({
+        list: addRecipe(list, { recipeId: ownIdOf(target), servings }, entries),
+      })),
     send: (client, { weekStart, target, servings }) =>
       client.post('/list/recipes', { weekStart, servings, recipeId: target.recipeId, copyId: target.copy?.id }),
   },
@@ -44,10 +46,10 @@ export default {
 
   tick: {
     failed: "Couldn't tick that item",
-    apply: (state, { weekStart, row, checked, changedAt }) =>
-      editList(state, weekStart, list => tickRow(list, { key: row.key, quantity: row.quantity, checked, changedAt })),
-    send: (client, { weekStart, row, checked, changedAt }) =>
-      client.patch(`/list/items/${row.id}`, { weekStart, checked, changedAt, quantity: row.quantity }),
+    apply: (state, { weekStart, row, seen, checked, changedAt }) =>
+      editList(state, weekStart, list => tickRow(list, { key: row.key, ...seen, checked, changedAt })),
+    send: (client, { weekStart, row, seen, checked, changedAt }) =>
+      client.patch(`/list/items/${row.id}`, { weekStart, checked, changedAt, ...seen }),
   },
 
   clearChecked: {
