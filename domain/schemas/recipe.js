@@ -70,8 +70,7 @@ export const recipeInput = z.object({
         .max(LIMITS.stepLength, `Keep a step to ${LIMITS.stepLength} characters or fewer`),
       'Give the steps as a list',
     )
-    .overwrite(steps => steps.filter(Boolean))
-    .max(LIMITS.steps, `A recipe can have ${LIMITS.steps} steps at most`)
+    .refine(steps => steps.filter(Boolean).length <= LIMITS.steps, `A recipe can have ${LIMITS.steps} steps at most`)
     .nullish(),
   stepSections: z.array(stepSection).max(LIMITS.steps).nullish(),
 })

@@ -30,6 +30,18 @@ export async function findRecipeIdBySource(db, userId, url) {
 }
 
 /**
+ * Moves a recipe that was given a new source into that page's family. It stays where it is if it has relatives, whose
+ * counts are not its owner's to change, or if its owner already holds a member of the new family.
+ */
+export async function followSource({ db, userId }, { id, familyId }, sourceId) {
+  const relatives = db.selectFrom('recipes').select('id').where('familyId', '=', familyId).where('id', '!=', id)
+  if ((await relatives.limit(1).executeTakeFirst()) || (await findMemberId(db, userId, sourceId))) return
+
+  await db.updateTable('recipes').set({ familyId: sourceId }).where('id', '=', id).execute()
+  await recountFamilies(db, [familyId, sourceId])
+}
+
+/**
  * Brings the families' counts up to date, and stamps them for sync. Raising the shared version makes recounts take
  * turns, so each sees the last one's favourite. That lock is held until the commit, so call this last.
  */

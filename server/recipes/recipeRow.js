@@ -43,7 +43,7 @@ export function recipeOf(row) {
 export function contentColumnsOf(recipe) {
   const { title, baseServings, sourceUrl = null } = recipe
   const ingredients = recipe.ingredients ?? []
-  const steps = recipe.steps ?? []
+  const { steps, stepSections } = withoutBlankSteps(recipe.steps ?? [], recipe.stepSections ?? [])
 
   return {
     title,
@@ -57,12 +57,20 @@ export function contentColumnsOf(recipe) {
     dietTags: JSON.stringify(recipe.dietTags ?? []),
     ingredients: JSON.stringify(ingredients.map(storedIngredient)),
     steps: JSON.stringify(steps),
-    stepSections: JSON.stringify((recipe.stepSections ?? []).filter(section => section.start < steps.length)),
+    stepSections: JSON.stringify(stepSections),
     searchTitle: foldText(title),
     searchText: searchTextOf({ title, ingredients }),
     linkOnly: Number(sourceUrl !== null && ingredients.length === 0 && steps.length === 0),
     contentKey: contentKeyOf(ingredients),
   }
+}
+
+function withoutBlankSteps(givenSteps, sections) {
+  const steps = givenSteps.filter(Boolean)
+  const stepSections = sections
+    .map(({ title, start }) => ({ title, start: givenSteps.slice(0, start).filter(Boolean).length }))
+    .filter(section => section.start < steps.length)
+  return { steps, stepSections }
 }
 
 function storedIngredient({ id = randomUUID(), rawText, quantity, quantityMax, unit, name, note, section, category }) {

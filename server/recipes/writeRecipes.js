@@ -5,7 +5,7 @@ import { LIMITS } from '../../domain/limits.js'
 import { createOnce } from '../db/createOnce.js'
 import { countOf } from '../db/queries.js'
 import { overLimit } from '../http/errors.js'
-import { findMemberId, findRecipeIdBySource } from './families.js'
+import { findMemberId, findRecipeIdBySource, followSource, sourceIdOf } from './families.js'
 import { pictureColumnsOf } from './pictures.js'
 import { findOwnRecipe, requireOwnRecipe, requireVisibleRecipe, requireVisibleSummary } from './readRecipes.js'
 import { contentColumnsOf } from './recipeRow.js'
@@ -39,7 +39,9 @@ export async function ownMemberOf(write, recipeId, copyId) {
   const tapped = await requireVisibleSummary(db, userId, recipeId)
   if (tapped.ownerId === userId) return tapped
 
-  const memberId = await findMemberId(db, userId, tapped.familyId)
+  const memberId =
+    (await findMemberId(db, userId, tapped.familyId)) ??
+    (tapped.sourceUrl && (await findRecipeIdBySource(db, userId, tapped.sourceUrl)))
   if (memberId) return requireVisibleSummary(db, userId, memberId)
 
   const original = await requireVisibleRecipe(db, userId, recipeId)
@@ -51,7 +53,7 @@ export async function ownMemberOf(write, recipeId, copyId) {
   })
 }
 
-/** Changes the fields that are given. The family stays, even if the source changes. */
+/** Changes the fields that are given. */
 export async function updateRecipe(write, recipeId, changes) {
   const recipe = await requireOwnRecipe(write, recipeId)
   const ingredients = changes.ingredients === undefined ? recipe.ingredients : changes.ingredients?.map(toIngredient)
@@ -66,6 +68,9 @@ export async function updateRecipe(write, recipeId, changes) {
     .where('id', '=', recipeId)
     .execute()
   write.changed('recipe', recipeId)
+  if (changes.sourceUrl && sourceIdOf(changes.sourceUrl) !== recipe.sourceId) {
+    await followSource(write, recipe, sourceIdOf(changes.sourceUrl))
+  }
   return findOwnRecipe(write, recipeId)
 }
 

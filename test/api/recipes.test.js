@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 
-import { addRecipe, listLines, planDinner, titlesOf } from '../support/actions.js'
+import { addRecipe, befriend, listLines, planDinner, titlesOf } from '../support/actions.js'
 import { assertRefused } from '../support/client.js'
 import { MONDAY, startWith } from '../support/server.js'
 
@@ -84,6 +84,27 @@ test('saving a page again opens the saved recipe with its edits', async t => {
   const written = await addRecipe(ada, 'Written')
   await ada.patch(`/recipes/${written.id}`, { sourceUrl: 'example.com/bread' })
   assert.equal((await save('https://example.com/bread')).id, written.id)
+})
+
+test('blank steps are dropped, and each heading stays over its step', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const fields = { steps: ['Chop.', ' ', 'Fry.', 'Serve.'], stepSections: [{ title: 'Sauce', start: 2 }] }
+  const { steps, stepSections } = await addRecipe(ada, 'Stew', [], fields)
+  assert.deepEqual([steps, stepSections], [['Chop.', 'Fry.', 'Serve.'], [{ title: 'Sauce', start: 1 }]])
+})
+
+test("a recipe whose source is corrected joins that page's family and leaves the other", async t => {
+  const { ada, ben } = await startWith(t, ['Ada', 'Ben'])
+  await befriend(ada, ben)
+  const [wrong, right] = ['https://example.com/wrong', 'https://example.com/right']
+  const mine = await addRecipe(ada, 'Stew', [], { sourceUrl: wrong })
+  const theirs = await addRecipe(ben, 'Stew', [], { sourceUrl: right })
+  await ada.put(`/recipes/${mine.id}/favourite`)
+  await ben.put(`/recipes/${theirs.id}/favourite`)
+
+  assert.equal((await ada.patch(`/recipes/${mine.id}`, { sourceUrl: right })).recommendCount, 2)
+  assert.equal((await ada.post(`/recipes/${theirs.id}/save`)).id, mine.id)
+  assert.equal((await addRecipe(ada, 'Other', [], { sourceUrl: wrong })).alreadySaved, false)
 })
 
 test('a recipe with a source and nothing to cook from is link-only', async t => {
