@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os'
+import { cleanLink } from '../../domain/links.js'
 import { IMPORT_DEADLINE_MS } from './fetching/createFetcher.js'
 import { ImportFailure } from './ImportFailure.js'
 
@@ -15,7 +16,7 @@ export function createImporter({ fetcher, readingDeadlineMs = READING_DEADLINE_M
       throw asFailure(error, page.url)
     })
     if (failure) throw new ImportFailure(failure.reason, { ...failure, url: page.url })
-    return { ...recipe, sourceUrl: page.url, sourceKind: 'web' }
+    return { ...recipe, sourceUrl: cleanLink(page.url), sourceKind: 'web' }
   }
 
   return {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { describe, it } from 'node:test'
-import { findLink, siteName, sourceKey } from '../../domain/links.js'
+import { cleanLink, findLink, siteName, sourceKey } from '../../domain/links.js'
 
 const SOUP = 'https://example.com/soup'
 
@@ -34,12 +34,18 @@ describe('sourceKey', () => {
     'https://WWW.Example.com/soup/',
     'https://example.com:443/soup#recipe',
     'https://example.com/s%6Fup?',
+    `${SOUP}?m=1&_kx=a&ref=home&source=newsletter&to=cook%40example.com`,
+    `${SOUP}#/`,
     `${SOUP}?utm_source=mail&fbclid=1&UTM_Medium=x`,
   ]
   for (const url of samePage) it(`${url} is the same page`, () => assert.equal(sourceKey(url), sourceKey(SOUP)))
 
   const otherPages = [
     `${SOUP}?id=7`,
+    `${SOUP}?ref=12`,
+    `${SOUP}?m=12`,
+    `${SOUP}#/recipe/1`,
+    `${SOUP}#!leek`,
     `${SOUP}/2`,
     'https://example.com/Soup',
     'https://example.com:8080/soup',
@@ -48,6 +54,19 @@ describe('sourceKey', () => {
   for (const url of otherPages) it(`${url} is another`, () => assert.notEqual(sourceKey(url), sourceKey(SOUP)))
 
   it('ignores the order of parameters', () => assert.equal(sourceKey(`${SOUP}?a=1&b=2`), sourceKey(`${SOUP}?b=2&a=1`)))
+})
+
+describe('cleanLink', () => {
+  const cases = [
+    ['https://cook:secret@example.com/soup', SOUP],
+    [`${SOUP}?adt_ei=cook@example.com&ck_subscriber_id=1#mail=cook@example.com`, SOUP],
+    [`${SOUP}?b=2&who=Cook%40Example.com&a=1`, `${SOUP}?b=2&a=1`],
+    [`${SOUP}#/recipe/1?utm_source=mail`, `${SOUP}#/recipe/1`],
+    ['http://www.example.com:8080/@cook/Soup/', 'http://www.example.com:8080/@cook/Soup/'],
+  ]
+  for (const [url, clean] of cases) {
+    it(url, () => assert.deepEqual([cleanLink(url), sourceKey(url)], [clean, sourceKey(clean)]))
+  }
 })
 
 it('siteName is the host without www', () => {

@@ -34,6 +34,7 @@ const inner = await startSite()
 const site = await startSite({
   '/latin-1-header': reply(200, { 'content-type': 'text/html; charset=ISO-8859-1' }, Buffer.from(PAGE, 'latin1')),
   '/latin-1-meta': reply(200, HTML, Buffer.from(`<meta charset="latin1">${PAGE}`, 'latin1')),
+  '/latin-1-late': reply(200, HTML, Buffer.from(`<!--${' '.repeat(5000)}--><meta charset="latin1">${PAGE}`, 'latin1')),
   '/undeclared-utf-8': reply(200, HTML, PAGE),
   '/utf-16': reply(200, HTML, Buffer.from(`\ufeff${PAGE}`, 'utf16le')),
   '/gzip': packed('gzip', gzipSync(PAGE)),
@@ -43,6 +44,8 @@ const site = await startSite({
     [1, 2, 3, 4, 5, 6].map(hops => [`/hops-${hops}`, redirect(hops > 1 ? `/hops-${hops - 1}` : '/gzip')]),
   ),
   '/challenge': reply(403, HTML, PAGE),
+  '/to-challenge': redirect('/challenge'),
+  '/to-missing': redirect('/missing'),
   '/busy': reply(429),
   '/broken': reply(503),
   '/loop': redirect('/loop'),
@@ -82,7 +85,16 @@ describe('reading a link', () => {
     assert.deepEqual([quantity, unit, name, ingredients.length, steps.length], [250, 'g', 'red lentils', 5, 3])
   })
 
-  for (const path of ['latin-1-header', 'latin-1-meta', 'undeclared-utf-8', 'utf-16', 'gzip', 'deflate', 'brotli']) {
+  for (const path of [
+    'latin-1-header',
+    'latin-1-meta',
+    'latin-1-late',
+    'undeclared-utf-8',
+    'utf-16',
+    'gzip',
+    'deflate',
+    'brotli',
+  ]) {
     it(path, async () => assert.equal((await importer.readUrl(`${site.url}/${path}`)).title, 'Crème pancakes'))
   }
 
@@ -95,6 +107,11 @@ describe('reading a link', () => {
     assert.deepEqual(inner.requests, [])
   })
 
+  it('leaves what is personal out of the source', async () => {
+    const { sourceUrl } = await importer.readUrl(`http://cook:secret@${site.host}/gzip?id=7&to=cook@example.com`)
+    assert.equal(sourceUrl, `${site.url}/gzip?id=7`)
+  })
+
   it('fetches a picture', async () => {
     const expected = readFileSync(new URL('../pages/lentil-soup.jpg', import.meta.url))
     assert.deepEqual(await fetcher.fetchPicture(`${site.url}/lentil-soup.jpg`), expected)
@@ -105,6 +122,7 @@ describe('failures', () => {
   const lasting = {
     challenge: 'refused',
     missing: 'not_found',
+    'to-missing': 'not_found',
     'hops-6': 'too_many_redirects',
     loop: 'too_many_redirects',
     'to-file': 'not_a_page',
@@ -122,6 +140,13 @@ describe('failures', () => {
       await assert.rejects(importer.readUrl(url), { name: 'ImportFailure', reason, url, isPassing: path in passing })
     })
   }
+
+  it('names the page that refused, not the link that led there', async () => {
+    await assert.rejects(importer.readUrl(`${site.url}/to-challenge`), {
+      reason: 'refused',
+      url: `${site.url}/challenge`,
+    })
+  })
 
   it('keeps the title of a page without a recipe', async () => {
     await assert.rejects(importer.readUrl(`${site.url}/no-recipe.html`), { reason: 'no_recipe', title: 'About us' })

@@ -47,12 +47,15 @@ export function createFetcher({ importHosts = null, lookup, deadlineMs = IMPORT_
         response = await open(url, kind, signal)
         if (!isRedirect(response)) return { url: url.href, ...(await readContent(response, kind)) }
         response.destroy()
-        url = new URL(response.headers.location, url)
+        url = redirectTarget(response, url)
       }
       throw new ImportFailure('too_many_redirects')
     } catch (error) {
       response?.destroy()
-      throw Object.assign(asFailure(error, signal), { url: address })
+      const failure = asFailure(error, signal)
+      // A dead link often leads to a site's one error page, which must not stand for the recipe.
+      const hasArrived = response && !isRedirect(response) && failure.reason !== 'not_found'
+      throw Object.assign(failure, { url: hasArrived ? url.href : address })
     }
   }
 
@@ -64,6 +67,13 @@ export function createFetcher({ importHosts = null, lookup, deadlineMs = IMPORT_
 
 function isRedirect(response) {
   return REDIRECT_STATUSES.has(response.statusCode) && Boolean(response.headers.location)
+}
+
+// As in a browser, the fragment outlives a redirect.
+function redirectTarget(response, from) {
+  const target = new URL(response.headers.location, from)
+  target.hash ||= from.hash
+  return target
 }
 
 async function readContent(response, kind) {
