@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { sql } from 'kysely'
 
+import { cleanLink } from '../../domain/links.js'
 import { searchTextOf } from '../../domain/recipeSearch.js'
 import { foldText } from '../../domain/text.js'
 import { imagePath } from '../images/images.js'
@@ -41,7 +42,9 @@ export function recipeOf(row) {
 
 /** The columns that hold what a recipe says, with those worked out from it. Its ingredients are already parsed. */
 export function contentColumnsOf(recipe) {
-  const { title, baseServings, sourceUrl = null } = recipe
+  const { title, baseServings } = recipe
+  // Friends see the address, and a newsletter's link often carries its reader's e-mail address.
+  const sourceUrl = recipe.sourceUrl ? cleanLink(recipe.sourceUrl) : null
   const ingredients = recipe.ingredients ?? []
   const { steps, stepSections } = withoutBlankSteps(recipe.steps ?? [], recipe.stepSections ?? [])
 

@@ -107,6 +107,12 @@ test("a recipe whose source is corrected joins that page's family and leaves the
   assert.equal((await addRecipe(ada, 'Other', [], { sourceUrl: wrong })).alreadySaved, false)
 })
 
+test('a source is stored without what identifies its reader', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const sourceUrl = 'https://ada:secret@example.com/stew?id=7&reader=ada%40example.com&utm_source=mail'
+  assert.equal((await addRecipe(ada, 'Stew', [], { sourceUrl })).sourceUrl, 'https://example.com/stew?id=7')
+})
+
 test('a recipe with a source and nothing to cook from is link-only', async t => {
   const { ada } = await startWith(t, ['Ada'])
   const link = await ada.post('/recipes', { title: 'Soup', baseServings: 4, sourceUrl: 'https://example.com/soup' })
