@@ -41,6 +41,11 @@ export default class PlanStore {
     return nextEmptyDinner(this.upcoming, this.#calendar.firstPlannableDate)
   }
 
+  /** As a button names it: "Thu". */
+  get nextEmptyDay() {
+    return this.#calendar.nameDay(this.nextEmptyDinner)
+  }
+
   entriesOfWeek(weekStart) {
     const weekEnd = addWeeks(weekStart, 1)
     return this.entries.filter(({ date }) => date >= weekStart && date < weekEnd).sort(inCookingOrder)

@@ -222,3 +222,24 @@ test("offline, the picker plans my own recipes and says why it has none of my fr
 
   await expectPlan(ada, ['Tue dinner: Pancakes for 4'])
 })
+
+test('a list that another screen covers mounts no more rows, and keeps its place', async t => {
+  const { ada, openAs } = await startWithAda(t)
+  for (let number = 0; number < 100; number++) await addRecipe(ada, `Soup ${number}`)
+  const page = await openAs('recipes')
+  await link(page, 'Soup 99').hover()
+  await page.mouse.wheel(0, 1200)
+  await link(page, 'Soup 87').hover()
+  const place = await link(page, 'Soup 87').boundingBox()
+
+  await link(page, 'Soup 87').tap()
+  await button(page, 'Add to plan · Mon').tap()
+  await button(page, 'Planned · Mon').waitFor()
+  assert.ok((await page.getByTestId('recipe-row').count()) < 50)
+  await button(page, 'Back').tap()
+  await openTab(page, 'Plan')
+  await openTab(page, 'Recipes')
+
+  await button(rowOf(page, 'Soup 87'), 'Planned · Mon').waitFor()
+  assert.deepEqual(await link(page, 'Soup 87').boundingBox(), place)
+})

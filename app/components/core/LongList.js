@@ -1,16 +1,22 @@
 import { FlashList } from '@shopify/flash-list'
-import { useState } from 'react'
+import { useImperativeHandle, useRef, useState } from 'react'
 import { RefreshControl } from 'react-native'
 
 import { useBottomClearance } from '../../context/BottomClearance'
+import WhileFocused from '../../platform/WhileFocused'
 import { theme } from '../../style/theme'
 
 const idOf = item => item.id
 
-/** A screen's recycling list. With `onRefresh` it can be pulled, and spins until that resolves. */
-export default function LongList({ onRefresh, ...props }) {
+/**
+ * A screen's recycling list. With `onRefresh` it can be pulled, and spins until that resolves. Its ref offers
+ * `scrollToOffset`, which does nothing while the list rests.
+ */
+export default function LongList({ ref, onRefresh, ...props }) {
   const paddingBottom = useBottomClearance()
   const [isRefreshing, setIsRefreshing] = useState(false)
+  const list = useRef(null)
+  useImperativeHandle(ref, () => ({ scrollToOffset: place => list.current?.scrollToOffset(place) }), [])
 
   async function refresh() {
     setIsRefreshing(true)
@@ -19,24 +25,27 @@ export default function LongList({ onRefresh, ...props }) {
   }
 
   return (
-    <FlashList
-      keyExtractor={idOf}
-      keyboardShouldPersistTaps='handled'
-      keyboardDismissMode='on-drag'
-      // Left on, a new first item would be added out of sight, above the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom, paddingHorizontal: theme.space.gutter }}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={theme.colors.terracotta}
-            colors={[theme.colors.terracotta]}
-          />
-        )
-      }
-      {...props}
-    />
+    <WhileFocused>
+      <FlashList
+        ref={list}
+        keyExtractor={idOf}
+        keyboardShouldPersistTaps='handled'
+        keyboardDismissMode='on-drag'
+        // Left on, a new first item would be added out of sight, above the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom, paddingHorizontal: theme.space.gutter }}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={refresh}
+              tintColor={theme.colors.terracotta}
+              colors={[theme.colors.terracotta]}
+            />
+          )
+        }
+        {...props}
+      />
+    </WhileFocused>
   )
 }

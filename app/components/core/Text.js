@@ -8,17 +8,17 @@ export default function Text({ variant = 'body', color = 'ink', bold, centred, l
     <NativeText
       role={level ? 'heading' : undefined}
       aria-level={level}
-      style={[
-        theme.type[variant],
-        { color: theme.colors[color] },
-        bold && styles.bold,
-        centred && styles.centred,
-        style,
-      ]}
+      style={[variants[variant], inks[color], bold && styles.bold, centred && styles.centred, style]}
       {...props}
     />
   )
 }
+
+// Registered once, these become class names in a browser, where inline styles are worked out on every draw.
+const variants = StyleSheet.create({ ...theme.type })
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(theme.colors).map(([name, color]) => [name, { color }])),
+)
 
 const styles = StyleSheet.create({
   bold: { fontFamily: theme.fonts.sansBold },

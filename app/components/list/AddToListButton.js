@@ -1,3 +1,4 @@
+import { computed } from 'mobx'
 import { observer } from 'mobx-react-lite'
 
 import { useAccount } from '../../context/AccountContext'
@@ -12,18 +13,18 @@ export default observer(function AddToListButton({ recipe, shownServings, ...pro
   const { addToList } = useRecipeActions()
   const { removeRecipe } = useListActions()
   const guard = useDoubleTapGuard()
-  const isAdded = () => list.coverageOf(recipe) === 'added'
+  const isAdded = computed(() => list.coverageOf(recipe) === 'added')
 
   const press = () =>
-    isAdded()
+    isAdded.get()
       ? guard.second(() => removeRecipe(recipes.mine(recipe).id))
       : guard.first(() => addToList(recipe, { shownServings }))
 
   return (
     <QuickButton
-      title={isAdded() ? 'On your list' : 'Add to list'}
-      icon={isAdded() ? 'cart-check' : 'cart-plus'}
-      isDone={isAdded()}
+      title={isAdded.get() ? 'On your list' : 'Add to list'}
+      icon={isAdded.get() ? 'cart-check' : 'cart-plus'}
+      isDone={isAdded.get()}
       onPress={press}
       {...props}
     />

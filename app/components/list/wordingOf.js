@@ -1,10 +1,11 @@
 import { formatAmount } from '../../../domain/ingredients/amounts'
 import { locale } from '../../platform/locale'
 
-/** How a row reads. A measure follows the name, "flour 200 g", and a count leads it, "3 leeks". */
-export default function wordingOf({ name, quantity, unit, moreToBuy }) {
+/** How a row reads. A measure follows the name, "flour 200 g", and a count leads it, "3 leeks". Pack sizes end it. */
+export default function wordingOf({ name, quantity, unit, sizes, moreToBuy }) {
   const amount = formatAmount({ quantity, unit }, locale)
-  const [before, after] = unit === null ? [amount && `${amount} `, ''] : ['', ` ${amount}`]
+  const before = unit === null && amount ? `${amount} ` : ''
+  const after = (unit === null ? '' : ` ${amount}`) + (sizes.length > 0 ? ` (${sizes.join(', ')})` : '')
 
   return {
     before,

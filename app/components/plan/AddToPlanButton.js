@@ -1,3 +1,4 @@
+import { computed } from 'mobx'
 import { observer } from 'mobx-react-lite'
 
 import { useAccount } from '../../context/AccountContext'
@@ -8,6 +9,11 @@ import QuickButton from '../recipe/QuickButton'
 
 const CHOOSE_DAY = [{ name: 'longpress', label: 'Choose the day' }]
 
+// Every tap changes these words on every other button, and nothing else of those need be drawn again.
+const Offer = observer(function Offer() {
+  return `Add to plan · ${useAccount().plan.nextEmptyDay}`
+})
+
 /**
  * One tap puts the recipe in the next empty dinner, which the button names. A long press opens the sheet, and so does a
  * tap once the recipe is planned. `servings` is the stepper's number, if the user changed it.
@@ -17,19 +23,19 @@ export default observer(function AddToPlanButton({ recipe, servings, kind = 'pri
   const { calendar } = useApp()
   const { addToPlan } = useRecipeActions()
   const guard = useDoubleTapGuard()
-  const entry = plan.nextEntryOf(recipe)
+  const plannedDate = computed(() => plan.nextEntryOf(recipe)?.date).get()
 
-  const openSheet = () => plan.openSheet({ recipe, servings, entryId: entry?.id })
-  // Asks the store, since a second tap can come before this button has been drawn again.
+  // These ask the store, since a second tap can come before this button has been drawn again.
+  const openSheet = () => plan.openSheet({ recipe, servings, entryId: plan.nextEntryOf(recipe)?.id })
   const press = () =>
     plan.nextEntryOf(recipe) ? guard.second(openSheet) : guard.first(() => addToPlan(recipe, { servings }))
 
   return (
     <QuickButton
-      title={`${entry ? 'Planned' : 'Add to plan'} · ${calendar.nameDay(entry?.date ?? plan.nextEmptyDinner)}`}
-      icon={entry ? 'calendar-check' : 'calendar-plus'}
+      title={plannedDate ? `Planned · ${calendar.nameDay(plannedDate)}` : <Offer />}
+      icon={plannedDate ? 'calendar-check' : 'calendar-plus'}
       kind={kind}
-      isDone={Boolean(entry)}
+      isDone={Boolean(plannedDate)}
       onPress={press}
       onLongPress={openSheet}
       accessibilityActions={CHOOSE_DAY}

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { useEffect, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useAccount } from '../../context/AccountContext'
@@ -27,6 +28,9 @@ const section = (heading, recipes) => (recipes.length > 0 ? [{ id: heading, head
 export default observer(function PickList({ query, pausedQuery, onPick }) {
   const { recipes } = useAccount()
   const friends = useRemote('/friends/recipes', { q: pausedQuery })
+  const list = useRef(null)
+  useEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [query])
+
   const isAsking = query !== pausedQuery || friends.isLoading
   const mine = recipes.search(query)
   const theirs = isAsking ? [] : (friends.data?.items ?? [])
@@ -55,6 +59,7 @@ export default observer(function PickList({ query, pausedQuery, onPick }) {
 
   return (
     <LongList
+      ref={list}
       data={items}
       renderItem={renderItem}
       getItemType={typeOf}

@@ -9,6 +9,7 @@ import OtherWeeks from '../../components/list/OtherWeeks'
 import WeekControls from '../../components/plan/WeekControls'
 import { useApp } from '../../context/AppContext'
 import useShownWeek from '../../hooks/useShownWeek'
+import WhileFocused from '../../platform/WhileFocused'
 
 export default observer(function ShoppingList() {
   const { calendar } = useApp()
@@ -19,8 +20,10 @@ export default observer(function ShoppingList() {
     <Screen title='Shopping list' actions={<WeekControls weekStart={weekStart} onChange={showWeek} />}>
       <WhenLoaded>
         <AddItemField weekStart={weekStart} />
-        <ListTools weekStart={weekStart} />
-        <Aisles key={weekStart} weekStart={weekStart} header={otherWeeks} />
+        <WhileFocused>
+          <ListTools weekStart={weekStart} />
+          <Aisles key={weekStart} weekStart={weekStart} header={otherWeeks} />
+        </WhileFocused>
       </WhenLoaded>
     </Screen>
   )

@@ -12,6 +12,7 @@ import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import usePlanMyWeek from '../../hooks/usePlanMyWeek'
 import useShownWeek from '../../hooks/useShownWeek'
+import WhileFocused from '../../platform/WhileFocused'
 import { theme } from '../../style/theme'
 
 export default observer(function MealPlan({ navigation }) {
@@ -48,7 +49,9 @@ export default observer(function MealPlan({ navigation }) {
             </Text>
           )}
         </View>
-        <WeekGrid key={weekStart} weekStart={weekStart} />
+        <WhileFocused>
+          <WeekGrid key={weekStart} weekStart={weekStart} />
+        </WhileFocused>
       </WhenLoaded>
     </Screen>
   )

@@ -1,0 +1,2 @@
+// A phone shows a covered screen during transitions, and keeps its layout meanwhile, so it stays as it is.
+export { Fragment as default } from 'react'
