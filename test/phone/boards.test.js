@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native'
-import { Linking } from 'react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Linking, RefreshControl } from 'react-native'
 
 import { launchApp, press, receiveLink, type } from './support/app'
 import { newUser } from './support/people'
@@ -33,4 +33,22 @@ test('the way back also works when the app was closed meanwhile', async () => {
   await launchApp({ user: ada, url: await approve(url) })
 
   expect(await screen.findByText('Pick a board to import')).toBeOnTheScreen()
+})
+
+test('pulling to refresh syncs the boards', async () => {
+  const ada = await newUser('Ada')
+  const { url } = await ada.get('/boards/authorize')
+  const answer = Object.fromEntries(new URL(await redirectOf(url)).searchParams)
+  const { boards } = await ada.post('/boards/connect', answer)
+  const collection = await ada.post('/collections', { name: 'Dinners' })
+  await ada.post('/boards/links', { externalBoardId: boards[0].id, collectionId: collection.id })
+  const lastSync = async () => Date.parse((await ada.list('/boards/links'))[0].lastSyncedAt)
+  await waitFor(async () => expect(await lastSync()).not.toBeNaN())
+  const imported = await lastSync()
+  await launchApp({ user: ada, url: 'tablemates://recipes' })
+  await screen.findByText('Red lentil soup')
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[0], 'refresh')
+
+  await waitFor(async () => expect(await lastSync()).toBeGreaterThan(imported))
 })
