@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect } from 'react'
 
 import { useShareSheet } from '../platform/shareSheet'
 
@@ -9,14 +9,13 @@ export default function useSharedLinks({ session, waitingLinks, toasts }) {
   const { text, clear } = useShareSheet()
   const { isRestored } = session
 
-  const receive = useEffectEvent(async () => {
+  useEffect(() => {
+    if (!text || !isRestored) return
+
     waitingLinks.hold({ name: 'Import', params: { text } })
     clear()
-    const failure = await session.account?.refresh()
-    if (failure?.isOffline) toasts.show({ icon: 'cloud-off-outline', message: LINK_WAITS })
-  })
-
-  useEffect(() => {
-    if (text && isRestored) receive()
-  }, [text, isRestored])
+    session.account?.refresh().then(failure => {
+      if (failure?.isOffline) toasts.show({ icon: 'cloud-off-outline', message: LINK_WAITS })
+    })
+  }, [text, clear, isRestored, session, waitingLinks, toasts])
 }
