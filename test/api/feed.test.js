@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { DAY } from '../../server/time.js'
 import { addRecipe, befriend, namesOf, planDinner } from '../support/actions.js'
 import { furnish } from '../support/belongings.js'
 import { MONDAY, startWith } from '../support/server.js'
@@ -103,4 +104,20 @@ test('pages follow on without a gap or a repeat while friends are busy', async t
     ['planned', 'favourited', 'collected'],
   )
   assert.equal(second.nextCursor, undefined)
+})
+
+test('pages reach back through quiet months', async t => {
+  const { server, ada, ben } = await startWith(t, ['Ada', 'Ben'])
+  await befriend(ada, ben)
+  for (const [title, daysLater] of Object.entries({ Pie: 0, Stew: 60, Tart: 1, Soup: 1, Dal: 1 })) {
+    server.passTime(daysLater * DAY)
+    await ben.put(`/recipes/${(await addRecipe(ben, title)).id}/favourite`)
+  }
+
+  const pages = []
+  for (let page = { nextCursor: '' }; page.nextCursor !== undefined;) {
+    page = await ada.get(`/feed?limit=2&cursor=${page.nextCursor}`)
+    pages.push(page.items.map(card => card.recipe.title))
+  }
+  assert.deepEqual(pages, [['Dal', 'Soup'], ['Tart', 'Stew'], ['Pie']])
 })
