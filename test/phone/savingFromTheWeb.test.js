@@ -84,11 +84,12 @@ test('one tap takes a share into the running app to a planned dinner', async () 
 })
 
 test('a tablemates:// link opens once, and another link leaves an edited preview as it is', async () => {
-  await launchApp({ user: await newUser('Ada'), url: importLink(SOUP_URL) })
+  const { waitingLinks } = await launchApp({ user: await newUser('Ada'), url: importLink(SOUP_URL) })
   await findPreview()
   await type('Title', 'My soup')
 
   await shareWhileRunning()
+  await waitFor(() => expect(waitingLinks.links).toEqual([]))
   await receiveLink(importLink(`${SITE_URL}/no-recipe.html`))
   await screen.findByText("Couldn't read this page")
   await waitFor(() => expect(openPreviews()).toHaveLength(2))
