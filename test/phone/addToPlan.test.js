@@ -16,9 +16,9 @@ test("one tap plans a friend's recipe and lists it, and the sheet moves it", asy
 
   await press('Add to plan · Mon')
   expect(screen.getByText('Planned for Monday dinner')).toBeOnTheScreen()
+  await press('Change')
   await expectPlan(ada, ['2027-03-08 dinner'])
 
-  await press('Planned · Mon')
   await press('Wednesday 10 March: free', 'radio')
   await press('Lunch', 'radio')
   await press('Move to Wed')
