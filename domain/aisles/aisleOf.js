@@ -21,6 +21,9 @@ const MOST_WORDS_IN_FOOD = 3
 const COMPOUND_END = { shortest: 4, longest: 14 }
 const PRESERVING_UNITS = ['can', 'jar']
 const SPICE_UNITS = ['tsp', 'pinch', 'dash']
+const SPOONED_SPICES = ['ginger', 'coriander']
+// Weighed by the 400 g, these come in tins.
+const TINNED = /^(?:chopped|peeled) (?:whole |plum )?tomatoes$/i
 
 const [frozenWords, preservedWords, groundWords, prepositions] = [
   FROZEN_WORDS,
@@ -38,12 +41,21 @@ let aislesByFood
 export function aisleOf(name, { quantity, unit, note } = {}) {
   const words = foldedWords(name.replace(/\b([dl])['’]/gi, '$1 '))
   const said = [...words, ...stateIn(note)]
+  if (words[0] === 'refrigerated') return 'dairy'
   if (said.some(word => frozenWords.has(word))) return 'frozen'
   if (PRESERVING_UNITS.includes(unit) || said.some(word => preservedWords.has(word))) return 'pantry'
-  const isPepper = words.at(-1) === 'pepper' && !words.includes('roasted')
+  const isPepper = words.at(-1) === 'pepper' && !words.includes('roasted') && !words.includes('salt')
+  if (SPICE_UNITS.includes(unit) && !note && SPOONED_SPICES.includes(words.join(' '))) return 'pantry'
+  if (unit === 'g' && quantity % 400 === 0 && TINNED.test(`${note} ${name}`)) return 'pantry'
   const aisle = (isPepper && aisleOfPepper(name, quantity, unit)) || aisleOfWords(words)
   return aisle === 'produce' && said.some(word => groundWords.has(word)) ? 'pantry' : aisle
 }
+
+/** Whether some food is known in a name. */
+export const isFood = name => aisleOfWords(foldedWords(name)) !== 'other'
+
+/** Whether a name is, word for word, one known food. */
+export const isListedFood = name => (aislesByFood ??= indexFoods()).has(foldedWords(name).join(' '))
 
 /** The vegetable is counted and the spice is spooned. */
 function aisleOfPepper(name, quantity, unit) {
@@ -51,10 +63,13 @@ function aisleOfPepper(name, quantity, unit) {
   return SPICE_UNITS.includes(unit) ? 'pantry' : null
 }
 
-/** A note of one word, such as "dried". Longer ones are about something else: "or 1 tsp dried". */
+/** Remarks of one word, such as "dried". Longer ones are about something else: "or 1 tsp dried". */
 function stateIn(note) {
-  const [remark] = (note ?? '').split(',')
-  return remark.includes(' ') ? [] : foldedWords(remark)
+  const remarks = (note ?? '').split(', ')
+  const choiceAt = remarks.findIndex(remark => /^or\b/i.test(remark))
+  // Herbs that are "washed, dried" are fresh.
+  const isState = (remark, at) => !remark.includes(' ') && (at === 0 || remark !== 'dried')
+  return (choiceAt === -1 ? remarks : remarks.slice(0, choiceAt)).filter(isState).flatMap(foldedWords)
 }
 
 /** The last food before a preposition is what is bought: "chicken stock", "tuna in olive oil", "caldo de pollo". */

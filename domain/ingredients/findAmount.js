@@ -56,8 +56,13 @@ function measuredAmount(tokens, { numbers, unit, written, isHyphenated, at, next
 }
 
 function countedAmount(tokens, { numbers, next }) {
+  // "2/3 + 1/4 cup" names its unit once.
+  const added = tokens[next]?.key === '+' && measureAt(tokens, next + 1)
+  if (added?.unit) return { numbers, written: added.written, foodAt: added.next }
   const sizeEnd = skipSizes(tokens, OF.skip(tokens, next))
-  const written = describedUnitAt(tokens, sizeEnd)
+  // "12 finely minced cloves of garlic"
+  const prepared = unitAt(tokens, PREPARATIONS.skip(tokens, MANNERS.skip(tokens, sizeEnd)))
+  const written = describedUnitAt(tokens, sizeEnd) ?? (prepared && OF.has(tokens, prepared.next) ? prepared : null)
   if (!written) return { numbers, sizeEnd, foodAt: sizeEnd }
   // Before a cup or a gram, brackets restate the amount: "1 (240 ml) cup".
   const size = written.unit.kind === 'measure' ? {} : { sizeEnd }

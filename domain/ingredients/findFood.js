@@ -1,3 +1,4 @@
+import { isFood } from '../aisles/aisleOf.js'
 import { splitList } from './Phrases.js'
 import { measureAt } from './measures.js'
 import { unitAt } from './units.js'
@@ -11,6 +12,7 @@ import {
   PACKED_PREPARATIONS,
   PREPARATIONS,
   REMARK_STARTS,
+  SHARED_NOUNS,
   SOLD_PREPARED,
 } from './words/preparation.js'
 import { UNITS_AFTER_FOOD } from './words/units.js'
@@ -25,9 +27,33 @@ export function findFood(tokens, amount) {
     if (!tokens[index].inBrackets) indexes.push(index)
   }
   const words = indexes.map(index => tokens[index])
-  const name = pickName(words, amount.written?.unit.kind === 'pack').map(position => indexes[position])
+  const isPacked = amount.written?.unit.kind === 'pack'
+  const name = withLostFood(words, pickName(words, isPacked), isPacked).map(position => indexes[position])
   const written = amount.written ? null : unitAfterFood(tokens, name)
   return { indexes: written ? name.slice(0, -1) : name, written }
+}
+
+/** A name cut short of its food takes it from the rest: "white or 2 cups brown rice", "olive, corn or peanut oil". */
+function withLostFood(words, name, isPacked) {
+  const cutAt = name.at(-1) + 1
+  if (![',', 'or'].includes(words[cutAt]?.key)) return name
+  const orAt = words.findIndex((word, at) => at >= cutAt && word.key === 'or')
+  const restAt =
+    orAt === -1 ? cutAt + 1 : (measureAt(words, orAt + 1)?.next ?? orAt + (words[orAt + 1]?.key === 'other' ? 2 : 1))
+  const rest = pickName(words.slice(restAt), isPacked).map(at => at + restAt)
+  const textOf = positions => positions.map(at => words[at].key).join(' ')
+  if (!isFood(textOf(rest))) return name
+
+  const noun = rest.at(-1)
+  if (!isFood(textOf(name))) {
+    const isDescription =
+      (DESCRIPTIONS.has(words, name[0]) && orAt === cutAt) || name.every(at => DESCRIPTIONS.has(words, at))
+    if (isDescription && words[cutAt].key === ',' && orAt === cutAt + 1) return rest
+    if (isDescription) return [...name, ...rest.filter(at => !DESCRIPTIONS.has(words, at))]
+    return name.length === 1 && rest.length > 1 ? rest : name
+  }
+  const isShared = name.length === 1 && orAt > cutAt + 1 && rest.length > 1 && SHARED_NOUNS.has(words, noun)
+  return isShared && !SHARED_NOUNS.has(words, name[0]) ? [...name, noun] : name
 }
 
 function pickName(words, isPacked) {

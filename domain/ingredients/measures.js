@@ -55,8 +55,13 @@ function withUnit(tokens, numbers) {
   }
 }
 
+// "200/250 g", but not the "80/20" of beef.
+function slashBetweenFigures(tokens, { unit, next }) {
+  return !unit && tokens[next]?.key === '/' && unitAt(tokens, next + 2)?.unit.isMetric ? { next: next + 1 } : null
+}
+
 function rangeFrom(tokens, single) {
-  const link = RANGE_WORDS.find(tokens, single.next)
+  const link = RANGE_WORDS.find(tokens, single.next) ?? slashBetweenFigures(tokens, single)
   const high = link && numberAt(tokens, link.next)
   if (!high) return null
   const range = withUnit(tokens, [single.numbers[0], high])

@@ -1,16 +1,17 @@
 import { foldText } from '../text.js'
 import { isSeveral } from './amounts.js'
 import { splitList } from './Phrases.js'
+import { remembered } from './remembered.js'
 import {
   COUNTED_FOODS,
   FOREIGN_PLURALS,
   IRREGULAR_PLURALS,
   SAID_OF_TAP_WATER,
   SINGULARS_ENDING_IN_S,
+  SPELLINGS,
   WATER,
 } from './words/nouns.js'
 
-const REMEMBERED_NAMES = 5000
 const BETWEEN_WORDS = /[\s,.®™*-]+/
 // The noun of "chicken breasts", and of "legs of lamb".
 const NOUN = /(?<!\p{L})(\p{L}+)( (?:of|with|in) .*)?$/u
@@ -25,20 +26,16 @@ const SINGULARS = new Map([
 const IRREGULARS = new Map(pairsIn(IRREGULAR_PLURALS))
 const ENGLISH_FORMS = new Map(splitList(COUNTED_FOODS).map(one => [foldText(one), [one, pluralOf(one)]]))
 const FOREIGN_FORMS = new Map(pairsIn(FOREIGN_PLURALS).map(forms => [foldText(forms[0]), forms]))
+const USUAL_SPELLINGS = new Map(pairsIn(SPELLINGS))
+const OTHER_SPELLING = new RegExp(`(?<=^| )(?:${[...USUAL_SPELLINGS.keys()].join('|')})(?= |$)`, 'g')
+const usualSpelling = words => USUAL_SPELLINGS.get(words)
 const WATER_WORDS = foldedSet(WATER)
 const TAP_WATER_WORDS = new Set(foldedWords(`${WATER}, ${SAID_OF_TAP_WATER}`))
 
-// A list folds every name again on each tick.
-const foldedNames = new Map()
-
-/** What spellings of one food share: no case, accents, hyphens or plurals. */
-export function foldName(name) {
-  if (!foldedNames.has(name)) {
-    if (foldedNames.size >= REMEMBERED_NAMES) foldedNames.clear()
-    foldedNames.set(name, foldedWords(name).join(' ') || name.trim())
-  }
-  return foldedNames.get(name)
-}
+/** What spellings of one food share: no case, accents, hyphens, plurals or regional spellings. */
+export const foldName = remembered(
+  name => foldedWords(name).join(' ').replace(OTHER_SPELLING, usualSpelling) || name.trim(),
+)
 
 export function foldedWords(text) {
   return foldText(text.replace('™', '')).split(BETWEEN_WORDS).filter(Boolean).map(singularOf)
@@ -49,7 +46,7 @@ export function nameForCount(name, count) {
   const foreignForms = FOREIGN_FORMS.get(foldName(name))
   if (foreignForms) return formForCount(name, foreignForms, count)
   const [, noun = '', rest = ''] = NOUN.exec(name) ?? []
-  const forms = ENGLISH_FORMS.get(foldName(noun))
+  const forms = ENGLISH_FORMS.get(foldedWords(noun)[0])
   if (!forms || / (?:and|or|&) /.test(name)) return name
   return name.slice(0, name.length - noun.length - rest.length) + formForCount(noun, forms, count) + rest
 }

@@ -1,3 +1,4 @@
+import { isFood } from '../aisles/aisleOf.js'
 import { LIMITS } from '../limits.js'
 import { findAmount } from './findAmount.js'
 import { findFood } from './findFood.js'
@@ -9,15 +10,23 @@ import { LABELS } from './words/preparation.js'
  * The name is empty where the line cannot be split.
  */
 export function splitLine(line) {
-  const tokens = tokenize(line.slice(0, LIMITS.ingredientLineLength))
+  const text = line.slice(0, LIMITS.ingredientLineLength)
+  const parts = partsOf(tokenize(text))
+  if (parts.name.length > 0 && !parts.isUnitAsFood) return parts
+  // Brackets that are never closed, or that hold the food, are read as spaces.
+  const unbracketed = text.includes('(') && partsOf(tokenize(text.replace(/[()]/g, ' ')))
+  return unbracketed && isFood(unbracketed.name.map(at => unbracketed.tokens[at].key).join(' ')) ? unbracketed : parts
+}
+
+function partsOf(tokens) {
   const amount = findAmount(tokens, contentStart(tokens))
   const food = findFood(tokens, amount)
   if (food.indexes.length > 0) {
     return { tokens, amount: { ...amount, written: food.written ?? amount.written }, name: food.indexes }
   }
   // With nothing after it, what looked like a unit is the food: "4 cloves".
-  const isFood = amount.written?.unit.kind === 'piece' && amount.written.unit.name !== null
-  return { tokens, amount: { ...amount, written: null }, name: isFood ? [amount.written.at] : [] }
+  const isUnitAsFood = amount.written?.unit.kind === 'piece' && amount.written.unit.name !== null
+  return { tokens, amount: { ...amount, written: null }, name: isUnitAsFood ? [amount.written.at] : [], isUnitAsFood }
 }
 
 /** Past a bullet, and past a label such as "To serve:". */

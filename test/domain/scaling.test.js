@@ -60,7 +60,7 @@ test("numbers follow the device's locale", () => {
 })
 
 test('fields that differ from the line win', () => {
-  const edited = toIngredient({ rawText: '1 leek', quantity: 2, name: 'leek', note: 'sliced' })
+  const edited = { ...toIngredient({ rawText: '1 leek' }), quantity: 2, note: 'sliced' }
   assert.equal(textOf(scaleLine(edited, 2, 'en')), '4 leeks, sliced')
 })
 

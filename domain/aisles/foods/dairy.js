@@ -1,4 +1,5 @@
 export const DAIRY = `
+  æg, ägg, mælk, mjölk, smør, smör, fløde, grädde,
   milk, buttermilk, kefir, cream, creamer, half and half, half & half, crema, crème, crème fraîche, yogurt, yoghurt,
   skyr, labneh, quark, curd, custard, eggnog, butter, ghee, margarine, spread, egg, yolk, egg white, egg wash, cheese,
   asiago, brie, burrata, camembert, cheddar, chèvre, colby, comté, cotija, edam, emmental, emmentaler, feta, fontina,

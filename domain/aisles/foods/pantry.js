@@ -1,4 +1,6 @@
 export const PANTRY = `
+  mel, hvedemel, mjöl, vetemjöl, sukker, socker, strösocker, gær, jäst, bagepulver, bakpulver, olja, peber, peppar,
+  chardonnay, sauvignon, pinot, merlot, riesling,
   flour, meal, starch, cornmeal, semolina, polenta, grits, masa, arrowroot, tapioca, bran, germ, gluten, gum, yeast,
   starter, soda, baking, bicarbonate, cream of, gelatin, gelatine, pectin, agar, acid, extract, essence, flavoring,
   flavouring, coloring, colouring, food color, vanilla, vanilla bean, rosewater, sugar, sweetener, stevia, honey,

@@ -1,4 +1,5 @@
 export const PRODUCE = `
+  løg, hvidløg, rødløg, lök, vitlök, rödlök, gulerod, gulerødder, morot, morötter, kartofler, potatis, persille, persilja,
   apple, apricot, avocado, banana, berry, blackcurrant, redcurrant, fresh currant, cantaloupe, cherry, citrus,
   clementine, fresh coconut, damson, fig, fruit, grape, grapefruit, guava, honeydew, kiwi, kumquat, lemon, lime,
   lychee, mandarin, mango, melon, nectarine, orange, papaya, peach, pear, persimmon, pineapple, plantain, plum,

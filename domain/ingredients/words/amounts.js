@@ -43,7 +43,7 @@ export const RANGE_WORDS = Phrases.of('-, ~, to, or, - to, - or, bis, oder, tot,
 export const OF = Phrases.of("of, of a, of an, a, an, de, d', di")
 
 export const ROUGHLY = Phrases.of(`
-  about, around, approx, approximately, roughly, up to, at least, nearly, just under, just over, ~, ca, circa, etwa,
+  another, a further, about, around, approx, approximately, roughly, up to, at least, nearly, just under, just over, ~, ca, circa, etwa,
   ongeveer, environ, env, aprox, unos, unas, cerca de`)
 
 export const VAGUE_AMOUNTS = Phrases.of(`
@@ -61,7 +61,7 @@ export const SIZES = Phrases.of(`
 // What may stand between a number and its unit, besides a size: "2 heaped tbsp".
 export const UNIT_ADJECTIVES = Phrases.of(`
   heaped, heaping, level, rounded, scant, generous, good, full, thin, thick, fat, packed, slightly, very, whole, long,
-  thumb-size, thumb-sized, gehäufter, gehäufte, geh, gestrichener, gestrichene, gestr, flinke, volle, bonne, belle,
+  thumb size, thumb sized, thumb-size, thumb-sized, gehäufter, gehäufte, geh, gestrichener, gestrichene, gestr, flinke, volle, bonne, belle,
   belles`)
 
 // Between an amount and another that adds to it or stands in for it.
@@ -71,7 +71,7 @@ export const MORE_OR_LESS = Phrases.of('or more, or less, or so, or two, each, t
 
 // What is taken from a food named after the amount: "Juice of 1 lemon".
 export const PARTS_OF_FOOD = Phrases.of(`
-  juice, zest, rind, peel, seeds, leaves, needles, kernels, pulp, flesh, the, of, from, and, &, optional, saft,
+  juice, zest, rind, peel, seeds, leaves, needles, kernels, pulp, flesh, end, ends, the, of, from, and, &, optional, saft,
   schale, abrieb, von, und, sap, rasp, van, en, le, jus, zeste, et, de, d', el, la, zumo, jugo, ralladura, y, suco,
   sumo, raspas, e, il, succo, scorza, di`)
 

@@ -30,12 +30,17 @@ export const COUNTED_FOODS = `
   shank, sheet, shell, skewer, spear, steak, stick, strawberry, strip, taco, tangerine, tenderloin, thigh, tomatillo,
   tomato, tortilla, turnip, walnut, watermelon, wedge, white, wing, wrap, wrapper, yam, yolk`
 
-export const WATER = 'water, wasser, leitungswasser, kraanwater, eau, agua, acqua'
+// "other|usual" spellings of one food, both folded.
+export const SPELLINGS = `
+  chili|chilli, chile|chilli, yoghurt|yogurt, soya|soy, &|and, bread crumb|breadcrumb, semi sweet|semisweet,
+  egg yolk|yolk, corn starch|cornstarch, all spice|allspice, lemon grass|lemongrass`
+
+export const WATER = 'water, vand, vann, vatten, woda, wody, wasser, leitungswasser, kraanwater, eau, agua, acqua'
 
 // What may be said of water that still comes from the tap.
 export const SAID_OF_TAP_WATER = `
   cold, cool, warm, hot, boiling, boiled, just, lukewarm, luke, tepid, ice, iced, icy, chilled, tap, plain, fresh,
   filtered, clean, salted, simmering, room, temperature, temp, very, extra, more, pasta, cooking, reserved, starchy,
-  and, or, kaltes, warmes, heißes, kochendes, lauwarmes, eiskaltes, kalt, heiß, lauwarm, koud, heet, kokend, lauw,
+  koldt, kogende, lunkent, varmt, kallt, kokande, ljummet, and, or, kaltes, warmes, heißes, kochendes, lauwarmes, eiskaltes, kalt, heiß, lauwarm, koud, heet, kokend, lauw,
   lauwwarm, froide, chaude, tiède, bouillante, du, robinet, fría, caliente, tibia, templada, hirviendo, quente, morna,
   fervente, gelada, filtrada, fredda, calda, tiepida, bollente`

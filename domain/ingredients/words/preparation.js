@@ -57,7 +57,7 @@ export const DESCRIPTIONS = Phrases.of(`
   free-range, natural, pure, salted, unsalted, sweetened, unsweetened, roasted, smoked, pickled, pitted, blanched,
   unbleached, unwaxed, waxy, floury, stale, day-old, homemade, store-bought, prepared, regular, low-fat, full-fat,
   nonfat, fat-free, reduced-fat, low-sodium, reduced-sodium, neutral, flaky, wild, meaty, heavy, clean, flat, round,
-  extra, very, leftover, small, medium, large`)
+  purchased, bubbly, extra, very, leftover, small, medium, large`)
 
 // Where a name ends and a remark begins.
 export const REMARK_STARTS = Phrases.of(`
@@ -75,6 +75,10 @@ export const REMARK_STARTS = Phrases.of(`
 export const JOINING_WORDS = Phrases.of(
   "and, or, &, and/or, then, but, /, of, de, d', di, und, oder, et, ou, y, o, e, en, with",
 )
+
+// Foods that come in kinds, and are never a kind of another: "chicken, beef or fish stock", not "butter, lard or corn oil".
+export const SHARED_NOUNS = Phrases.of(`
+  stock, broth, oil, vinegar, juice, flour, milk, syrup, jam, sauce, mince, wine, butter, ghee, lard, water, honey, sugar`)
 
 export const ALTERNATIVE_WORDS = Phrases.of('or, and/or')
 

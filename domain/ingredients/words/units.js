@@ -23,7 +23,7 @@ export const OTHER_MEASURES = [
    cuil. à soupe, cuill. à soupe, c. à table, cuillère à soupe|cuillères à soupe,
    cuillerée à soupe|cuillerées à soupe, cucharada|cucharadas, cucharada sopera|cucharadas soperas, cda, cdas,
    colher de sopa|colheres de sopa, colher (sopa)|colheres (sopa), colher (de sopa)|colheres (de sopa), c. sopa,
-   c. de sopa, cucchiaio|cucchiai, msk`,
+   c. de sopa, cucchiaio|cucchiai, msk, spsk`,
   `dessertspoon|dessertspoons, dsp, dessert spoon|dessert spoons, colher de sobremesa|colheres de sobremesa,
    colher (sobremesa)|colheres (sobremesa)`,
   `cup|cups, c, cupful|cupfuls, tasse|tassen, tasses, kopje|kopjes, kop, taza|tazas, xícara|xícaras, xíc,
@@ -64,7 +64,7 @@ export const PACKS = [
 // Amounts judged by eye, which need no number before them: "Pinch cayenne".
 export const ROUGH_MEASURES = [
   `pinch|pinches, prise|prisen, msp, messerspitze|messerspitzen, snuf, snufje|snufjes, mespunt, mespuntje,
-   pincée|pincées, pizca|pizcas, pellizco, pitada|pitadas, pizzico|pizzichi`,
+   pincée|pincées, pizca|pizcas, pellizco, pitada|pitadas, pizzico|pizzichi, krm, nip, knsp, nypa`,
   `handful|handfuls, handvoll, hand voll, handje|handjes, handvol, poignée|poignées, puñado|puñados, punhado|punhados,
    manciata|manciate`,
   `bunch|bunches, bund, bd, bos|bossen, bosje|bosjes, botte|bottes, manojo|manojos, maço|maços, mazzo|mazzi,
@@ -79,14 +79,14 @@ export const ROUGH_MEASURES = [
   'squeeze|squeezes',
   'dollop|dollops',
   'sprinkle|sprinkles, sprinkling',
-  'grind|grinds, grinding|grindings, tour|tours',
+  'grind|grinds, grinding|grindings, tour|tours, turn|turns',
 ]
 
 export const PIECES = [
   `clove|cloves, zehe|zehen, teen|tenen, teentje|teentjes, gousse|gousses, diente|dientes, dente|dentes,
    spicchio|spicchi`,
   `slice|slices, scheibe|scheiben, plak|plakken, plakje|plakjes, sneetje|sneetjes, tranche|tranches, loncha|lonchas,
-   rebanada|rebanadas, rodaja|rodajas, fatia|fatias, fetta|fette`,
+   rebanada|rebanadas, rodaja|rodajas, fatia|fatias, fetta|fette, skiva|skivor, skive|skiver`,
   'piece|pieces, stukje|stukjes, morceau|morceaux, trozo|trozos, pedaço|pedaços, pezzo|pezzi',
   'stalk|stalks, stange|stangen, stengel|stengels, stängel, tige|tiges, tallo|tallos, talo|talos, gambo|gambi',
   'head|heads, kopf|köpfe, krop|kroppen, tête|têtes, cabeza|cabezas, cabeça|cabeças',
@@ -106,12 +106,17 @@ export const PIECES = [
   'scoop|scoops',
   'sheet|sheets',
   'strip|strips',
+  'wheel|wheels',
+  'recipe|recipes',
+  'serving|servings',
+  'rolle|rollen',
   'dozen',
 ]
 
 // These only say that the food is counted: "2 Stück Zwiebeln" is two onions.
 export const COUNTERS = `
-  stück, stücke, stk, stck, stuk|stuks, pc|pcs, unidad|unidades, unidade, ud|uds, unit|units, count, ct, each, ea`
+  stück, stücke, stk, stck, stuk|stuks, pc|pcs, unidad|unidades, unidade, ud|uds, unit|units, count, ct, each, ea,
+  sztuka|sztuki, sztuk, szt`
 
 // Foods whose first word looks like a unit.
 export const NOT_UNITS = `

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { toIngredient } from '../../domain/ingredients/ingredient.js'
+import { foldName, isTapWater } from '../../domain/ingredients/names.js'
+import { purchasesOf } from '../../domain/ingredients/purchases.js'
+
+const bought = rawText => purchasesOf(toIngredient({ rawText }))
+const shown = ({ quantity, unit, size, name }) => [quantity, unit, size && `(${size})`, name].filter(Boolean).join(' ')
+
+const PURCHASES = {
+  '1 (400 g) can chickpeas': '1 can (400 g) chickpeas',
+  '2 x 400g tins lentils': '2 can (400 g) lentils',
+  '28-ounce can tomatoes': '1 can (28 oz) tomatoes',
+  '1 duck (1.5 kg)': '1 (1.5 kg) duck',
+  '4 leeks (600 g)': '4 leeks',
+  '1 cup (200 g) rice': '1 cup rice',
+  '1 tbsp fresh or 1 tsp dried thyme': '1 tbsp fresh thyme',
+  '1 cup white or 2 cups brown rice': '1 cup white rice',
+  '2 cups chicken, fish or vegetable stock': '2 cup chicken stock',
+  '1 tbsp butter, lard or corn oil': '1 tbsp butter',
+  '50 g bubbly, active starter': '50 g bubbly active starter',
+  '2 tbsp purchased, or homemade pesto': '2 tbsp homemade pesto',
+  '1 organic Asian or other pear': '1 organic Asian pear',
+  '1 stick ((8 tbsp) butter)': '1 stick butter',
+  'another 100 ml cream': '100 ml cream',
+  'The thick end of 2 large parsnips': '2 parsnips',
+  '1 tsp each cumin, mace and paprika': '1 tsp cumin; 1 tsp mace; 1 tsp paprika',
+  '1 onion, 2 parsnips, 1 leek': '1 onion; 2 parsnips; 1 leek',
+  'salt, pepper': 'salt; black pepper',
+  'salt & freshly ground black pepper': 'salt; black pepper',
+  '1 salt and pepper to taste': 'salt; black pepper',
+  'half and half': 'half and half',
+  '1 kg 200 g lamb': '1.2 kg lamb',
+  '100/150 g di ricotta': '150 g ricotta',
+  '2 (6 to 8-ounce cod fillets, skinned': '2 (6–8 oz) cod fillets',
+  '1/2 + 1/4 cup oats': '0.5 cup oats; 0.25 cup oats',
+  'a dozen eggs': '12 eggs',
+  '6 finely minced cloves of garlic': '6 clove garlic',
+  '1 cup warm milk': '1 cup milk',
+  '1 cup whole milk': '1 cup whole milk',
+  '1 thumb size piece of ginger': '1 piece ginger',
+  '2 spsk sukker': '2 tbsp sukker',
+  'For the sauce:': '',
+  '*Not counted above': '',
+}
+
+for (const [line, expected] of Object.entries(PURCHASES)) {
+  test(`"${line}" buys "${expected}"`, () => assert.equal(bought(line).map(shown).join('; '), expected))
+}
+
+test('spellings of one food share a row', () => {
+  const one = ['red chiles', 'yoghurt', 'soya sauce', 'bread crumbs', 'semi-sweet chips', 'egg yolks']
+  const other = ['red chilli', 'yogurt', 'soy sauce', 'breadcrumbs', 'semisweet chips', 'yolk']
+  assert.deepEqual(one.map(foldName), other.map(foldName))
+})
+
+test('the whole line decides the aisle', () => {
+  const aisles = {
+    '800 g peeled tomatoes (canned)': 'pantry',
+    '400g chopped tomatoes': 'pantry',
+    '1 tsp ginger': 'pantry',
+    '1 tsp grated ginger': 'produce',
+    '1 refrigerated pie crust': 'dairy',
+    '3 æg': 'dairy',
+  }
+  for (const [line, aisle] of Object.entries(aisles)) assert.equal(bought(line)[0].category, aisle, line)
+})
+
+test('Danish water is from the tap too', () => assert.ok(isTapWater(bought('5 dl vand')[0].name)))
+
+test('an edited line wins over its old fields', () => {
+  const old = toIngredient({ rawText: '200 g flour' })
+  for (const rawText of ['3 eggs', '300 g flour', '200 ml flour']) {
+    assert.deepEqual(toIngredient({ ...old, rawText }), toIngredient({ rawText }))
+  }
+})
