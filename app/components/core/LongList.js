@@ -6,6 +6,9 @@ import { useBottomClearance } from '../../context/BottomClearance'
 import WhileFocused from '../../platform/WhileFocused'
 import { theme } from '../../style/theme'
 
+// The library's own on phones. In a browser it would draw twice as far ahead, and every tap would pay for those rows.
+const DRAW_DISTANCE = 250
+
 const idOf = item => item.id
 
 /**
@@ -29,6 +32,7 @@ export default function LongList({ ref, onRefresh, ...props }) {
       <FlashList
         ref={list}
         keyExtractor={idOf}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'
         // Left on, a new first item would be added out of sight, above the top.

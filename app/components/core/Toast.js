@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useEffect, useState } from 'react'
+import { useDeferredValue, useEffect, useState } from 'react'
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native'
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -65,10 +65,13 @@ function Message({ toast, onDone }) {
 export default observer(function Toast() {
   const { toasts } = useApp()
   const { bottom } = useSafeAreaInsets()
+  const { current: toast } = toasts
+  // The tapped control answers first, and its toast a frame later.
+  const isDue = useDeferredValue(toast) === toast
 
   return (
     <View role='status' testID='toast' style={[styles.place, { bottom: bottom + ABOVE_TAB_BAR }]}>
-      {toasts.current && <Message key={toasts.current.id} toast={toasts.current} onDone={toasts.dismiss} />}
+      {toast && isDue && <Message key={toast.id} toast={toast} onDone={toasts.dismiss} />}
     </View>
   )
 })

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AddToCollectionSheet from '../../components/collection/AddToCollectionSheet'
@@ -30,6 +30,8 @@ export default observer(function RecipeDetail({ navigation, route: { params } })
   const { recipe, isMine, isCached, failure, reload } = useRecipe(params.id)
   const [chosenServings, chooseServings] = useChosenServings(params.servings)
   const [openSheet, setOpenSheet] = useState(null)
+  // The steps are out of sight at first, so the screen opens without waiting for them.
+  const isOpen = useDeferredValue(true, false)
   useLeaveWhenGone(isCached)
 
   if (!recipe) {
@@ -82,7 +84,7 @@ export default observer(function RecipeDetail({ navigation, route: { params } })
         ) : (
           <>
             <IngredientList recipe={recipe} servings={servings} onServings={chooseServings} />
-            <StepList recipe={recipe} />
+            {isOpen && <StepList recipe={recipe} />}
           </>
         )}
         {isMine ? (
