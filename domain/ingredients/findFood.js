@@ -48,7 +48,6 @@ function withLostFood(words, name, isPacked) {
   if (!isFood(textOf(name))) {
     const isDescription =
       (DESCRIPTIONS.has(words, name[0]) && orAt === cutAt) || name.every(at => DESCRIPTIONS.has(words, at))
-    if (isDescription && words[cutAt].key === ',' && orAt === cutAt + 1) return rest
     if (isDescription) return [...name, ...rest.filter(at => !DESCRIPTIONS.has(words, at))]
     return name.length === 1 && rest.length > 1 ? rest : name
   }

@@ -4,6 +4,8 @@ import { parseIngredientLine } from './parseLine.js'
 import { remembered } from './remembered.js'
 import { shopName } from './shopName.js'
 import { sizeOf } from './sizeOf.js'
+import { tokenize } from './tokens.js'
+import { REMARK_STARTS } from './words/preparation.js'
 
 const FURTHER_AMOUNT = /^(?:and|plus|\+|&) ?([\d¼-¾⅐-⅞].*?)(?: (?:for|to|more|extra|if|as|of)\b.*)?$/i
 const FOOTNOTE = /^\s*\*+\p{L}/u
@@ -48,6 +50,7 @@ function listedFoods({ rawText, name, quantity, unit }) {
 
   const parts = (shared ?? line).split(BETWEEN_FOODS)
   if (parts.length < 2 || / or /i.test(line)) return null
+  if (parts.some(part => REMARK_STARTS.has(tokenize(part), 0))) return null
   const foods = parts.map(part => parseIngredientLine(shared ? `${amount} ${part}` : part))
   const isListed = food => isFood(food.name) && (food.quantity === null) === (quantity === null)
   const isOneFood = BETWEEN_FOODS.test(name) && isListedFood(name)

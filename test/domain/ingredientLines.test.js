@@ -130,7 +130,7 @@ for (const [kind, rows] of Object.entries(LINES)) {
 }
 
 test('points out the lines that a person should check', () => {
-  const doubtful = ['200 g', 'For the sauce:', '2 eggs and 1 yolk', 'cebula 1 sztuka', '???']
+  const doubtful = ['200 g', 'For the sauce:', '2 eggs and 1 yolk', 'cebula 1 główka', '???']
   const clear = ['200 g flour', 'salt and pepper', '1 cup 2% milk', '50 g butter, plus 1 tbsp for the tin']
   assert.deepEqual(
     [...doubtful, ...clear].filter(line => isDoubtful(parseIngredientLine(line))),

@@ -30,6 +30,7 @@ const PURCHASES = {
   'salt, pepper': 'salt; black pepper',
   'salt & freshly ground black pepper': 'salt; black pepper',
   '1 salt and pepper to taste': 'salt; black pepper',
+  'butter, for the cake tin': 'butter',
   'half and half': 'half and half',
   '1 kg 200 g lamb': '1.2 kg lamb',
   '100/150 g di ricotta': '150 g ricotta',

@@ -57,7 +57,7 @@ export const DESCRIPTIONS = Phrases.of(`
   free-range, natural, pure, salted, unsalted, sweetened, unsweetened, roasted, smoked, pickled, pitted, blanched,
   unbleached, unwaxed, waxy, floury, stale, day-old, homemade, store-bought, prepared, regular, low-fat, full-fat,
   nonfat, fat-free, reduced-fat, low-sodium, reduced-sodium, neutral, flaky, wild, meaty, heavy, clean, flat, round,
-  purchased, bubbly, extra, very, leftover, small, medium, large`)
+  bubbly, extra, very, leftover, small, medium, large`)
 
 // Where a name ends and a remark begins.
 export const REMARK_STARTS = Phrases.of(`
