@@ -1,21 +1,33 @@
-import { useState } from 'react'
+import { useRoute } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
 
 import { recipeInput } from '../../domain/schemas/recipe'
+import { useAccount } from '../context/AccountContext'
 import { inputOf, settled, withRecipeText } from '../store/draft/recipeDraft'
 import useForm from './useForm'
 import useUnsavedWork from './useUnsavedWork'
 
 /**
  * useForm over a recipe's draft. `submissions` counts the taps on Save, `intent` is the last one's, and `unsaved` guards
- * the ways out. `onSubmit(input, intent)` calls `unsaved.release` before it leaves.
+ * the ways out. `onSubmit(input, intent)` calls `unsaved.release` before it leaves. Edits are kept on the device until
+ * then, and `initial` is the draft that they were made to.
  */
 export default function useRecipeForm({ makeDraft, onSubmit }) {
-  const [initial] = useState(makeDraft)
+  const { drafts } = useAccount()
+  const { name, params } = useRoute()
+  const [route] = useState({ name, params })
+  const [kept] = useState(() => drafts.find(route))
+  const [initial] = useState(kept?.initial ?? makeDraft)
   const [tap, setTap] = useState({ submissions: 0 })
-  const form = useForm({ initial, schema: recipeInput, toInput: inputOf, onSubmit })
+  const form = useForm({ initial: kept?.values ?? initial, schema: recipeInput, toInput: inputOf, onSubmit })
   const [initialInput] = useState(() => JSON.stringify(inputOf(initial)))
   const isEdited = form.values !== initial && JSON.stringify(inputOf(form.values)) !== initialInput
-  const unsaved = useUnsavedWork(isEdited)
+  const unsaved = useUnsavedWork(isEdited, () => drafts.drop(route))
+
+  useEffect(() => {
+    if (isEdited) drafts.keep({ route, initial, values: form.values })
+    else drafts.drop(route)
+  }, [drafts, route, initial, isEdited, form.values])
 
   async function submit(intent) {
     form.setValues(settled)
@@ -29,5 +41,5 @@ export default function useRecipeForm({ makeDraft, onSubmit }) {
     for (const [name, value] of Object.entries(withRecipeText(form.values, text))) form.set(name, value)
   }
 
-  return { ...form, ...tap, isEdited, unsaved, submit, fillFrom }
+  return { ...form, ...tap, initial, isEdited, unsaved, submit, fillFrom }
 }

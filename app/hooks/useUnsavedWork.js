@@ -5,9 +5,9 @@ import { warnBeforeUnload } from '../platform/unloadWarning'
 
 /**
  * Holds up every way out of a screen while it `isUnsaved`. Then `isAsking` is set until `stay` or `discard` is called.
- * Call `release` once the work is saved.
+ * Call `release` once the work is saved. `onSettled` hears that it was saved or discarded.
  */
-export default function useUnsavedWork(isUnsaved) {
+export default function useUnsavedWork(isUnsaved, onSettled) {
   const navigation = useNavigation()
   const [heldAction, setHeldAction] = useState(null)
   const isReleased = useRef(false)
@@ -20,8 +20,12 @@ export default function useUnsavedWork(isUnsaved) {
   return {
     isAsking: heldAction !== null,
     stay: () => setHeldAction(null),
-    discard: () => navigation.dispatch(heldAction),
+    discard: () => {
+      onSettled()
+      navigation.dispatch(heldAction)
+    },
     release: () => {
+      onSettled()
       isReleased.current = true
     },
   }

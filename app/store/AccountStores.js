@@ -1,6 +1,7 @@
 import AccountSettings from './AccountSettings'
 import BoardStore from './BoardStore'
 import CollectionStore from './CollectionStore'
+import KeptDrafts from './draft/KeptDrafts'
 import FeedStore from './FeedStore'
 import FriendStore from './FriendStore'
 import ListStore from './ListStore'
@@ -14,8 +15,10 @@ import Sync from './sync/Sync'
 export default class AccountStores {
   #cache
   #queue
+  #toasts
+  #waitingLinks
 
-  constructor({ user, client, storage, connectivity, calendar, toasts }) {
+  constructor({ user, client, storage, connectivity, calendar, toasts, waitingLinks }) {
     const cache = new Cache({ user, storage })
     const queue = new ChangeQueue({ userId: user.id, storage })
     const sync = new Sync({ client, cache, queue, connectivity, toasts })
@@ -23,9 +26,12 @@ export default class AccountStores {
 
     this.#cache = cache
     this.#queue = queue
+    this.#toasts = toasts
+    this.#waitingLinks = waitingLinks
     this.client = client
     this.sync = sync
     this.recipes = recipes
+    this.drafts = new KeptDrafts({ userId: user.id, storage })
     this.collections = new CollectionStore({ sync, recipes })
     this.plan = new PlanStore({ client, sync, recipes, calendar })
     this.list = new ListStore({ sync, recipes, calendar })
@@ -40,7 +46,7 @@ export default class AccountStores {
   }
 
   async restore() {
-    await Promise.all([this.#cache.restore(), this.#queue.restore()])
+    await Promise.all([this.#cache.restore(), this.#queue.restore(), this.drafts.restore()])
   }
 
   start() {
@@ -50,6 +56,12 @@ export default class AccountStores {
   stop() {
     this.sync.stop()
     this.boards.stop()
+    this.#toasts.dismiss()
+  }
+
+  /** Opens again the forms that the end of a session closed. */
+  reopenDrafts() {
+    for (const route of this.drafts.routes) this.#waitingLinks.hold(route)
   }
 
   /** What coming back to the app does. Screens refresh what they alone show. */
@@ -57,7 +69,9 @@ export default class AccountStores {
     return this.sync.refresh()
   }
 
-  async wipe({ keepQueue }) {
-    await Promise.all([this.#cache.wipe(), keepQueue || this.#queue.wipe()])
+  async wipe({ keepUnsent }) {
+    if (keepUnsent) return this.#cache.wipe()
+    this.#waitingLinks.replace([])
+    await Promise.all([this.#cache.wipe(), this.#queue.wipe(), this.drafts.wipe()])
   }
 }

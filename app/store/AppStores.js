@@ -23,18 +23,19 @@ export default class AppStores {
     const connectivity = new Connectivity()
     const calendar = new Calendar()
     const toasts = new Toasts()
+    const waitingLinks = new WaitingLinks({ storage })
     const connect = options => new ServerClient({ serverUrl, onReach: connectivity.report, ...options })
 
     this.connectivity = connectivity
     this.calendar = calendar
     this.toasts = toasts
     this.client = connect()
-    this.waitingLinks = new WaitingLinks({ storage })
+    this.waitingLinks = waitingLinks
     this.session = new Session({
       client: this.client,
       credentials: credentialsIn(secrets),
       buildAccount: ({ user, ...access }) =>
-        new AccountStores({ user, client: connect(access), storage, connectivity, calendar, toasts }),
+        new AccountStores({ user, client: connect(access), storage, connectivity, calendar, toasts, waitingLinks }),
     })
   }
 

@@ -41,12 +41,12 @@ export default class Session {
   async signOut() {
     // Offline, the token cannot be revoked; forgetting it still signs this device out.
     this.account.client.post('/auth/logout').catch(() => {})
-    await this.#leave({ keepQueue: false })
+    await this.#leave({ keepUnsent: false })
   }
 
   async deleteAccount({ password }) {
     await this.account.client.delete('/account', { data: { password } })
-    await this.#leave({ keepQueue: false })
+    await this.#leave({ keepUnsent: false })
   }
 
   show(account, { hasExpired = false } = {}) {
@@ -59,24 +59,36 @@ export default class Session {
   async #enter(path, input) {
     const { token, user } = await this.#client.post(path, input)
     // A reset link can be followed while signed in, even as someone else.
-    await this.#leave({ keepQueue: true })
+    await this.#leave({ keepUnsent: true })
     await this.#credentials.write({ token, user })
     await this.#open({ token, user })
+    this.account?.reopenDrafts()
   }
 
   async #open({ token, user }) {
-    const onUnauthorised = () => account === this.account && this.#leave({ keepQueue: true })
+    const onUnauthorised = () => this.#expire(account, token)
     const account = this.#buildAccount({ token, user, onUnauthorised })
     await account.restore()
     this.show(account)
     account.start()
   }
 
-  async #leave({ keepQueue }) {
+  async #expire(account, token) {
+    const saved = await this.#credentials.read()
+    if (account !== this.account) return
+    if (!saved || saved.token === token) return this.#leave({ keepUnsent: true })
+
+    // Another browser tab has signed in since. What it has stored must stay, and this tab joins it.
+    this.show(null)
+    if (saved.user.id !== account.me.id) await account.wipe({ keepUnsent: true })
+    await this.#open(saved)
+  }
+
+  async #leave({ keepUnsent }) {
     const { account } = this
     if (!account) return
 
-    this.show(null, { hasExpired: keepQueue })
-    await Promise.all([this.#credentials.remove(), account.wipe({ keepQueue })])
+    this.show(null, { hasExpired: keepUnsent })
+    await Promise.all([this.#credentials.remove(), account.wipe({ keepUnsent })])
   }
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import useRecipeForm from '../../hooks/useRecipeForm'
-import { draftOf } from '../../store/draft/recipeDraft'
+import { changesTo, draftOf } from '../../store/draft/recipeDraft'
 import Button from '../core/Button'
 import Screen from '../core/Screen'
 import RecipeForm from './RecipeForm'
@@ -16,9 +16,8 @@ export default function EditRecipe({ recipe }) {
 
   const form = useRecipeForm({
     makeDraft: () => draftOf(recipe),
-    async onSubmit({ imageUrl, ...input }) {
-      // A picture that is still being fetched for the recipe would be called off by sending "none".
-      await recipes.update(recipe.id, imageUrl === recipe.imageUrl ? input : { ...input, imageUrl })
+    async onSubmit(input) {
+      await recipes.update(recipe.id, changesTo(form.initial, form.values, input))
       toasts.show({ message: 'Changes saved' })
       form.unsaved.release()
       navigation.goBack()

@@ -1,9 +1,13 @@
+import { compareStructural } from 'mobx'
+
 import { linesOf } from '../../../domain/recipeText/lines'
 import { readRecipeText } from '../../../domain/recipeText/readRecipeText'
 import { ingredientRowsOf, ingredientsOf, readIngredientRows } from './ingredientRows'
 import { readStepRows, stepRowsOf, stepsOf } from './stepRows'
 
 const USUAL_SERVINGS = '4'
+
+const STEP_FIELDS = ['steps', 'stepSections']
 
 const BLANK = { ingredients: [], steps: [], stepSections: [], dietTags: [] }
 
@@ -87,4 +91,15 @@ export function inputOf(unsettled) {
     ingredients: ingredientsOf(draft.ingredients),
     ...stepsOf(draft.steps),
   }
+}
+
+/**
+ * The fields of the checked `input` in which the draft differs from the `initial` one. Sending the others too would undo
+ * what another device has changed meanwhile, and call off a picture that is still being fetched.
+ */
+export function changesTo(initial, draft, input) {
+  const [before, after] = [initial, draft].map(inputOf)
+  const differs = name => !compareStructural(before[name], after[name])
+  const isChanged = name => (STEP_FIELDS.includes(name) ? STEP_FIELDS.some(differs) : differs(name))
+  return Object.fromEntries(Object.entries(input).filter(([name]) => isChanged(name)))
 }

@@ -1,9 +1,9 @@
+import newId from '../../platform/newId'
+
 // The editor shows ingredients and steps as flat lists of rows, `{key, text, isHeading}`, so that a heading can be moved
 // like any other row.
 
-let rowsMade = 0
-
-export const newRow = fields => ({ key: `row-${++rowsMade}`, text: '', isHeading: false, ...fields })
+export const newRow = fields => ({ key: newId(), text: '', isHeading: false, ...fields })
 
 export const headingRow = (text = '') => newRow({ text, isHeading: true })
 
