@@ -12,6 +12,7 @@ import CrashBoundary from './app/components/core/CrashBoundary'
 import { AppContext } from './app/context/AppContext'
 import useSharedLinks from './app/hooks/useSharedLinks'
 import Navigation from './app/navigation/Navigation'
+import { scrollFromAnywhere } from './app/platform/mouseWheel'
 import AppStores from './app/store/AppStores'
 import { fontFiles } from './app/style/fontFiles'
 
@@ -25,6 +26,7 @@ export default observer(function App({ stores: givenStores }) {
   const isReady = (areFontsLoaded || fontFailure !== null) && stores.session.isRestored
 
   useSharedLinks(stores)
+  useEffect(() => scrollFromAnywhere(), [])
 
   useEffect(() => {
     stores.start()
