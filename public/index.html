@@ -25,6 +25,11 @@
       }
       :focus-visible {
         outline: 2px solid #b34b29;
+        /* Brings a focused row out from under the tab bar. */
+        scroll-margin-bottom: 120px;
+      }
+      [role='tab']:focus-visible {
+        outline-offset: -2px;
       }
     </style>
   </head>

@@ -49,6 +49,9 @@ export const theme = {
 /** Keeps content to a readable width on tablets and laptops. */
 export const column = { width: '100%', maxWidth: theme.size.column, alignSelf: 'center' }
 
+/** For two panes side by side. */
+export const wideColumn = { ...column, maxWidth: 1.6 * theme.size.column }
+
 /** The same text always gets the same tint. */
 export function tintFor(text) {
   const sum = [...text].reduce((total, letter) => total + letter.codePointAt(0), 0)

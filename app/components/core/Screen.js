@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useIsFocused } from '@react-navigation/native'
 import { useContext } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { BottomClearance } from '../../context/BottomClearance'
-import { column, theme } from '../../style/theme'
+import { column, theme, wideColumn } from '../../style/theme'
 import ScreenHeader from './ScreenHeader'
 import SyncStatus from './SyncStatus'
 
@@ -19,14 +20,17 @@ const TAB_BAR_CLEARANCE = theme.size.tabBar + theme.size.plus
 export default function Screen({ title, wayOut, actions, band, footer, isWide, children }) {
   const { bottom, left, right } = useSafeAreaInsets()
   const isTab = useContext(BottomTabBarHeightContext) !== undefined
+  const isFocused = useIsFocused()
+  const measure = isWide ? wideColumn : column
   const clearance = footer ? theme.space.gutter : bottom + (isTab ? TAB_BAR_CLEARANCE : theme.space.lg)
 
   return (
-    <KeyboardAvoidingView behavior='padding' style={styles.screen}>
-      <ScreenHeader title={title} wayOut={wayOut} actions={actions} />
+    // A browser keeps the other tabs beneath this one, where the Tab key would find them.
+    <KeyboardAvoidingView inert={!isFocused} behavior='padding' style={styles.screen}>
+      <ScreenHeader title={title} wayOut={wayOut} actions={actions} measure={measure} />
       {band}
       <SyncStatus />
-      <View style={[styles.content, !isWide && column, { paddingLeft: left, paddingRight: right }]}>
+      <View style={[styles.content, measure, { paddingLeft: left, paddingRight: right }]}>
         <BottomClearance value={clearance}>{children}</BottomClearance>
       </View>
       {footer && (

@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { column, theme } from '../../style/theme'
+import { theme } from '../../style/theme'
 import IconButton from './IconButton'
 import Text from './Text'
 
 const WAYS_OUT = { back: { icon: 'arrow-left', label: 'Back' }, close: { icon: 'close', label: 'Close' } }
 
-export default function ScreenHeader({ title, wayOut, actions }) {
+export default function ScreenHeader({ title, wayOut, actions, measure }) {
   const navigation = useNavigation()
   const { top, left, right } = useSafeAreaInsets()
 
   return (
     <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={[column, styles.bar]}>
+      <View style={[measure, styles.bar]}>
         {wayOut && <IconButton {...WAYS_OUT[wayOut]} onPress={() => navigation.goBack()} />}
         <View style={[styles.title, !wayOut && styles.leadingTitle]}>
           {title ? (

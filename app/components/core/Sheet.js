@@ -11,9 +11,10 @@ import Text from './Text'
 const MAX_WIDTH = 520
 const RISE = { duration: 180 }
 
-const Backdrop = props => (
-  <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
-)
+// The library's own roles and names would be stops for the Tab key and for a screen reader.
+const UNANNOUNCED = { accessible: false, accessibilityRole: 'none', accessibilityLabel: null }
+
+const Backdrop = props => <BottomSheetBackdrop {...props} {...UNANNOUNCED} appearsOnIndex={0} disappearsOnIndex={-1} />
 
 const Handle = () => <View style={styles.handle} />
 
@@ -29,9 +30,7 @@ export default function Sheet({ title, onClose, children }) {
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <BottomSheet
           enablePanDownToClose
-          accessible={false}
-          accessibilityRole='none'
-          accessibilityLabel={null}
+          {...UNANNOUNCED}
           keyboardBlurBehavior='restore'
           animationConfigs={RISE}
           topInset={top + theme.space.gutter}
@@ -73,7 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.round,
   },
   content: { gap: theme.space.gutter, paddingHorizontal: theme.space.gutter },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, minWidth: 0 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start' },
+  title: { flex: 1, minWidth: 0, paddingTop: 6 },
   close: { marginRight: -theme.space.sm },
 })

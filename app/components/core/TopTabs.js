@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { TabView } from 'react-native-tab-view'
 
 import { theme } from '../../style/theme'
@@ -36,14 +37,20 @@ function TabStrip({ navigationState: { routes, index }, jumpTo }) {
 export default function TopTabs({ tabs }) {
   const [index, setIndex] = useState(0)
   const { width } = useWindowDimensions()
+  const isStill = useReducedMotion()
 
   return (
     <TabView
       lazy
+      animationEnabled={!isStill}
       navigationState={{ index, routes: tabs.map(({ key, title, icon }) => ({ key, title, icon })) }}
       initialLayout={{ width: Math.min(width, theme.size.column) }}
       renderTabBar={props => <TabStrip {...props} />}
-      renderScene={({ route }) => tabs.find(tab => tab.key === route.key).content}
+      renderScene={({ route }) => (
+        <View inert={route.key !== tabs[index].key} style={styles.page}>
+          {tabs.find(tab => tab.key === route.key).content}
+        </View>
+      )}
       onIndexChange={setIndex}
     />
   )
@@ -63,4 +70,5 @@ const styles = StyleSheet.create({
   },
   shownTab: { borderBottomColor: theme.colors.terracotta },
   title: { flexShrink: 1 },
+  page: { flex: 1 },
 })

@@ -38,7 +38,6 @@ function OpenMenu({ bottom, onClose }) {
 
   return (
     <Overlay label={TITLE} onClose={onClose}>
-      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.blackout} />
       <View style={[styles.menu, { bottom }]}>
         {WAYS_TO_ADD.map(({ label, icon, screen }, index) => (
           <Animated.View
@@ -66,6 +65,8 @@ function OpenMenu({ bottom, onClose }) {
           />
         </Animated.View>
       </View>
+      {/* Last, so that the keyboard's focus starts in the menu. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.blackout} />
     </Overlay>
   )
 }
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
   blackout: { position: 'absolute', inset: 0, backgroundColor: theme.colors.blackout },
   menu: {
     position: 'absolute',
+    zIndex: 1,
     left: 0,
     right: 0,
     alignItems: 'center',

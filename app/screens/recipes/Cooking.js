@@ -53,7 +53,7 @@ export default observer(function Cooking({ route: { params } }) {
 })
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: 1.6 * theme.size.column },
+  panes: { flex: 1, flexDirection: 'row' },
   ingredients: { flex: 2, borderRightWidth: 1, borderRightColor: theme.colors.divider },
   steps: { flex: 3 },
 })

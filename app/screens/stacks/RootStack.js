@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useReducedMotion } from 'react-native-reanimated'
 
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes'
 import Tabs from './Tabs'
@@ -9,6 +10,8 @@ const byId = params => params.id
 
 // Screens that rise are still pushed: iOS would show a true modal above the toasts and sheets.
 export default function RootStack({ isSignedIn }) {
+  const isStill = useReducedMotion()
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isSignedIn && <Stack.Screen name='Tabs' component={Tabs} />}
@@ -20,7 +23,7 @@ export default function RootStack({ isSignedIn }) {
           navigationKey={String(isSignedIn)}
           component={component}
           getId={({ params }) => params && identify(params)}
-          options={{ title, animation: rises ? 'slide_from_bottom' : 'slide_from_right' }}
+          options={{ title, animation: isStill ? 'fade' : rises ? 'slide_from_bottom' : 'slide_from_right' }}
         />
       ))}
     </Stack.Navigator>
