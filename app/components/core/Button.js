@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    maxWidth: '100%',
     paddingHorizontal: theme.space.md,
     paddingVertical: theme.space.xs,
     borderRadius: theme.radius.control,

@@ -73,7 +73,14 @@ export default observer(function ListRow({ row, onOpen }) {
           ))}
         </Touchable>
       )}
-      <IconButton icon='dots-vertical' label={`More for ${row.name}`} color='olive' size={20} onPress={onOpen} />
+      <IconButton
+        icon='dots-vertical'
+        label={`More for ${row.name}`}
+        color='olive'
+        size={20}
+        onPress={onOpen}
+        style={styles.more}
+      />
     </View>
   )
 })
@@ -81,7 +88,6 @@ export default observer(function ListRow({ row, onOpen }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    marginRight: -theme.space.md,
     borderBottomWidth: 1,
     borderBottomColor: theme.colors.cream,
   },
@@ -89,6 +95,7 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   bought: { textDecorationLine: 'line-through' },
   sources: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', marginLeft: theme.space.xs },
+  more: { marginRight: -theme.space.md },
   picture: { borderRadius: theme.radius.round, borderWidth: 1, borderColor: theme.colors.page },
   overlapping: { marginLeft: -theme.space.gutter },
 })

@@ -9,7 +9,8 @@ export default function wordingOf({ name, quantity, unit, sizes, moreToBuy }) {
 
   return {
     before,
-    after,
+    // A number stays on the line of its unit.
+    after: after.replace(/(\d) /g, '$1\u00a0'),
     line: before + name + after,
     shortfall: moreToBuy === null ? null : `${formatAmount({ quantity: moreToBuy, unit }, locale)} more to buy`,
   }

@@ -19,6 +19,7 @@ const PICTURE = 96
 export default observer(function RecipeRow({ recipe, caption }) {
   const { me } = useAccount()
   const navigation = useNavigation()
+  const isMine = recipe.ownerId === me.id
 
   return (
     <View testID='recipe-row' style={styles.row}>
@@ -27,7 +28,7 @@ export default observer(function RecipeRow({ recipe, caption }) {
         role='link'
         aria-label={recipe.title}
         onPress={() => navigation.navigate('Recipe', { id: recipe.id })}
-        style={styles.words}
+        style={[styles.words, !isMine && styles.besideSave]}
       >
         <Text variant='name' numberOfLines={2}>
           {recipe.title}
@@ -42,8 +43,8 @@ export default observer(function RecipeRow({ recipe, caption }) {
       <View style={styles.actions}>
         <AddToPlanButton recipe={recipe} kind='cream' style={styles.plan} />
         <AddToListButton recipe={recipe} isCompact />
-        {recipe.ownerId !== me.id && <SaveButton recipe={recipe} isCompact />}
       </View>
+      {!isMine && <SaveButton recipe={recipe} isCompact style={styles.save} />}
     </View>
   )
 })
@@ -60,6 +61,8 @@ const styles = StyleSheet.create({
   picture: { position: 'absolute', top: theme.space.md },
   // The link reaches over the picture, so that both open the recipe as one control.
   words: { gap: 2, paddingLeft: BESIDE_PICTURE },
+  besideSave: { marginRight: theme.size.target - theme.space.sm },
+  save: { position: 'absolute', top: theme.space.xs, right: -theme.space.sm },
   facts: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
   factsText: { flex: 1 },
   actions: { flexDirection: 'row', marginLeft: BESIDE_PICTURE, marginRight: -theme.space.sm },

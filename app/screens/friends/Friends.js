@@ -42,6 +42,6 @@ export default observer(function Friends({ navigation }) {
 })
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: theme.space.gutter, marginTop: theme.space.gutter, marginBottom: theme.space.md },
+  search: { marginHorizontal: theme.space.gutter, marginVertical: theme.space.md },
   hint: { marginHorizontal: theme.space.gutter, marginBottom: theme.space.md },
 })
