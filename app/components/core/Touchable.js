@@ -2,6 +2,7 @@ import { useId } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 
 import { isSecondTap } from '../../platform/doubleTap'
+import { pressByKey } from '../../platform/keyPresses'
 import { theme } from '../../style/theme'
 
 let lastPressedId
@@ -21,6 +22,7 @@ export default function Touchable({ role = 'button', disabled, style, onPress, .
     <Pressable
       role={role}
       disabled={disabled}
+      onKeyDown={pressByKey(role, !disabled && onPress)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       onPress={press}
       {...props}

@@ -1,0 +1,2 @@
+/** A phone presses a focused control itself. */
+export function pressByKey() {}
