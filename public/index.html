@@ -31,6 +31,10 @@
       [role='tab']:focus-visible {
         outline-offset: -2px;
       }
+      /* Focus enters a sheet before it has risen, and would scroll the frame that hides it out of place. */
+      [aria-modal] [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>
