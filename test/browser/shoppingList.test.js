@@ -183,3 +183,10 @@ test("last week's unticked items come over in one tap, without its planned meals
   await expectNoText(page, /left from last week/)
   await expectOnServer(ada, ['2 leeks', 'foil'])
 })
+
+test('a row of cans names their size', async t => {
+  const { ada, openAs } = await startWithAda(t)
+  await planDinner(ada, await addRecipe(ada, 'Sauce', ['1 (400 g) can tomatoes']), MONDAY, { servings: 8 })
+
+  await expectRows(await openAs('list'), ['tomatoes 2 cans (400 g)'])
+})
