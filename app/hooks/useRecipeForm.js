@@ -41,5 +41,5 @@ export default function useRecipeForm({ makeDraft, onSubmit }) {
     for (const [name, value] of Object.entries(withRecipeText(form.values, text))) form.set(name, value)
   }
 
-  return { ...form, ...tap, initial, isEdited, unsaved, submit, fillFrom }
+  return { ...form, ...tap, initial, isEdited, isResumed: Boolean(kept) && isEdited, unsaved, submit, fillFrom }
 }

@@ -65,8 +65,12 @@ export default class AccountStores {
   }
 
   /** What coming back to the app does. Screens refresh what they alone show. */
-  refresh() {
-    return this.sync.refresh()
+  async refresh() {
+    const failure = await this.sync.refresh()
+    // Offline, what is stored may belong to a tab that is still open and will send it.
+    if (failure) return failure
+    await this.#queue.restore()
+    return this.sync.unsentCount > 0 ? this.sync.refresh() : null
   }
 
   async wipe({ keepUnsent }) {

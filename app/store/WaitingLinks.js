@@ -43,6 +43,7 @@ export default class WaitingLinks {
 
   replace(links) {
     this.links = links
-    this.#storage.write([[KEY, links]])
+    if (links.length > 0) this.#storage.write([[KEY, links]])
+    else this.#storage.remove([KEY])
   }
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { addRecipe } from '../support/actions.js'
 import { button, expectText, field, openTab, sheet, toast } from '../support/browser.js'
-import { centreOf, expectPlan, startWithAda } from '../support/planning.js'
+import { centreOf, expectPlan, expectRows, startWithAda } from '../support/planning.js'
 import { expectRecipe, importPath, openPlusMenu, startWithSite } from '../support/recipeScreens.js'
 
 async function signIn(page, { email, password }) {
@@ -54,6 +54,7 @@ test('edits outlive a reload until they are discarded', async t => {
   await sheet(page).waitFor()
 
   await page.reload()
+  await expectText(page, 'Your unsaved changes are back')
   assert.equal(await field(page, 'Title').inputValue(), 'Red dal')
   await button(page, 'Close').click()
   await button(sheet(page), 'Discard').click()
@@ -100,3 +101,32 @@ for (const who of ['Ada', 'Ben']) {
     await expectText(page, 'Dal')
   })
 }
+
+test('what a closed tab added offline is sent by the tab that is left', async t => {
+  const { openAs } = await startWithAda(t)
+  const page = await openAs('list')
+  const otherTab = await page.context().newPage()
+  await otherTab.goto('list')
+  await Promise.all([page, otherTab].map(tab => expectText(tab, 'Nothing to buy yet')))
+  await otherTab.route('**/list/items', route => route.abort())
+  await field(otherTab, 'Add an item').fill('foil')
+  await Promise.all([otherTab.waitForEvent('requestfailed'), button(otherTab, 'Add item').click()])
+  await otherTab.close()
+
+  await comeBackTo(page)
+
+  await expectRows(page, ['foil'])
+  await expectRows(await openAs('list'), ['foil'])
+})
+
+test("the browser's Back closes what was open over the screen that it leaves", async t => {
+  const { openAs } = await startWithAda(t)
+  const page = await openAs('')
+  await openTab(page, 'List')
+  await button(page, 'Add a recipe').click()
+  await sheet(page).waitFor()
+
+  await page.goBack()
+
+  await sheet(page).waitFor({ state: 'detached' })
+})

@@ -4,6 +4,7 @@ import useScrollToFault from '../../hooks/useScrollToFault'
 import { theme } from '../../style/theme'
 import FailureNotice from '../core/FailureNotice'
 import Field from '../core/Field'
+import Notice from '../core/Notice'
 import ScrollBody from '../core/ScrollBody'
 import Text from '../core/Text'
 import PhotoField from '../photo/PhotoField'
@@ -51,6 +52,7 @@ export default function RecipeForm({ form, children }) {
     <>
       <FailureNotice failure={form.failure} onRetry={() => form.submit(form.intent)} style={styles.failure} />
       <ScrollBody ref={scroller}>
+        {form.isResumed && <Notice icon='history' title='Your unsaved changes are back' />}
         {children}
         {draft.imageUrl && <RecipeBanner recipe={draft} />}
         {(isEmpty || draft.recipeText !== '') && <RecipeTextField form={form} />}

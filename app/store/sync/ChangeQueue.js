@@ -26,9 +26,14 @@ export default class ChangeQueue {
     return this.changes.filter(change => !change.isSent)
   }
 
+  /** Takes in the stored changes that it does not hold: all at the start, and later those that a closed tab left. */
   async restore() {
-    const pairs = await this.#storage.read(this.#prefix)
-    this.replace(pairs.map(pair => pair[1]).sort((a, b) => compareText(a.changedAt, b.changedAt)))
+    const before = this.changes
+    const pairs = await this.#inTurn(() => this.#storage.read(this.#prefix))
+    const held = new Set([...before, ...this.changes].map(change => change.key))
+    const found = pairs.map(pair => pair[1]).filter(change => !held.has(change.key))
+    if (found.length > 0)
+      this.replace([...this.changes, ...found].sort((a, b) => compareText(a.changedAt, b.changedAt)))
   }
 
   add(change) {
