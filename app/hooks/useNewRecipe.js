@@ -12,7 +12,7 @@ import useRecipeForm from './useRecipeForm'
  */
 export default function useNewRecipe({ makeDraft, sourceKind }) {
   const { recipes, plan } = useAccount()
-  const { calendar, toasts } = useApp()
+  const { toasts } = useApp()
   const navigation = useNavigation()
   const [id] = useState(newId)
   const [twin, setTwin] = useState(null)
@@ -52,7 +52,7 @@ export default function useNewRecipe({ makeDraft, sourceKind }) {
     const { entry, undo } = plan.add(recipe)
     return {
       icon: 'calendar-check',
-      message: `Saved and planned for ${calendar.nameDay(entry.date, { long: true })} ${entry.meal}`,
+      message: `Saved and planned for ${plan.nameSlot(entry)}`,
       actions: [
         { label: 'Change', onPress: () => plan.openSheet({ recipe, entryId: entry.id }) },
         { label: 'Undo', onPress: undoSave(recipe) || undo },

@@ -13,7 +13,6 @@ const colors = {
   blush: '#f6e3d9',
   divider: '#e2dfd0',
   outline: '#888888',
-  scrim: 'rgba(0, 0, 0, 0.5)',
   blackout: 'rgba(0, 0, 0, 0.8)',
 }
 

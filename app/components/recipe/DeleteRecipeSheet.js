@@ -8,12 +8,12 @@ import Notice from '../core/Notice'
 
 export default observer(function DeleteRecipeSheet({ recipe, onClose }) {
   const { recipes, plan } = useAccount()
-  const { calendar, toasts } = useApp()
+  const { toasts } = useApp()
   const isOfRecipe = entry => entry.recipeId === recipe.id
   const total = plan.entries.filter(isOfRecipe).length
   const upcoming = plan.upcoming.filter(isOfRecipe)
   const meals = [
-    ...upcoming.map(({ date, meal }) => `${calendar.nameDay(date, { long: true })} ${meal}`),
+    ...upcoming.map(plan.nameSlot),
     total > upcoming.length && countOf(total - upcoming.length, 'past meal'),
   ]
 
