@@ -15,9 +15,12 @@ const PHOTO_LIBRARY = {
   microphonePermission: false,
 }
 
+const isPlainHttp = /^http:/.test(process.env.EXPO_PUBLIC_SERVER_URL)
+const HOME_SERVER = 'Tablemates reaches its server on your home network.'
+
 const BUILD = {
   // A server on a home network may have no certificate. iOS allows that for local addresses by itself.
-  android: { usesCleartextTraffic: /^http:/.test(process.env.EXPO_PUBLIC_SERVER_URL) },
+  android: { usesCleartextTraffic: isPlainHttp },
   ios: hasFirebase ? { useFrameworks: 'dynamic' } : {},
 }
 
@@ -36,6 +39,7 @@ module.exports = {
     bundleIdentifier: 'app.tablemates',
     supportsTablet: true,
     googleServicesFile: firebaseFiles.ios,
+    infoPlist: isPlainHttp ? { NSLocalNetworkUsageDescription: HOME_SERVER } : {},
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -1,12 +1,12 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useMemo, useState } from 'react'
-import { Portal } from 'react-native-paper'
 
 import Toast from '../components/core/Toast'
 import AddToPlanSheet from '../components/plan/AddToPlanSheet'
 import { AccountContext } from '../context/AccountContext'
 import { useApp } from '../context/AppContext'
+import OverlayHost from '../platform/OverlayHost'
 import RootStack from '../screens/stacks/RootStack'
 import { themeForNavigation } from '../style/themeForNavigation'
 import { linkingFor } from './linking'
@@ -30,12 +30,12 @@ export default observer(function Navigation() {
         documentTitle={DOCUMENT_TITLE}
         onReady={() => setIsReady(true)}
       >
-        <Portal.Host>
+        <OverlayHost>
           <RootStack isSignedIn={isSignedIn} />
           {isSignedIn && <AddToPlanSheet />}
           {isSignedIn && isReady && <WaitingLinkOpener navigation={navigation} />}
           <Toast />
-        </Portal.Host>
+        </OverlayHost>
       </NavigationContainer>
     </AccountContext>
   )

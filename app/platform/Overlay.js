@@ -1,9 +1,20 @@
-import { useEffect } from 'react'
-import { BackHandler, StyleSheet, View } from 'react-native'
+import { useContext, useEffect, useLayoutEffect } from 'react'
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
+
+import { SetOverlayCount } from './SetOverlayCount'
 
 /** Lies over every screen. Not a native modal, since iOS cannot open one, or a picker, while another is closing. */
 export default function Overlay({ label, onClose, children }) {
+  const setCount = useContext(SetOverlayCount)
+
+  useLayoutEffect(() => {
+    // A keyboard left open by the screen would cover the overlay.
+    Keyboard.dismiss()
+    setCount(count => count + 1)
+    return () => setCount(count => count - 1)
+  }, [setCount])
+
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose()

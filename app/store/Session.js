@@ -1,5 +1,6 @@
 import { observableRef } from 'mobx'
 
+import { reportFault } from '../platform/crashReports'
 import makeStore from './makeStore'
 
 /** Who is signed in on this device. `account` holds their stores, built anew at each sign-in. */
@@ -20,9 +21,14 @@ export default class Session {
   }
 
   async restore() {
-    const saved = await this.#credentials.read()
-    if (saved) await this.#open(saved)
-    else this.show(null)
+    try {
+      const saved = await this.#credentials.read()
+      if (saved) return await this.#open(saved)
+    } catch (error) {
+      // A secure store can lose its key, and the splash screen would then stay for good.
+      reportFault(error, 'The session could not be restored')
+    }
+    this.show(null)
   }
 
   signUp(input) {

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { AccountContext, useAccount } from '../../context/AccountContext'
 import Overlay from '../../platform/Overlay'
 import { theme } from '../../style/theme'
 import IconButton from './IconButton'
@@ -24,6 +25,8 @@ const Ground = ({ style }) => <View style={[style, styles.ground]} />
 export default function Sheet({ title, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets()
   const { width } = useWindowDimensions()
+  // On a phone the content outlives the sheet by one render, in which the user may already be signed out.
+  const account = useAccount()
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -48,7 +51,7 @@ export default function Sheet({ title, onClose, children }) {
                 </Text>
                 <IconButton icon='close' label='Close' color='olive' onPress={onClose} style={styles.close} />
               </View>
-              {children}
+              <AccountContext value={account}>{children}</AccountContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useApp } from '../../context/AppContext'
+import { useKeyboardHeight } from '../../platform/keyboard'
 import { canAnimateNatively } from '../../platform/motion'
 import { theme } from '../../style/theme'
 import Button from './Button'
@@ -15,6 +16,7 @@ import Text from './Text'
 const READING_MS = 4000
 const DECIDING_MS = 8000
 const ABOVE_TAB_BAR = 112
+const ABOVE_FOOTER = 76
 
 function Message({ toast, onDone }) {
   const { message, icon, actions } = toast
@@ -65,12 +67,15 @@ function Message({ toast, onDone }) {
 export default observer(function Toast() {
   const { toasts } = useApp()
   const { bottom } = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardHeight()
   const { current: toast } = toasts
   // The tapped control answers first, and its toast a frame later.
   const isDue = useDeferredValue(toast) === toast
 
+  const lift = keyboardHeight > 0 ? keyboardHeight + ABOVE_FOOTER : ABOVE_TAB_BAR
+
   return (
-    <View role='status' testID='toast' style={[styles.place, { bottom: bottom + ABOVE_TAB_BAR }]}>
+    <View role='status' testID='toast' style={[styles.place, { bottom: bottom + lift }]}>
       {toast && isDue && <Message key={toast.id} toast={toast} onDone={toasts.dismiss} />}
     </View>
   )

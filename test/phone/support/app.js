@@ -12,6 +12,8 @@ import { SERVER_URL } from './people'
 const credentials = credentialsIn(secretStorage)
 
 beforeEach(async () => {
+  // Replies come from a real server, at moments that no act() could wrap.
+  global.IS_REACT_ACT_ENVIRONMENT = false
   global.fetch = global.nodeNetworking.fetch
   await Promise.all([AsyncStorage.clear(), credentials.remove()])
 })
