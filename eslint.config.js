@@ -41,7 +41,7 @@ module.exports = defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones: ZONES }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

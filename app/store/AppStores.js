@@ -1,6 +1,7 @@
 import ServerClient from '../api/ServerClient'
 import { credentialsIn } from '../auth/credentials'
 import { serverUrl as configuredServerUrl } from '../config/environment'
+import { reportFault } from '../platform/crashReports'
 import deviceStorage from '../platform/deviceStorage'
 import { watchForeground } from '../platform/foreground'
 import { watchNetwork } from '../platform/network'
@@ -50,7 +51,7 @@ export default class AppStores {
         this.session.account?.refresh()
       }),
     ]
-    await this.waitingLinks.restore()
+    await this.waitingLinks.restore().catch(error => reportFault(error, 'The waiting links could not be read'))
     await this.session.restore()
   }
 
