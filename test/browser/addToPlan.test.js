@@ -164,13 +164,13 @@ test('Change opens the sheet on the entry, which can be moved, planned again and
   await expectPlan(ada, [stew, 'Tue lunch: Pancakes for 5'])
 
   await button(page, 'Planned · Tue').tap()
-  // These rise under the finger, where a tap this quick would count as the second half of a double tap.
+  // The sheet's buttons lie over the recipe's, so taps this quick would count as double taps.
   await button(page, 'Plan it again').click()
   await button(sheet(page), 'Next week').tap()
   await button(page, 'Add to Mon 15 Mar').tap()
   await expectPlan(ada, ['Mon dinner: Pancakes for 4'], NEXT_MONDAY)
 
-  await button(page, 'Planned · Tue').tap()
+  await button(page, 'Planned · Tue').click()
   await button(page, 'Remove').click()
   await expectPlan(ada, [stew])
 })
