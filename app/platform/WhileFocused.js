@@ -1,2 +1,4 @@
 // A phone shows a covered screen during transitions, and keeps its layout meanwhile, so it stays as it is.
-export { Fragment as default } from 'react'
+export default function WhileFocused({ children }) {
+  return children
+}

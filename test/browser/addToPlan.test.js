@@ -36,9 +36,9 @@ test('acceptance check 4: plan and list', async t => {
   const { ada, openAs } = await startWithAda(t, ON_TUESDAY)
   const page = await openAs(`recipes/${(await addRecipe(ada)).id}`)
 
-  await button(page, 'Add to plan · Tue').tap()
+  await button(page, 'Add to plan · Tue').click()
   await expectText(toast(page), 'Planned for Tuesday dinner')
-  await button(page, 'Back').tap()
+  await button(page, 'Back').click()
   await openTab(page, 'List')
 
   await page.getByRole('heading', { name: 'Pantry' }).waitFor()
@@ -51,8 +51,8 @@ test('acceptance check 5: merging', async t => {
   await planDinner(ada, await addRecipe(ada), TUESDAY)
   const page = await openAs(`recipes/${(await addRecipe(ada, 'Flatbread', ['100 g flour'])).id}`)
 
-  await button(page, 'Add to plan · Wed').tap()
-  await button(page, 'Back').tap()
+  await button(page, 'Add to plan · Wed').click()
+  await button(page, 'Back').click()
   await openTab(page, 'List')
 
   await expectRows(page, ['flour 300 g'])
@@ -64,7 +64,7 @@ test('acceptance check 6: checked state kept', async t => {
   await planDinner(ada, await addRecipe(ada))
   const page = await openAs('list')
 
-  await item(page, 'flour 200 g').tap()
+  await item(page, 'flour 200 g').click()
   await buildList(page)
 
   await expectChecked(page, 'flour 200 g')
@@ -77,7 +77,7 @@ test("one tap on a friend's card plans the recipe and lists its ingredients", as
   const { ada, openAs } = await startWithBensDal(t)
   const page = await openAs('')
 
-  await button(page.getByTestId('feed-card'), 'Add to plan · Mon').tap()
+  await button(page.getByTestId('feed-card'), 'Add to plan · Mon').click()
 
   await button(page, 'Planned · Mon').waitFor()
   await openTab(page, 'Plan')
@@ -97,9 +97,9 @@ test('Undo takes back the entry, its list items, its feed event and the copy', a
     (await ada.list('/recipes')).length,
   ]
 
-  await button(page, 'Add to plan · Mon').tap()
+  await button(page, 'Add to plan · Mon').click()
   await eventually(async () => assert.deepEqual(await traces(), [1, 2, 1, 1]))
-  await button(toast(page), 'Undo').tap()
+  await button(toast(page), 'Undo').click()
 
   await button(page, 'Add to plan · Mon').waitFor()
   await eventually(async () => assert.deepEqual(await traces(), [0, 0, 0, 0]))
@@ -122,7 +122,7 @@ test('five recipes tapped in a row fill five evenings', async t => {
   for (const [, title] of dinners) await addRecipe(ada, title)
   const page = await openAs('recipes', { viewport: { width: 390, height: 1200 } })
 
-  for (const [weekday, title] of dinners) await button(rowOf(page, title), `Add to plan · ${weekday}`).tap()
+  for (const [weekday, title] of dinners) await button(rowOf(page, title), `Add to plan · ${weekday}`).click()
 
   await expectPlan(
     ada,
@@ -137,11 +137,11 @@ test('a full week rolls over into the next, and the list says so', async t => {
   await addRecipe(ada)
   const page = await openAs('recipes')
 
-  await button(page, 'Add to plan · Mon 15 Mar').tap()
+  await button(page, 'Add to plan · Mon 15 Mar').click()
   await expectPlan(ada, ['Mon dinner: Pancakes for 4'], NEXT_MONDAY)
   await openTab(page, 'List')
   await expectText(page, 'Next week has 1 item')
-  await button(page, 'Show').tap()
+  await button(page, 'Show').click()
 
   await expectRows(page, ['flour 200 g'])
 })
@@ -152,22 +152,22 @@ test('Change opens the sheet on the entry, which can be moved, planned again and
   const page = await openAs(`recipes/${(await addRecipe(ada)).id}`)
   const stew = 'Tue dinner: Stew for 4'
 
-  await button(page, 'Add to plan · Mon').tap()
-  await button(toast(page), 'Change').tap()
+  await button(page, 'Add to plan · Mon').click()
+  await button(toast(page), 'Change').click()
   assert.equal(await radio(page, 'Monday 8 March: free').isChecked(), true)
-  await radio(page, 'Tuesday 9 March: Stew').tap()
+  await radio(page, 'Tuesday 9 March: Stew').click()
   await expectText(sheet(page), 'Alongside Stew')
   await expectAccessible(page)
-  await radio(page, 'Lunch').tap()
-  await button(sheet(page), 'More servings').tap()
-  await button(page, 'Move to Tue').tap()
+  await radio(page, 'Lunch').click()
+  await button(sheet(page), 'More servings').click()
+  await button(page, 'Move to Tue').click()
   await expectPlan(ada, [stew, 'Tue lunch: Pancakes for 5'])
 
-  await button(page, 'Planned · Tue').tap()
+  await button(page, 'Planned · Tue').click()
   // The sheet's buttons lie over the recipe's, so taps this quick would count as double taps.
   await button(page, 'Plan it again').click()
-  await button(sheet(page), 'Next week').tap()
-  await button(page, 'Add to Mon 15 Mar').tap()
+  await button(sheet(page), 'Next week').click()
+  await button(page, 'Add to Mon 15 Mar').click()
   await expectPlan(ada, ['Mon dinner: Pancakes for 4'], NEXT_MONDAY)
 
   await button(page, 'Planned · Tue').click()
@@ -180,12 +180,12 @@ test("a long press opens the sheet on the next empty dinner, at the stepper's se
   await planDinner(ada, await addRecipe(ada, 'Stew'))
   const page = await openAs(`recipes/${(await addRecipe(ada)).id}`)
 
-  await button(page, 'Fewer servings').tap()
+  await button(page, 'Fewer servings').click()
   await button(page, 'Add to plan · Tue').hover()
   await page.mouse.down()
   await sheet(page).waitFor()
   await page.mouse.up()
-  await button(page, 'Add to Tue').tap()
+  await button(page, 'Add to Tue').click()
 
   await expectPlan(ada, ['Mon dinner: Stew for 4', 'Tue dinner: Pancakes for 3'])
 })
@@ -196,13 +196,13 @@ test("searching an empty slot offers my recipes, then a friend's, and one tap pl
   await addRecipe(ada)
   const page = await openAs('plan')
 
-  await button(page, 'Add lunch on Tuesday').tap()
+  await button(page, 'Add lunch on Tuesday').click()
   await page.getByRole('searchbox').fill('DAL ')
   await button(page, 'Plan Pancakes').waitFor({ state: 'detached' })
   await button(page, 'Plan Dal makhani').waitFor()
   await expectText(button(page, 'Plan Dal'), /from Ben/)
   await expectAccessible(page)
-  await button(page, 'Plan Dal').tap()
+  await button(page, 'Plan Dal').click()
 
   await expectText(day(page, TUESDAY), 'Dal')
   await expectPlan(ada, ['Tue lunch: Dal for 4'])
@@ -215,9 +215,9 @@ test("offline, the picker plans my own recipes and says why it has none of my fr
   await day(page, MONDAY).waitFor()
 
   await page.context().setOffline(true)
-  await button(page, 'Add dinner on Tuesday').tap()
+  await button(page, 'Add dinner on Tuesday').click()
   await expectText(page.getByRole('alert'), "You're offline")
-  await button(page, 'Plan Pancakes').tap()
+  await button(page, 'Plan Pancakes').click()
   await expectText(day(page, TUESDAY), 'Pancakes')
   await page.context().setOffline(false)
 
@@ -233,11 +233,11 @@ test('a list that another screen covers mounts no more rows, and keeps its place
   await link(page, 'Soup 87').hover()
   const place = await link(page, 'Soup 87').boundingBox()
 
-  await link(page, 'Soup 87').tap()
-  await button(page, 'Add to plan · Mon').tap()
+  await link(page, 'Soup 87').click()
+  await button(page, 'Add to plan · Mon').click()
   await button(page, 'Planned · Mon').waitFor()
   assert.ok((await page.getByTestId('recipe-row').count()) < 50)
-  await button(page, 'Back').tap()
+  await button(page, 'Back').click()
   await openTab(page, 'Plan')
   await openTab(page, 'Recipes')
 

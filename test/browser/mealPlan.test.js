@@ -34,14 +34,14 @@ test('acceptance check 12: auto-plan', async t => {
       const [weekStart, first] = index < 5 ? [MONDAY, today] : [NEXT_MONDAY, NEXT_MONDAY]
       const page = await openAs('plan')
 
-      await button(page, 'Plan my week').tap()
+      await button(page, 'Plan my week').click()
 
       await expectText(page, 'Add more recipes to fill your week')
       await expectText(page, 'Plan my week picks from your favourites and collections.')
       for (const days of [0, 1, 2]) await expectText(day(page, addDays(first, days)), 'Dinner · 4 servings')
       assert.equal(await page.getByTestId('meal').count(), 3)
 
-      await button(toast(page), 'Undo').tap()
+      await button(toast(page), 'Undo').click()
       await expectPlan(ada, [], weekStart)
       await page.context().close()
     })
@@ -56,10 +56,10 @@ test('Plan my week says when it is offline, and Retry fills the week without ask
   await day(page, MONDAY).waitFor()
 
   await page.context().setOffline(true)
-  await button(page, 'Plan my week').tap()
+  await button(page, 'Plan my week').click()
   await expectText(toast(page), "You're offline")
   await page.context().setOffline(false)
-  await button(toast(page), 'Retry').tap()
+  await button(toast(page), 'Retry').click()
 
   await expectText(toast(page), 'Planned 7 dinners')
   await expectNoText(page, 'Add more recipes to fill your week')
@@ -74,7 +74,7 @@ test('a drag by touch moves a meal to another day, and Undo brings it back', asy
   await finger.lift()
 
   await expectPlan(ada, ['Wed dinner: Pancakes for 6'])
-  await button(toast(page), 'Undo').tap()
+  await button(toast(page), 'Undo').click()
   await expectPlan(ada, ['Mon dinner: Pancakes for 6'])
 })
 
@@ -118,27 +118,27 @@ test('servings and removing need no gesture, and each can be undone', async t =>
   const { ada, page } = await startWithPancakes(t)
   await expectAccessible(page)
 
-  await button(page, 'Move or change Pancakes').tap()
-  await button(sheet(page), 'More servings').tap()
-  await button(page, 'Save').tap()
+  await button(page, 'Move or change Pancakes').click()
+  await button(sheet(page), 'More servings').click()
+  await button(page, 'Save').click()
   await expectPlan(ada, ['Mon dinner: Pancakes for 7'])
-  await button(toast(page), 'Undo').tap()
+  await button(toast(page), 'Undo').click()
   await expectPlan(ada, ['Mon dinner: Pancakes for 6'])
 
-  await button(page, 'Move or change Pancakes').tap()
-  await button(page, 'Remove').tap()
+  await button(page, 'Move or change Pancakes').click()
+  await button(page, 'Remove').click()
   await expectPlan(ada, [])
-  await button(toast(page), 'Undo').tap()
+  await button(toast(page), 'Undo').click()
   await expectPlan(ada, ['Mon dinner: Pancakes for 6'])
 })
 
 test('a slot holds several recipes, and a meal opens at its own servings', async t => {
   const { ada, page } = await startWithPancakes(t)
 
-  await button(page, 'Add dinner on Monday').tap()
-  await button(page, 'Plan Pancakes').tap()
+  await button(page, 'Add dinner on Monday').click()
+  await button(page, 'Plan Pancakes').click()
   await expectPlan(ada, ['Mon dinner: Pancakes for 6', 'Mon dinner: Pancakes for 4'])
-  await link(page, 'Pancakes, Dinner · 6 servings').tap()
+  await link(page, 'Pancakes, Dinner · 6 servings').click()
 
   await expectText(page.getByTestId('ingredients'), '300 g flour')
 })
@@ -148,12 +148,12 @@ test('Build list opens the list of the week that is shown', async t => {
   await planDinner(ada, await addRecipe(ada), NEXT_MONDAY)
   const page = await openAs('plan')
 
-  await button(page, 'Next week').tap()
+  await button(page, 'Next week').click()
   await expectText(day(page, NEXT_MONDAY), 'Pancakes')
-  await button(page, 'Build list').tap()
+  await button(page, 'Build list').click()
 
   await expectRows(page, ['flour 200 g'])
-  await button(page, /15 – 21 Mar/).tap()
+  await button(page, /15 – 21 Mar/).click()
   await expectRows(page, [])
 })
 
@@ -171,9 +171,9 @@ test('a day picked in Denver is that day', async t => {
   const page = await openAs('plan', { timezoneId: 'America/Denver' })
   await page.getByRole('heading', { name: 'Today, Monday 8 March' }).waitFor()
 
-  await button(page, 'Move or change Pancakes').tap()
-  await radio(page, 'Wednesday 10 March: free').tap()
-  await button(page, 'Move to Wed').tap()
+  await button(page, 'Move or change Pancakes').click()
+  await radio(page, 'Wednesday 10 March: free').click()
+  await button(page, 'Move to Wed').click()
 
   await expectText(day(page, WEDNESDAY), 'Pancakes')
   await expectPlan(ada, ['Wed dinner: Pancakes for 4'])
@@ -183,7 +183,7 @@ test("London's first week of summer time has seven days, Monday first", async t 
   const { openAs } = await startWithAda(t, { now: '2027-03-28T09:00:00Z' })
   const page = await openAs('plan', { timezoneId: 'Europe/London' })
 
-  await button(page, 'Next week').tap()
+  await button(page, 'Next week').click()
 
   await expectText(page, '29 Mar – 4 Apr')
   const days = await page.getByRole('heading', { level: 2 }).allTextContents()

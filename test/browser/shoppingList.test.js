@@ -41,8 +41,8 @@ test('acceptance check 11: offline list', async t => {
   await page.waitForFunction(() => navigator.serviceWorker.controller)
 
   await page.context().setOffline(true)
-  await item(page, '2 eggs').tap()
-  await item(page, 'flour 200 g').tap()
+  await item(page, '2 eggs').click()
+  await item(page, 'flour 200 g').click()
   await expectText(page, "You're offline · 2 changes waiting to sync")
   await page.reload()
   await expectChecked(page, '2 eggs')
@@ -61,8 +61,8 @@ test('foil added in airplane mode shows at once and is synced once, and cleared 
 
   await page.context().setOffline(true)
   await typeItem(page, '1 foil')
-  await item(page, 'milk 300 ml').tap()
-  await button(page, 'Clear checked').tap()
+  await item(page, 'milk 300 ml').click()
+  await button(page, 'Clear checked').click()
   await expectRows(page, ['2 eggs', 'flour 200 g', '1 foil'])
   await page.context().setOffline(false)
 
@@ -74,21 +74,21 @@ test('foil added in airplane mode shows at once and is synced once, and cleared 
 test('Hide checked and Clear checked spare a row with more to buy, and Undo brings the rest back', async t => {
   const { page } = await startShopping(t)
   const grown = 'flour 300 g, 100 g more to buy'
-  await item(page, '2 eggs').tap()
-  await item(page, 'flour 200 g').tap()
+  await item(page, '2 eggs').click()
+  await item(page, 'flour 200 g').click()
   await typeItem(page, '100g Flour')
   await expectChecked(page, grown)
   await expectAccessible(page)
 
-  await page.getByRole('switch', { name: 'Hide checked' }).tap()
+  await page.getByRole('switch', { name: 'Hide checked' }).click()
   await expectRows(page, ['milk 300 ml', grown])
-  await page.getByRole('switch', { name: 'Hide checked' }).tap()
-  await button(page, 'Clear checked').tap()
+  await page.getByRole('switch', { name: 'Hide checked' }).click()
+  await button(page, 'Clear checked').click()
   await expectRows(page, ['milk 300 ml', grown])
-  await button(toast(page), 'Undo').tap()
+  await button(toast(page), 'Undo').click()
   await expectChecked(page, '2 eggs')
 
-  await item(page, grown).tap()
+  await item(page, grown).click()
   await expectChecked(page, 'flour 300 g')
 })
 
@@ -100,8 +100,8 @@ test('a pasted list is added whole, and an item can be removed again', async t =
 
   await field(page, 'Add an item').fill('Shopping list\n\n- 1 leek\n- 2 leeks\n- 1,5 l milk\n')
   await expectRows(page, ['3 leeks', 'milk 1.5 l'])
-  await button(page, 'More for leeks').tap()
-  await button(page, 'Remove').tap()
+  await button(page, 'More for leeks').click()
+  await button(page, 'Remove').click()
 
   await expectRows(page, ['milk 1.5 l'])
   await expectOnServer(ada, ['1.5 l milk'])
@@ -121,11 +121,11 @@ test('halloumi moved to another aisle is there next week too', async t => {
   await typeItem(page, 'halloumi')
   await item(page.getByTestId('dairy-row'), 'halloumi').waitFor()
 
-  await button(page, 'More for halloumi').tap()
+  await button(page, 'More for halloumi').click()
   await radio(page, 'Frozen').waitFor()
   await expectAccessible(page)
-  await radio(page, 'Frozen').tap()
-  await button(page, 'Next week').tap()
+  await radio(page, 'Frozen').click()
+  await button(page, 'Next week').click()
   await typeItem(page, '250 g Halloumi')
 
   await item(page.getByTestId('frozen-row'), 'Halloumi 250 g').waitFor()
@@ -137,11 +137,11 @@ test("a row's recipes open on a tap, at the servings that were planned", async t
   await planDinner(ada, await addRecipe(ada, 'Flatbread', ['100 g flour']))
   const page = await openAs('list')
 
-  await link(page, 'Open Pancakes').tap()
+  await link(page, 'Open Pancakes').click()
   await expectText(page.getByTestId('ingredients'), '400 g flour')
-  await button(page, 'Back').tap()
-  await link(page, 'Open Flatbread, Pancakes').tap()
-  await link(sheet(page), 'Flatbread').tap()
+  await button(page, 'Back').click()
+  await link(page, 'Open Flatbread, Pancakes').click()
+  await link(sheet(page), 'Flatbread').click()
 
   await expectText(page.getByTestId('ingredients'), '100 g flour')
 })
@@ -151,20 +151,20 @@ test("Add to list offers the stepper's servings, never doubles the plan, and can
   const pancakes = await addRecipe(ada)
   const page = await openAs(`recipes/${pancakes.id}`)
 
-  await button(page, 'More servings').tap()
-  await button(page, 'Add to list').tap()
+  await button(page, 'More servings').click()
+  await button(page, 'Add to list').click()
   await expectOnServer(ada, ['200 g flour'])
-  await button(toast(page), 'Make it 5').tap()
+  await button(toast(page), 'Make it 5').click()
   await expectOnServer(ada, ['250 g flour'])
 
   const entry = await planDinner(ada, pancakes)
-  await button(page, 'Back').tap()
+  await button(page, 'Back').click()
   await openTab(page, 'List')
   await expectRows(page, ['flour 200 g'])
   await expectText(page, 'Also planned, so counted once')
 
   await ada.delete(`/plan/${entry.id}`)
-  await button(page, 'Take Pancakes off the list').tap()
+  await button(page, 'Take Pancakes off the list').click()
   await expectRows(page, [])
 })
 
@@ -177,7 +177,7 @@ test("last week's unticked items come over in one tap, without its planned meals
   const page = await openAs('list')
 
   await expectText(page, '2 items left from last week')
-  await button(page, 'Bring over').tap()
+  await button(page, 'Bring over').click()
 
   await expectRows(page, ['2 leeks', 'foil'])
   await expectNoText(page, /left from last week/)

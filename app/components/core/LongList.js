@@ -28,7 +28,7 @@ export default function LongList({ ref, onRefresh, ...props }) {
   }
 
   return (
-    <WhileFocused>
+    <WhileFocused listRef={list}>
       <FlashList
         ref={list}
         keyExtractor={idOf}
