@@ -38,7 +38,8 @@ function buildRow({ userId, weekStart, list, aisleChoices }, key, needs) {
     manual: manualItemIds.length > 0,
     manualItemIds,
     sourceRecipeIds: distinct(needs.map(need => need.recipeId)),
-    ...tick,
+    checked: tick.checked,
+    moreToBuy: tick.moreToBuy,
     cleared: tick.cleared || open.length === 0,
   }
 }

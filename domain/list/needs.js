@@ -17,10 +17,13 @@ export function needsOf(meals, recipes) {
     return recipe.ingredients
       .flatMap(purchasesOf)
       .filter(purchase => !isTapWater(purchase.name))
-      .map(purchase => ({
-        ...purchase,
+      .map(({ name, quantity, unit, size, category }) => ({
         recipeId,
-        quantity: scaleQuantity(purchase.quantity, servings, recipe.baseServings),
+        name,
+        unit,
+        size,
+        category,
+        quantity: scaleQuantity(quantity, servings, recipe.baseServings),
       }))
   })
 }

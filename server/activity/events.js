@@ -1,14 +1,17 @@
 import { v7 as timeOrderedId } from 'uuid'
 
+import { prepared } from '../db/prepared.js'
+
+const insertEvent = prepared((db, event) => db.insertInto('events').values(event))
+
 /**
  * Tells the user's friends. `event` is `{kind, recipeId}`, with `planEntryId` and `date` when planned, `collectionId`
  * when collected, and a `batchId` when it is one of many made by one action.
  */
 export async function recordEvent({ db, userId, now }, event) {
-  await db
-    .insertInto('events')
-    .values({ id: timeOrderedId(), actorId: userId, createdAt: now, ...event })
-    .execute()
+  const { kind, recipeId, planEntryId = null, date = null, collectionId = null, batchId = null } = event
+  const details = { planEntryId, date, collectionId, batchId }
+  await insertEvent(db, { id: timeOrderedId(), actorId: userId, createdAt: now, kind, recipeId, ...details })
 }
 
 /** Takes back the events that match. Deleting a recipe, a plan entry or a collection does so by itself. */

@@ -1,6 +1,15 @@
 import { v7 as timeOrderedId } from 'uuid'
 
 import { forbidden, notFound } from '../http/errors.js'
+import { prepared } from './prepared.js'
+
+const claimId = prepared((db, claim) =>
+  db
+    .insertInto('claimedIds')
+    .values(claim)
+    .onConflict(clash => clash.doNothing())
+    .returning('id'),
+)
 
 /**
  * Makes a creating call safe to repeat. The first call with an id runs `create(id)`, and later ones return `find(id)`.
@@ -8,12 +17,8 @@ import { forbidden, notFound } from '../http/errors.js'
  */
 export async function createOnce({ db, userId }, clientId, { create, find }) {
   const id = clientId ?? timeOrderedId()
-  const claim = await db
-    .insertInto('claimedIds')
-    .values({ id, userId })
-    .onConflict(clash => clash.doNothing())
-    .executeTakeFirst()
-  if (claim.numInsertedOrUpdatedRows > 0) return create(id)
+  const [isClaimed] = await claimId(db, { id, userId })
+  if (isClaimed) return create(id)
 
   const holder = await db.selectFrom('claimedIds').select('userId').where('id', '=', id).executeTakeFirst()
   if (holder?.userId !== userId) throw forbidden('That id belongs to someone else')

@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 
 import { notSignedIn } from '../http/errors.js'
-import { batchesOf } from './queries.js'
+import { prepared } from './prepared.js'
 
 const ATTEMPTS = 3
 
@@ -22,7 +22,7 @@ export async function writeAs(context, userId, work, { alongside } = {}) {
         const changed = (kind, key = '') => changes.set(`${kind} ${key}`, { userId, kind, key, version })
 
         const result = await work({ db, userId, now: context.now(), changed })
-        await recordChanges(db, [...changes.values()])
+        for (const change of changes.values()) await recordChange(db, change)
         return result
       })
     } catch (error) {
@@ -33,29 +33,25 @@ export async function writeAs(context, userId, work, { alongside } = {}) {
 
 // Raising a version locks the user's row. Two are always locked in the same order.
 async function takeTurn(db, userId, otherId) {
-  if (otherId && otherId < userId) await raiseVersion(db, otherId)
-  const user = await raiseVersion(db, userId)
-  if (otherId && otherId > userId) await raiseVersion(db, otherId)
+  if (otherId && otherId < userId) await raiseVersion(db, { userId: otherId })
+  const [user] = await raiseVersion(db, { userId })
+  if (otherId && otherId > userId) await raiseVersion(db, { userId: otherId })
 
   if (!user) throw notSignedIn()
   return user.version
 }
 
-function raiseVersion(db, userId) {
-  return db
+const raiseVersion = prepared((db, { userId }) =>
+  db
     .updateTable('users')
     .set({ version: sql`version + 1` })
     .where('id', '=', userId)
-    .returning('version')
-    .executeTakeFirst()
-}
+    .returning('version'),
+)
 
-async function recordChanges(db, changes) {
-  for (const batch of batchesOf(changes)) {
-    await db
-      .insertInto('changes')
-      .values(batch)
-      .onConflict(clash => clash.columns(['userId', 'kind', 'key']).doUpdateSet({ version: sql`excluded.version` }))
-      .execute()
-  }
-}
+const recordChange = prepared((db, change) =>
+  db
+    .insertInto('changes')
+    .values(change)
+    .onConflict(clash => clash.columns(['userId', 'kind', 'key']).doUpdateSet({ version: change.version })),
+)

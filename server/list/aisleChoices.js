@@ -1,12 +1,12 @@
 import { foldName } from '../../domain/ingredients/names.js'
+import { prepared } from '../db/prepared.js'
+
+const choicesOf = prepared((db, { userId }) =>
+  db.selectFrom('aisleChoices').selectAll().where('userId', '=', userId).orderBy('foldedName'),
+)
 
 export async function loadAisleChoices(db, userId) {
-  const choices = await db
-    .selectFrom('aisleChoices')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('foldedName')
-    .execute()
+  const choices = await choicesOf(db, { userId })
   return Object.fromEntries(choices.map(choice => [choice.foldedName, choice.category]))
 }
 

@@ -2,12 +2,14 @@ import { LIMITS } from '../../domain/limits.js'
 import { weekStartOf } from '../../domain/weeks.js'
 import { movePlannedEvent, recordEvent } from '../activity/events.js'
 import { createOnce } from '../db/createOnce.js'
-import { countOf } from '../db/queries.js'
+import { prepared } from '../db/prepared.js'
 import { requireOwn, requireVisible } from '../friends/visibility.js'
 import { overLimit } from '../http/errors.js'
 import { loadSummaries } from '../recipes/readRecipes.js'
 import { ownMemberOf } from '../recipes/writeRecipes.js'
-import { entriesInWeek, loadEntries } from '../weeks/planEntries.js'
+import { loadEntries } from '../weeks/planEntries.js'
+
+const insertEntry = prepared((db, entry) => db.insertInto('planEntries').values(entry))
 
 export async function readPlan(db, viewerId, ownerId, weekStart) {
   await requireVisible(db, viewerId, ownerId, 'plan')
@@ -44,7 +46,7 @@ export function addEntry(write, { id: clientId, recipeId, copyId, date, meal, se
         servings: servings ?? recipe.baseServings,
         createdAt: now,
       }
-      await db.insertInto('planEntries').values(entry).execute()
+      await insertEntry(db, entry)
       await recordEvent(write, { kind: 'planned', recipeId: recipe.id, planEntryId: id, date, batchId })
       changed('week', weekStart)
       return { ...entry, recipe }
@@ -86,7 +88,7 @@ async function withRecipe(db, entry) {
 }
 
 async function requireRoomIn({ db, userId }, weekStart) {
-  if ((await countOf(entriesInWeek(db, userId, weekStart))) >= LIMITS.entriesPerWeek) {
+  if ((await loadEntries(db, userId, weekStart)).length >= LIMITS.entriesPerWeek) {
     throw overLimit(`A week can hold ${LIMITS.entriesPerWeek} planned meals at most`)
   }
 }

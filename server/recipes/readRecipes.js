@@ -1,10 +1,14 @@
 import { groupBy } from '../../domain/list/needs.js'
+import { prepared } from '../db/prepared.js'
 import { byId, rowsWhereIn } from '../db/queries.js'
 import { findPerson } from '../friends/people.js'
 import { maySee, requireOwn, requireVisible } from '../friends/visibility.js'
 import { notFound } from '../http/errors.js'
 import { findMemberId, loadRecommenders } from './families.js'
 import { recipeOf, recipeRows, summaryOf, summaryRows } from './recipeRow.js'
+
+const findSummary = prepared((db, { recipeId }) => summaryRows(db).where('id', '=', recipeId))
+const findWhole = prepared((db, { recipeId }) => recipeRows(db).where('id', '=', recipeId))
 
 export async function loadSummaries(db, recipeIds) {
   return byId((await rowsWhereIn(summaryRows(db), 'id', recipeIds)).map(summaryOf))
@@ -22,18 +26,18 @@ export async function findOwnRecipe({ db, userId }, recipeId) {
 }
 
 export async function requireOwnRecipe({ db, userId }, recipeId) {
-  const row = requireOwn(await findRow(recipeRows(db), recipeId), 'ownerId', userId, 'recipe')
-  const [recipe] = await withCollectionIds(db, [recipeOf(row)])
+  const [row] = await findWhole(db, { recipeId })
+  const [recipe] = await withCollectionIds(db, [recipeOf(requireOwn(row, 'ownerId', userId, 'recipe'))])
   return recipe
 }
 
 export async function requireVisibleSummary(db, viewerId, recipeId) {
-  return summaryOf(await requireVisibleRow(db, viewerId, summaryRows(db), recipeId))
+  return summaryOf(await requireVisibleRow(db, viewerId, findSummary, recipeId))
 }
 
 /** `favourite` is its owner's here. */
 export async function requireVisibleRecipe(db, viewerId, recipeId) {
-  return recipeOf(await requireVisibleRow(db, viewerId, recipeRows(db), recipeId))
+  return recipeOf(await requireVisibleRow(db, viewerId, findWhole, recipeId))
 }
 
 /** A recipe with the people around it, as far as the viewer knows them, and the viewer's own state of it. */
@@ -58,10 +62,8 @@ export async function readRecipeDetail(db, viewerId, recipeId) {
   }
 }
 
-const findRow = (rows, recipeId) => rows.where('id', '=', recipeId).executeTakeFirst()
-
-async function requireVisibleRow(db, viewerId, rows, recipeId) {
-  const row = await findRow(rows, recipeId)
+async function requireVisibleRow(db, viewerId, find, recipeId) {
+  const [row] = await find(db, { recipeId })
   if (!row) throw notFound('There is no such recipe')
   await requireVisible(db, viewerId, row.ownerId, 'recipes')
   return row

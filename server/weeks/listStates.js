@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 
 import { EMPTY_LIST } from '../../domain/list/listState.js'
+import { prepared } from '../db/prepared.js'
 import { contains } from '../db/queries.js'
 
 export function listStatesOf(db, userId) {
@@ -11,16 +12,22 @@ export function listOfRow(row) {
   return row ? JSON.parse(row.state) : EMPTY_LIST
 }
 
+const findState = prepared((db, { userId, weekStart }) => listStatesOf(db, userId).where('weekStart', '=', weekStart))
+
+const writeState = prepared((db, row) =>
+  db
+    .insertInto('listStates')
+    .values(row)
+    .onConflict(clash => clash.columns(['userId', 'weekStart']).doUpdateSet({ state: sql`excluded.state` })),
+)
+
 export async function loadListState(db, userId, weekStart) {
-  return listOfRow(await listStatesOf(db, userId).where('weekStart', '=', weekStart).executeTakeFirst())
+  const [row] = await findState(db, { userId, weekStart })
+  return listOfRow(row)
 }
 
 export async function saveListState({ db, userId, changed }, weekStart, list) {
-  await db
-    .insertInto('listStates')
-    .values({ userId, weekStart, state: JSON.stringify(list) })
-    .onConflict(clash => clash.columns(['userId', 'weekStart']).doUpdateSet({ state: sql`excluded.state` }))
-    .execute()
+  await writeState(db, { userId, weekStart, state: JSON.stringify(list) })
   changed('week', weekStart)
 }
 

@@ -1,18 +1,20 @@
 import { compareText } from '../../domain/text.js'
 import { MEALS } from '../../domain/vocabulary.js'
 import { addDays } from '../../domain/weeks.js'
+import { prepared } from '../db/prepared.js'
 
-export function entriesInWeek(db, userId, weekStart) {
-  return db
+const entriesBetween = prepared((db, { userId, first, last }) =>
+  db
     .selectFrom('planEntries')
+    .selectAll()
     .where('userId', '=', userId)
-    .where('date', '>=', weekStart)
-    .where('date', '<=', addDays(weekStart, 6))
-}
+    .where('date', '>=', first)
+    .where('date', '<=', last),
+)
 
 /** A week's entries, in the order in which they are eaten. */
 export async function loadEntries(db, userId, weekStart) {
-  const entries = await entriesInWeek(db, userId, weekStart).selectAll().execute()
+  const entries = await entriesBetween(db, { userId, first: weekStart, last: addDays(weekStart, 6) })
   return entries.sort(
     (a, b) =>
       compareText(a.date, b.date) ||

@@ -1,4 +1,4 @@
-import { actionBound, makeObservable, observableRef } from 'mobx'
+import { actionBound, compareStructural, makeObservable, observableRef } from 'mobx'
 
 // The number in the prefix is the stored format's. A release that changes the format migrates from the old prefix.
 const prefixOf = userId => `cache.1/${userId}/`
@@ -56,7 +56,7 @@ export default class Cache {
     const recipes = [...recounted, ...page.recipes].map(recipe => [recipe.id, recipe])
     const weeks = page.weeks.map(week => [week.weekStart, week])
     const parts = {
-      user: page.user,
+      user: compareStructural(page.user, before.user) ? before.user : page.user,
       collections: page.collections ?? before.collections,
       aisleChoices: page.aisleChoices ?? before.aisleChoices,
     }
