@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
+import { compareStructural, computed } from 'mobx'
 import { observer } from 'mobx-react-lite'
-import { useCallback, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { isBought } from '../../../domain/list/tickState'
@@ -23,7 +24,25 @@ const HEADINGS = Object.fromEntries(CATEGORIES.map(aisle => [aisle, { id: aisle,
 const typeOf = item => (item.aisle ? 'heading' : 'row')
 
 const withHeadings = rows =>
-  rows.flatMap((row, index) => (row.category === rows[index - 1]?.category ? [row] : [HEADINGS[row.category], row]))
+  rows.flatMap(({ id, category }, index) =>
+    category === rows[index - 1]?.category ? [{ id }] : [HEADINGS[category], { id }],
+  )
+
+function outlineOf(list, weekStart) {
+  const rows = list.rowsOf(weekStart)
+  return {
+    items: withHeadings(list.hidesChecked ? rows.filter(row => !isBought(row)) : rows),
+    hasRows: rows.length > 0,
+  }
+}
+
+const rowOf = (list, weekStart, id) => list.rowsOf(weekStart).find(row => row.id === id)
+
+const LiveRow = observer(function LiveRow({ weekStart, id, onOpen }) {
+  const { list } = useAccount()
+  const row = computed(() => rowOf(list, weekStart, id)).get()
+  return row ? <ListRow row={row} onOpen={() => onOpen(id)} /> : null
+})
 
 function AisleHeading({ aisle }) {
   return (
@@ -56,24 +75,32 @@ const ALL_BOUGHT = <EmptyState icon='check' title='That’s everything' message=
 export default observer(function Aisles({ weekStart, header }) {
   const { list, sync } = useAccount()
   const [openId, setOpenId] = useState(null)
-  const rows = list.rowsOf(weekStart)
-  const openRow = rows.find(row => row.id === openId)
+  const openRow = openId && rowOf(list, weekStart, openId)
+  // The list is given only the rows' order, so that a tick draws one row and the list measures none.
+  const outline = useMemo(
+    () => computed(() => outlineOf(list, weekStart), { equals: compareStructural }),
+    [list, weekStart],
+  )
+  const { items, hasRows } = outline.get()
 
-  // Kept the same, or the list would draw every row again for each tick.
   const renderItem = useCallback(
     ({ item }) =>
-      item.aisle ? <AisleHeading aisle={item.aisle} /> : <ListRow row={item} onOpen={() => setOpenId(item.id)} />,
-    [],
+      item.aisle ? (
+        <AisleHeading aisle={item.aisle} />
+      ) : (
+        <LiveRow weekStart={weekStart} id={item.id} onOpen={setOpenId} />
+      ),
+    [weekStart],
   )
 
   return (
     <>
       <LongList
-        data={withHeadings(list.hidesChecked ? rows.filter(row => !isBought(row)) : rows)}
+        data={items}
         renderItem={renderItem}
         getItemType={typeOf}
         ListHeaderComponent={header}
-        ListEmptyComponent={rows.length > 0 ? ALL_BOUGHT : <NothingToBuy weekStart={weekStart} />}
+        ListEmptyComponent={hasRows ? ALL_BOUGHT : <NothingToBuy weekStart={weekStart} />}
         ListFooterComponent={<AddedRecipes weekStart={weekStart} />}
         onRefresh={sync.refresh}
       />

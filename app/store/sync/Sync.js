@@ -5,6 +5,8 @@ import newId from '../../platform/newId'
 import makeStore from '../makeStore'
 import { CHANGES } from './changes'
 
+// Long enough for the tap to show before the call is made.
+const SEND_DELAY_MS = 50
 const RETRY_DELAYS_MS = [1000, 2000, 5000, 10_000, 30_000]
 
 const DEVICE_FULL = { message: "This device couldn't store your changes. Check that it has free space." }
@@ -26,7 +28,7 @@ export default class Sync {
   #isDue = false
   #isStopped = false
   #failuresInARow = 0
-  #retryTimer
+  #timer
   #stopWatching
 
   constructor({ client, cache, queue, connectivity, toasts }) {
@@ -66,7 +68,7 @@ export default class Sync {
   stop() {
     this.#isStopped = true
     this.#stopWatching?.()
-    clearTimeout(this.#retryTimer)
+    clearTimeout(this.#timer)
   }
 
   /** Makes one of the CHANGES, and returns it. */
@@ -75,7 +77,7 @@ export default class Sync {
     this.#queue
       .add(change)
       .catch(() => this.#toasts.showFailure(DEVICE_FULL))
-      .then(this.refresh)
+      .then(() => this.#refreshIn(SEND_DELAY_MS))
     return change
   }
 
@@ -100,7 +102,7 @@ export default class Sync {
   }
 
   async #run() {
-    clearTimeout(this.#retryTimer)
+    clearTimeout(this.#timer)
     try {
       do {
         this.#isDue = false
@@ -148,10 +150,12 @@ export default class Sync {
   }
 
   #retryLater() {
-    clearTimeout(this.#retryTimer)
-    if (this.#isStopped) return
-    const delay = RETRY_DELAYS_MS[this.#failuresInARow++] ?? RETRY_DELAYS_MS.at(-1)
-    this.#retryTimer = setTimeout(this.refresh, delay)
+    this.#refreshIn(RETRY_DELAYS_MS[this.#failuresInARow++] ?? RETRY_DELAYS_MS.at(-1))
+  }
+
+  #refreshIn(delay) {
+    clearTimeout(this.#timer)
+    if (!this.#isStopped) this.#timer = setTimeout(this.refresh, delay)
   }
 
   // The moment of the tap by the server's clock, and after all that this device knows of, even if its clock was set back.
