@@ -7,6 +7,7 @@ import { SECOND } from '../time.js'
 import { findOwnRecipe } from './readRecipes.js'
 
 const LONGEST_WAIT = 2 * SECOND
+const MOST_IN_ONE_ROUND = 200
 
 /** One of our own pictures is used at once. One on another site is noted, to be fetched outside the transaction. */
 export async function pictureColumnsOf(db, imageUrl) {
@@ -14,7 +15,7 @@ export async function pictureColumnsOf(db, imageUrl) {
 }
 
 /** Gives a saved recipe our own copy of the picture that it waits for. One that cannot be had is left out. */
-export async function fetchPendingPicture(context, { id, ownerId, pendingImageUrl }) {
+async function fetchPendingPicture(context, { id, ownerId, pendingImageUrl }) {
   const picture = await context.fetcher
     .fetchPicture(pendingImageUrl)
     .then(preparePicture)
@@ -29,6 +30,18 @@ export async function fetchPendingPicture(context, { id, ownerId, pendingImageUr
     await db.updateTable('recipes').set({ imageId, pendingImageUrl: null }).where('id', '=', id).execute()
     changed('recipe', id)
   })
+}
+
+/** Fetches the pictures that a stopped server left behind. Two servers may fetch the same one: the first is kept. */
+export async function fetchPendingPictures(context) {
+  const waiting = await context.db
+    .selectFrom('recipes')
+    .select(['id', 'ownerId', 'pendingImageUrl'])
+    .where('pendingImageUrl', 'is not', null)
+    .limit(MOST_IN_ONE_ROUND)
+    .execute()
+
+  for (const recipe of waiting) await fetchPendingPicture(context, recipe)
 }
 
 /** The recipe with its picture if that comes soon. A slower one lands later, and reaches devices by sync. */

@@ -4,7 +4,8 @@ import { test } from 'node:test'
 import sharp from 'sharp'
 
 import { LIMITS } from '../../domain/limits.js'
-import { addRecipe, PICTURE, uploadPicture } from '../support/actions.js'
+import { fetchPendingPictures } from '../../server/recipes/pictures.js'
+import { addRecipe, befriend, PICTURE, uploadPicture } from '../support/actions.js'
 import { assertRefused } from '../support/client.js'
 import { startWith } from '../support/server.js'
 
@@ -85,4 +86,19 @@ test('a slow picture lands after the save and is synced, unless another was chos
   assert.match(recipes[0].imageUrl, /^\/images\//)
   assert.equal((await ada.get(`/recipes/${impatient.id}`)).imageUrl, chosen)
   assert.deepEqual(server.logLines, [])
+})
+
+test('a picture that a stopped server was fetching is fetched later, also for a copy made meanwhile', async t => {
+  const { server, ada, ben } = await startWith(t, ['Ada', 'Ben'], { fetcher: { fetchPicture: async () => PICTURE } })
+  await befriend(ada, ben)
+  const { id } = await addRecipe(ada, 'Soup')
+  await server.db.updateTable('recipes').set({ pendingImageUrl: 'https://slow.example/soup.jpg' }).execute()
+  await ben.post(`/recipes/${id}/save`, {})
+  const { cursor } = await ada.get('/sync')
+
+  await Promise.all([fetchPendingPictures(server.app.context), fetchPendingPictures(server.app.context)])
+
+  assert.match((await ada.get(`/sync?cursor=${cursor}`)).recipes[0].imageUrl, /^\/images\//)
+  assert.match((await ben.list('/recipes'))[0].imageUrl, /^\/images\//)
+  assert.equal((await server.db.selectFrom('images').select('id').execute()).length, 2)
 })
