@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
 
-import { toIngredient } from '../../domain/ingredients/ingredient.js'
 import { LIMITS } from '../../domain/limits.js'
 import { createOnce } from '../db/createOnce.js'
 import { countOf } from '../db/queries.js'
 import { overLimit } from '../http/errors.js'
 import { findMemberId, findRecipeIdBySource, followSource, sourceIdOf } from './families.js'
+import { readGivenIngredients } from './givenIngredients.js'
 import { pictureColumnsOf } from './pictures.js'
 import { findOwnRecipe, requireOwnRecipe, requireVisibleRecipe, requireVisibleSummary } from './readRecipes.js'
 import { contentColumnsOf } from './recipeRow.js'
@@ -13,14 +13,14 @@ import { contentColumnsOf } from './recipeRow.js'
 /**
  * Saves `input`, which has passed `recipeInput` and may carry an `id` and an `externalPinId`. If the user already has a
  * recipe from that page, that one comes back untouched, with `alreadySaved`. A picture on another site is only noted:
- * call `fetchPendingPicture` after the transaction.
+ * call `withPictureIfQuick` after the transaction.
  */
 export async function createRecipe(write, input) {
   const { db, userId } = write
   const heldId = input.sourceUrl && (await findRecipeIdBySource(db, userId, input.sourceUrl))
   if (heldId && heldId !== input.id) return { ...(await findOwnRecipe(write, heldId)), alreadySaved: true }
 
-  const content = contentColumnsOf({ ...input, ingredients: input.ingredients?.map(toIngredient) })
+  const content = contentColumnsOf({ ...input, ingredients: readGivenIngredients(input.ingredients) })
   const recipe = await insertRecipe(write, input.id, {
     ...content,
     ...(await pictureColumnsOf(db, input.imageUrl)),
@@ -48,6 +48,7 @@ export async function ownMemberOf(write, recipeId, copyId) {
   return insertRecipe(write, copyId, {
     ...contentColumnsOf({ ...original, ingredients: original.ingredients.map(line => ({ ...line, id: undefined })) }),
     imageId: original.imageId,
+    pendingImageUrl: original.pendingImageUrl,
     familyId: original.familyId,
     copiedFromId: original.ownerId,
   })
@@ -56,7 +57,10 @@ export async function ownMemberOf(write, recipeId, copyId) {
 /** Changes the fields that are given. */
 export async function updateRecipe(write, recipeId, changes) {
   const recipe = await requireOwnRecipe(write, recipeId)
-  const ingredients = changes.ingredients === undefined ? recipe.ingredients : changes.ingredients?.map(toIngredient)
+  const ingredients =
+    changes.ingredients === undefined
+      ? recipe.ingredients
+      : readGivenIngredients(changes.ingredients, recipe.ingredients)
 
   await write.db
     .updateTable('recipes')

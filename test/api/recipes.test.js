@@ -59,6 +59,34 @@ test('an edit changes only the fields that it gives', async t => {
   assert.deepEqual(await ada.list('/recipes?q=flour'), [])
 })
 
+test('of an ingredient that is sent back whole, the edited part counts, be it the line or a field', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+
+  for (const [edit, expected] of [
+    [{ quantity: 300 }, ['300 g flour, sifted', 300, 'g', 'flour', 'pantry']],
+    [{ unit: 'Ounces' }, ['200 oz flour, sifted', 200, 'oz', 'flour', 'pantry']],
+    [{ name: 'butter', note: null }, ['200 g butter', 200, 'g', 'butter', 'dairy']],
+    [{ quantity: null, unit: null }, ['flour, sifted', null, null, 'flour', 'pantry']],
+    [{ rawText: '3 eggs' }, ['3 eggs', 3, null, 'eggs', 'dairy']],
+    [{ category: 'bakery' }, ['200g flour, sifted', 200, 'g', 'flour', 'bakery']],
+  ]) {
+    const { id, ingredients } = await addRecipe(ada, 'Pancakes', ['200g flour, sifted'])
+    const edited = await ada.patch(`/recipes/${id}`, { ingredients: [{ ...ingredients[0], ...edit }] })
+    const [{ rawText, quantity, unit, name, category }] = edited.ingredients
+    assert.deepEqual([rawText, quantity, unit, name, category], expected)
+  }
+})
+
+test('a line that contradicts its fields is refused where nothing tells which was meant', async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const ingredients = [{ rawText: '1 egg' }, { rawText: '200 g flour', quantity: 300, unit: 'g', name: 'flour' }]
+
+  const saving = ada.try.post('/recipes', { title: 'Pancakes', baseServings: 4, ingredients })
+
+  const { fields } = await assertRefused(saving, 422, /“200 g flour” disagrees with its quantity, unit or name/)
+  assert.deepEqual(Object.keys(fields), ['ingredients.1.rawText'])
+})
+
 test("a client's id makes one recipe, is refused to others, and brings nothing back", async t => {
   const { ada, ben } = await startWith(t, ['Ada', 'Ben'])
   const body = { id: randomUUID(), title: 'Soup', baseServings: 2, sourceUrl: 'https://example.com/soup' }

@@ -91,7 +91,7 @@ test('an edit leaves the lines that were not touched exactly as they were, and U
   const { ada, open } = await startWithSite(t)
   const ingredients = [
     { rawText: ' 1/3  Cup (80 ml) OIL ,  divided', section: 'Dressing' },
-    { rawText: 'a knob of the good stuff', quantity: 20, unit: 'g', name: 'butter', category: 'other' },
+    { rawText: 'a knob of good butter', quantity: 20, unit: 'g', name: 'butter', category: 'other' },
   ]
   const before = await addRecipe(ada, 'Salad', [], { ingredients })
   const page = await open({ user: ada, path: `recipes/${before.id}` })
