@@ -27,7 +27,9 @@ const commaSeparated = (isValid, message) =>
 
 const isHostAndPort = text => /^[^\s/]+:\d{1,5}$/.test(text)
 const isProxyAddress = text => ['loopback', 'uniquelocal'].includes(text) || isIP(text.replace(/\/\d{1,3}$/, ''))
-const isPostgresUrl = url => /^postgres(ql)?:\/\//.test(url)
+
+export const isPostgresUrl = url => /^postgres(ql)?:\/\//.test(url)
+export const isOnPostgres = settings => isPostgresUrl(settings.databaseUrl)
 
 const variables = z
   .object({

@@ -3,10 +3,12 @@ import { chmod, rename } from 'node:fs/promises'
 import path from 'node:path'
 
 import { loadSecretKey, sqliteFileOf } from '../dataDir.js'
+import { requireStoredDatabase, withDatabase } from '../db/openDatabase.js'
+import { isOnPostgres } from '../settings.js'
 import { SetupError } from '../SetupError.js'
 import { copyTables } from './copyTables.js'
 import { writeLabel } from './label.js'
-import { isDamage, isOnPostgres, requireStoredDatabase, withDatabase, withDraft, withSqliteFile } from './workspace.js'
+import { isDamage, withDraft, withSqliteFile } from './workspace.js'
 
 /** Writes the database as it is at one instant to `file`, which appears only when whole. Resolves to its label. */
 export async function makeBackup(settings, file, { onProgress } = {}) {

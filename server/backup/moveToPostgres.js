@@ -1,7 +1,8 @@
 import { secretFileOf } from '../dataDir.js'
+import { requireStoredDatabase } from '../db/openDatabase.js'
 import { SetupError } from '../SetupError.js'
 import { loadIntoPostgres, readKeyFile } from './restoreBackup.js'
-import { requireNoServer, requireStoredDatabase } from './workspace.js'
+import { requireNoServer } from './workspace.js'
 
 /** Copies the SQLite database of `settings`, which stays as it is. Resolves to the number of accounts. */
 export async function moveToPostgres(settings, databaseUrl, options) {

@@ -4,11 +4,14 @@ import { chmod, copyFile, mkdtemp, readFile, rename, writeFile } from 'node:fs/p
 import path from 'node:path'
 
 import { makePrivateFolder, secretFileOf, sqliteFileOf } from '../dataDir.js'
+import { withDatabase } from '../db/openDatabase.js'
+import { countOf } from '../db/queries.js'
+import { isOnPostgres } from '../settings.js'
 import { SetupError } from '../SetupError.js'
 import { digestOf } from '../tokens.js'
 import { copyTables } from './copyTables.js'
 import { takeLabel } from './label.js'
-import { countAccounts, isOnPostgres, requireNoServer, withDatabase, withDraft } from './workspace.js'
+import { requireNoServer, withDraft } from './workspace.js'
 
 /**
  * Puts a backup into the database that the settings name. All checks run on a working copy first. Resolves to the
@@ -73,6 +76,8 @@ async function swapFiles(draft, settings, replace) {
   await moveAll([secretFileOf(draft), sqliteFileOf(draft)], settings.dataDir)
   return keptIn
 }
+
+const countAccounts = db => countOf(db.selectFrom('users'))
 
 const occupied = finding => new SetupError(`${finding}. Add --replace to replace it. Nothing was changed.`)
 

@@ -1,29 +1,9 @@
-import { existsSync } from 'node:fs'
 import { mkdtemp, rm } from 'node:fs/promises'
 import path from 'node:path'
 import Database from 'better-sqlite3'
 
 import { sqliteFileOf } from '../dataDir.js'
-import { openDatabase } from '../db/openDatabase.js'
-import { countOf } from '../db/queries.js'
 import { SetupError } from '../SetupError.js'
-
-export const isOnPostgres = settings => Boolean(settings.databaseUrl?.startsWith('postgres'))
-
-/** Opening a database creates it, which would hide a mistyped DATA_DIR. */
-export function requireStoredDatabase(settings) {
-  if (settings.databaseUrl === ':memory:') throw new SetupError('A database in memory is out of reach of this command.')
-  if (!isOnPostgres(settings) && !existsSync(sqliteFileOf(settings))) {
-    throw new SetupError(
-      `There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL as it is set for the server.`,
-    )
-  }
-}
-
-export async function withDatabase(settings, work) {
-  const db = await openDatabase(settings)
-  return work(db).finally(() => db.destroy())
-}
 
 /** Opens a SQLite file as it is, without migrating it. */
 export function withSqliteFile(file, work) {
@@ -57,5 +37,3 @@ export function requireNoServer(settings) {
 }
 
 export const isDamage = error => /^SQLITE_(NOTADB|CORRUPT)/.test(error.code)
-
-export const countAccounts = db => countOf(db.selectFrom('users'))

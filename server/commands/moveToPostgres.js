@@ -1,7 +1,6 @@
 import { moveToPostgres } from '../backup/moveToPostgres.js'
-import { isOnPostgres } from '../backup/workspace.js'
 import { secretFileOf } from '../dataDir.js'
-import { readSettings } from '../settings.js'
+import { isPostgresUrl, readSettings } from '../settings.js'
 import { command } from './command.js'
 import { counted, progressPrinter } from './output.js'
 
@@ -17,7 +16,7 @@ const options = { replace: { type: 'boolean' } }
 
 export const run = command({ help, options, mostArguments: 1 }, async ({ positionals, values, misuse }) => {
   const databaseUrl = (positionals[0] ?? process.env.DATABASE_URL)?.trim()
-  if (!isOnPostgres({ databaseUrl })) throw misuse('Give the address of a PostgreSQL database')
+  if (!isPostgresUrl(databaseUrl)) throw misuse('Give the address of a PostgreSQL database')
 
   const settings = readSettings({ ...process.env, DATABASE_URL: undefined })
   const accounts = await moveToPostgres(settings, databaseUrl, { ...values, onProgress: progressPrinter() })

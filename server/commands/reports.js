@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { requireStoredDatabase, withDatabase } from '../backup/workspace.js'
+import { requireStoredDatabase, withDatabase } from '../db/openDatabase.js'
 import { readSettings } from '../settings.js'
 import { command } from './command.js'
 

@@ -6,11 +6,11 @@ import { SetupError } from '../SetupError.js'
 const MIGRATIONS = new URL('./migrations/', import.meta.url)
 
 /**
- * Runs the numbered files of migrations/ that this database has not seen, all or none. Each exports
- * `up({db, run, types})`. Kysely's own migrator is not used, since on SQLite it runs outside a transaction.
+ * Runs the numbered files of migrations/ that this database has not seen, up to the number `upTo`, all or none. Each
+ * exports `up({db, run, types})`. Kysely's own migrator is not used, since on SQLite it runs outside a transaction.
  */
-export async function migrate(db, { types, lockForMigration }) {
-  const known = (await readdir(MIGRATIONS)).filter(name => /^\d+-.*\.js$/.test(name)).sort()
+export async function migrate(db, { types, lockForMigration }, upTo = Infinity) {
+  const known = (await readdir(MIGRATIONS)).filter(name => name.match(/^(\d+)-.*\.js$/)?.[1] <= upTo).sort()
 
   await db.transaction().execute(async trx => {
     const run = script => runScript(trx, script)

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { readdir } from 'node:fs/promises'
 import { test } from 'node:test'
 
-import { withDatabase } from '../../server/backup/workspace.js'
+import { withDatabase } from '../../server/db/openDatabase.js'
 import { DAY } from '../../server/time.js'
 import { addRecipe } from '../support/actions.js'
 import { assertFails, assertRuns, makeFolder } from '../support/processes.js'

@@ -3,7 +3,7 @@ import { startServer } from './server.js'
 import { startSite } from './site.js'
 
 /** A recipe site whose page `/recipe?id=Soup` holds the recipe "Soup". `pageOf(title)` gives that address. */
-export async function startRecipeSite(routes) {
+async function startRecipeSite(routes) {
   const site = await startSite({ '/recipe': sendRecipe, ...routes })
   return { ...site, pageOf: title => `${site.url}/recipe?id=${encodeURIComponent(title)}` }
 }
