@@ -1,6 +1,7 @@
 import { createApp } from '../server/app.js'
+import { listenUntilSignalled } from '../server/listen.js'
 import { readSettings } from '../server/settings.js'
-import { SetupError } from '../server/SetupError.js'
+import { exitWith } from '../server/SetupError.js'
 import { seedDemo } from './demo/seedDemo.js'
 
 const DATA_DIR = 'tablemates-demo-data'
@@ -11,11 +12,7 @@ async function main() {
   const settings = readSettings({ HOST, PORT, PUBLIC_URL, WEB_APP_DIR, DATA_DIR })
   let clockOffset = 0
   const app = await createApp(settings, { clock: () => new Date(Date.now() + clockOffset) })
-
-  await app.listen({ host: settings.host, port: settings.port }).catch(({ code }) => {
-    throw new SetupError(`Cannot listen on ${settings.host}:${settings.port} (${code}). Set another HOST or PORT.`)
-  })
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close())
+  await listenUntilSignalled(app, settings)
 
   console.log('Cooking up the samples…')
   const people = await seedDemo(app.listeningOrigin, { passTime: milliseconds => (clockOffset += milliseconds) })
@@ -31,7 +28,4 @@ The other sample accounts have the same password: ${others.map(person => person.
 They are all made afresh at each start. The demo keeps its data in ${settings.dataDir}`)
 }
 
-main().catch(error => {
-  console.error(error instanceof SetupError ? error.message : error)
-  process.exit(1)
-})
+main().catch(exitWith)

@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { SetupError } from './SetupError.js'
+import { exitWith, SetupError } from './SetupError.js'
 
 // A command's module loads only when it runs, and exports `run(args)`.
 const COMMANDS = {
@@ -26,7 +26,4 @@ async function main([name, ...args]) {
   await run(args)
 }
 
-main(process.argv.slice(2)).catch(error => {
-  console.error(error instanceof SetupError ? error.message : error)
-  process.exit(1)
-})
+main(process.argv.slice(2)).catch(exitWith)

@@ -1,5 +1,3 @@
-import { Cron } from 'croner'
-
 import { deleteUnusedImages } from '../images/images.js'
 import { DAY, instantAfter } from '../time.js'
 
@@ -12,9 +10,4 @@ const UNUSED_PICTURE_LIFETIME = 7 * DAY
 export async function sweep({ db, now }) {
   for (const table of EXPIRING_TABLES) await db.deleteFrom(table).where('expiresAt', '<=', now()).execute()
   await deleteUnusedImages(db).where('createdAt', '<', instantAfter(now(), -UNUSED_PICTURE_LIFETIME)).execute()
-}
-
-/** Sweeps every hour until the job that it returns is stopped. */
-export function sweepHourly(context) {
-  return new Cron('@hourly', { protect: true }, () => context.background.run('Sweeping', () => sweep(context)))
 }

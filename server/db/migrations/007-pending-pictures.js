@@ -1,0 +1,3 @@
+export async function up({ run }) {
+  await run('create index recipes_awaiting_picture on recipes (id) where "pendingImageUrl" is not null')
+}
