@@ -7,7 +7,7 @@ import { ImportFailure } from '../imports/ImportFailure.js'
 import { shorten } from '../imports/reader/page/text.js'
 
 // A recipe must have servings, and there is nobody to ask.
-const USUAL_SERVINGS = 4
+const GUESSED_SERVINGS = { baseServings: 4, areServingsGuessed: true }
 
 /**
  * What the page behind a pin gives: `{recipe, picture}`. Where it cannot be read, the recipe is a title and a link, and
@@ -16,7 +16,8 @@ const USUAL_SERVINGS = 4
 export async function readPin({ importer, fetcher, log }, pin) {
   try {
     const { imageUrl, ...preview } = parseJson(JSON.stringify(await importer.readUrl(pin.url)))
-    const recipe = recipeInput.parse({ ...preview, baseServings: preview.baseServings ?? USUAL_SERVINGS })
+    const guess = preview.baseServings === null ? GUESSED_SERVINGS : {}
+    const recipe = { ...recipeInput.parse({ ...preview, ...guess }), ...guess }
     const picture =
       imageUrl &&
       (await fetcher
@@ -30,7 +31,7 @@ export async function readPin({ importer, fetcher, log }, pin) {
 
     const sourceUrl = error.url?.length <= LIMITS.url ? error.url : pin.url
     const title = storableText(pin.title?.trim() || error.title || siteName(sourceUrl))
-    const recipe = { title: shorten(title, LIMITS.title), sourceUrl, baseServings: USUAL_SERVINGS }
+    const recipe = { title: shorten(title, LIMITS.title), sourceUrl, ...GUESSED_SERVINGS }
     return { recipe, isPassing: error.isPassing }
   }
 }

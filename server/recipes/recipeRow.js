@@ -33,6 +33,7 @@ export function summaryOf(row) {
 export function recipeOf(row) {
   return Object.assign(summaryOf(row), {
     favourite: row.favouritedAt !== null,
+    areServingsGuessed: Boolean(row.areServingsGuessed),
     dietTags: JSON.parse(row.dietTags),
     steps: JSON.parse(row.steps),
     stepSections: JSON.parse(row.stepSections),
@@ -51,6 +52,7 @@ export function contentColumnsOf(recipe) {
   return {
     title,
     baseServings,
+    areServingsGuessed: Number(recipe.areServingsGuessed === true),
     sourceUrl,
     sourceId: sourceIdOf(sourceUrl),
     sourceKind: recipe.sourceKind ?? (sourceUrl ? 'web' : 'manual'),

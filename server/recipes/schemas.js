@@ -57,6 +57,7 @@ export const recipeSummary = z
 export const recipe = recipeSummary
   .extend({
     externalPinId: text,
+    areServingsGuessed: z.boolean().describe("A pin's page stated none. Sending baseServings in an edit clears it"),
     author: text,
     yieldText: text,
     dietTags: z.array(z.string()),

@@ -66,6 +66,7 @@ export async function updateRecipe(write, recipeId, changes) {
     .updateTable('recipes')
     .set({
       ...contentColumnsOf({ ...recipe, ...changes, ingredients }),
+      ...(changes.baseServings !== undefined && { areServingsGuessed: 0 }),
       ...(changes.imageUrl !== undefined && (await pictureColumnsOf(write.db, changes.imageUrl))),
       updatedAt: write.now,
     })

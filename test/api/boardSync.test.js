@@ -24,6 +24,22 @@ test('a pin becomes the whole recipe on its page, with its picture and its exact
   assert.notEqual(String(Number(pin.id)), pin.id)
 })
 
+test('servings that the page does not state are marked as a guess, in copies too, until they are edited', async t => {
+  const { server, ada, site, board, importBoard } = await startConnected(t)
+  const ben = await server.signUp('Ben')
+  await befriend(ada, ben)
+  board.pin(site.pageOf('Scones'))
+  board.pin(`${site.url}/lentil-soup.html`)
+  await importBoard()
+  const [[scones], [soup]] = [await ada.list('/recipes?q=scones'), await ada.list('/recipes?q=lentil')]
+  const servingsOf = ({ baseServings, areServingsGuessed }) => [baseServings, areServingsGuessed]
+
+  assert.equal((await ada.get(`/recipes/${soup.id}`)).areServingsGuessed, false)
+  assert.deepEqual(servingsOf(await ben.post(`/recipes/${scones.id}/save`)), [4, true])
+  assert.deepEqual(servingsOf(await ada.patch(`/recipes/${scones.id}`, { title: 'Buns' })), [4, true])
+  assert.deepEqual(servingsOf(await ada.patch(`/recipes/${scones.id}`, { baseServings: 4 })), [4, false])
+})
+
 test('a new pin arrives once, and a known one is not fetched again', async t => {
   const { ada, site, board, importBoard, refresh } = await startConnected(t)
   board.pin(site.pageOf('Soup'))

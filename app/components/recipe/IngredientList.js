@@ -9,12 +9,19 @@ import IngredientText from './IngredientText'
 import PartHeading from './PartHeading'
 
 /** A recipe's ingredients at `servings`, under their headings, with the stepper that changes them. */
-export default function IngredientList({ recipe: { ingredients, baseServings }, servings, onServings, isLarge }) {
+export default function IngredientList({ recipe, servings, onServings, isLarge }) {
+  const { ingredients, baseServings, areServingsGuessed } = recipe
+
   return (
     <View testID='ingredients'>
       <PartHeading title='Ingredients'>
         <ServingsStepper servings={servings} onChange={onServings} />
       </PartHeading>
+      {areServingsGuessed && ingredients.length > 0 && (
+        <Text variant='small' color='olive'>
+          The page does not say how many this serves, so {baseServings} is a guess.
+        </Text>
+      )}
       {ingredients.length === 0 && <Text color='olive'>No ingredients are listed.</Text>}
       {ingredients.map((ingredient, index) => {
         const startsGroup = (ingredient.section ?? null) !== (ingredients[index - 1]?.section ?? null)

@@ -21,7 +21,7 @@ export function draftOf(known = {}) {
     title: recipe.title ?? '',
     isTitleGuessed: false,
     baseServings: String(recipe.baseServings ?? USUAL_SERVINGS),
-    areServingsGuessed: recipe.baseServings === null,
+    areServingsGuessed: recipe.baseServings === null || recipe.areServingsGuessed === true,
     totalMinutes: String(recipe.totalMinutes ?? ''),
     yieldText: recipe.yieldText ?? '',
     author: recipe.author ?? '',
@@ -99,6 +99,8 @@ export function inputOf(unsettled) {
  */
 export function changesTo(initial, draft, input) {
   const [before, after] = [initial, draft].map(inputOf)
+  // Saving the form confirms guessed servings, as saving a preview does.
+  if (initial.areServingsGuessed) before.baseServings = null
   const differs = name => !compareStructural(before[name], after[name])
   const isChanged = name => (STEP_FIELDS.includes(name) ? STEP_FIELDS.some(differs) : differs(name))
   return Object.fromEntries(Object.entries(input).filter(([name]) => isChanged(name)))

@@ -1,0 +1,3 @@
+export async function up({ run }) {
+  await run(`alter table recipes add column "areServingsGuessed" integer not null default 0`)
+}
