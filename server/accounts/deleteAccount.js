@@ -10,7 +10,11 @@ export async function deleteAccount(context, userId, { password, ip }) {
   if (!(await tryPassword(context, { email, passwordHash, password, ip }))) {
     throw invalidField('password', 'That is not your password', 'wrong_password')
   }
+  await removeAccount(context, { id: userId, email })
+}
 
+/** Asks for no password, so it also serves the operator. */
+export async function removeAccount(context, { id: userId, email }) {
   await writeAs(context, userId, async ({ db }) => {
     const recipes = await db
       .selectFrom('recipes')

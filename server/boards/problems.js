@@ -2,7 +2,7 @@ import { Refusal } from '../http/errors.js'
 
 // `linkStatus` is that of a link with the problem. Only 'error' asks the user to reconnect.
 export const PROBLEMS = {
-  revoked: { linkStatus: 'error', message: 'Pinterest no longer lets Tablemates read your boards. Reconnect.' },
+  revoked: { linkStatus: 'error', message: 'Pinterest no longer lets Tablemates read your boards.' },
   board_gone: { linkStatus: 'paused', message: 'This board was deleted or made secret on Pinterest.' },
   forbidden: { linkStatus: 'paused', message: 'Pinterest does not let Tablemates read this.' },
   account_refused: {

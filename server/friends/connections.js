@@ -64,6 +64,12 @@ export async function answerRequest({ db, userId, now }, request, status) {
   return { ...request, status, respondedAt: now }
 }
 
+export async function reopenRequest({ db }, request) {
+  const waiting = { status: 'pending', respondedAt: null }
+  await db.updateTable('connections').set(waiting).where('id', '=', request.id).execute()
+  return { ...request, ...waiting }
+}
+
 export async function requireRoomForFriend(db, userId, whoHas) {
   if ((await countOf(db.selectFrom(friendsOf(userId).as('friends')))) >= LIMITS.friendsPerUser) {
     throw overLimit(`${whoHas} ${LIMITS.friendsPerUser} friends, which is the most that an account can have`)

@@ -53,7 +53,12 @@ export async function listOpenInvites({ db, now }, userId) {
 }
 
 export async function revokeInvite({ db, userId }, inviteId) {
-  requireOwn(await findInvite(db, 'id', inviteId), 'inviterId', userId, 'invite')
+  const { usedById } = requireOwn(await findInvite(db, 'id', inviteId), 'inviterId', userId, 'invite')
+  // Saying that it was revoked would hide that someone has got in by it.
+  if (usedById) {
+    const { displayName } = await findPerson(db, usedById)
+    throw refused('invite_used', `${displayName} has already used this invite`)
+  }
   await db.deleteFrom('invites').where('id', '=', inviteId).execute()
 }
 

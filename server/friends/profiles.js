@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 
 import { foldText } from '../../domain/text.js'
-import { contains, oneIf, rowsWhereIn, startsWith } from '../db/queries.js'
+import { byId, contains, oneIf, rowsWhereIn, startsWith } from '../db/queries.js'
 import { pageOf, withOneToSpare } from '../http/paging.js'
 import { pairOf, shownConnections } from './connections.js'
 import { loadPeople } from './people.js'
@@ -38,6 +38,16 @@ export async function readProfile(db, viewerId, userId) {
 
   const mutualFriends = userId === viewerId ? 0 : profile.mutualFriends
   return { ...profile, mutualFriends, planVisible: await maySee(db, viewerId, userId, 'plan') }
+}
+
+/** Adds `mutualFriends` to each waiting request, since that is how one judges a stranger's. */
+export async function withMutualFriends(db, viewerId, connections) {
+  const waitingIds = connections.filter(({ status }) => status === 'pending').map(({ user }) => user.id)
+  const people = byId(await rowsWhereIn(findablePeople(db, viewerId), 'users.id', waitingIds))
+  return connections.map(connection => ({
+    ...connection,
+    mutualFriends: people.get(connection.user.id)?.mutualFriends,
+  }))
 }
 
 // Mutual friends are counted outwards from the viewer, so the cost does not grow with the number of matches.

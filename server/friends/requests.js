@@ -1,7 +1,7 @@
 import { createOnce } from '../db/createOnce.js'
 import { writeAs } from '../db/writeAs.js'
 import { forbidden, notFound, refused } from '../http/errors.js'
-import { DAY, instantAfter } from '../time.js'
+import { DAY, instantAfter, MINUTE } from '../time.js'
 import {
   answerRequest,
   endConnection,
@@ -10,6 +10,7 @@ import {
   insertRequest,
   otherIdOf,
   pairOf,
+  reopenRequest,
   requireRoomForFriend,
   shownConnections,
   withOtherUser,
@@ -18,6 +19,9 @@ import { findPerson } from './people.js'
 import { isHidden, noSuchPerson } from './visibility.js'
 
 const WAIT_AFTER_DECLINE = 30 * DAY
+
+// The sender cannot cancel a declined request, so it must not come back long after they have stopped meaning it.
+const TIME_TO_UNDO_DECLINE = 5 * MINUTE
 
 // One wording for a block and a decline, so that the sender learns of neither.
 export const cannotConnect = () => refused('cannot_connect', "You can't connect with this person right now")
@@ -69,6 +73,18 @@ export function respondToRequest(context, userId, connectionId, status) {
   })
 }
 
+export function undoDecline(context, userId, connectionId) {
+  return changeConnection(context, userId, connectionId, async (write, connection) => {
+    const { status, requesterId, respondedAt } = connection
+    if (requesterId === userId || status === 'accepted') throw noSuchConnection()
+    if (status === 'pending') return withOtherUser(write, connection)
+
+    const isTooLate = write.now > instantAfter(respondedAt, TIME_TO_UNDO_DECLINE)
+    if (isTooLate || (await isHidden(write.db, userId, requesterId))) throw noSuchConnection()
+    return withOtherUser(write, await reopenRequest(write, connection))
+  })
+}
+
 /** Removes a friend, or cancels my request. */
 export function removeConnection(context, userId, connectionId) {
   return changeConnection(context, userId, connectionId, async (write, connection) => {
@@ -85,8 +101,9 @@ async function changeConnection(context, userId, connectionId, change) {
   const requireMine = async db => {
     const connection = await findConnection(db, connectionId)
     if (!connection) throw noSuchConnection()
-    if (![connection.requesterId, connection.addresseeId].includes(userId))
+    if (![connection.requesterId, connection.addresseeId].includes(userId)) {
       throw forbidden('That is between two other people')
+    }
     return connection
   }
 

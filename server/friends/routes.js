@@ -1,9 +1,9 @@
 import { route } from '../http/route.js'
 import { idParams, listOf } from '../http/schemas.js'
 import { listConnections } from './connections.js'
-import { readProfile, searchPeople } from './profiles.js'
-import { removeConnection, respondToRequest, sendRequest } from './requests.js'
-import { connection, foundPerson, newRequest, peopleQuery, profile } from './schemas.js'
+import { readProfile, searchPeople, withMutualFriends } from './profiles.js'
+import { removeConnection, respondToRequest, sendRequest, undoDecline } from './requests.js'
+import { connection, foundPerson, listedConnection, newRequest, peopleQuery, profile } from './schemas.js'
 
 export function friendRoutes(app, context) {
   const { db } = context
@@ -25,8 +25,8 @@ export function friendRoutes(app, context) {
   route(
     app,
     'GET /friends',
-    { summary: 'My friends, and waiting requests both ways', returns: listOf(connection) },
-    async ({ userId }) => ({ items: await listConnections(db, userId) }),
+    { summary: 'My friends, and waiting requests both ways', returns: listOf(listedConnection) },
+    async ({ userId }) => ({ items: await withMutualFriends(db, userId, await listConnections(db, userId)) }),
   )
 
   route(
@@ -48,6 +48,13 @@ export function friendRoutes(app, context) {
     'POST /friends/:id/decline',
     { summary: 'Decline a request', params: idParams, returns: connection },
     ({ userId, params }) => respondToRequest(context, userId, params.id, 'declined'),
+  )
+
+  route(
+    app,
+    'DELETE /friends/:id/decline',
+    { summary: 'Take back a decline, within five minutes', params: idParams, returns: connection },
+    ({ userId, params }) => undoDecline(context, userId, params.id),
   )
 
   route(

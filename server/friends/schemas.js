@@ -26,6 +26,10 @@ export const connection = z
   })
   .meta({ id: 'Connection' })
 
+export const listedConnection = connection.extend({
+  mutualFriends: z.number().optional().describe('Only while the request waits'),
+})
+
 export const foundPerson = person.extend({
   mutualFriends: z.number(),
   connection: connection.pick({ id: true, status: true, requesterId: true }).nullable(),

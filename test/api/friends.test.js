@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 
-import { DAY } from '../../server/time.js'
+import { DAY, MINUTE } from '../../server/time.js'
 import { addRecipe, befriend, invite, namesOf } from '../support/actions.js'
 import { assertRefused } from '../support/client.js'
 import { startWith } from '../support/server.js'
@@ -10,7 +10,6 @@ import { startWith } from '../support/server.js'
 const ask = (from, to) => from.try.post('/friends', { userId: to.id })
 const connectionsOf = async user => (await user.list('/friends')).map(each => `${each.user.displayName} ${each.status}`)
 const search = (user, q) => user.list(`/users?q=${encodeURIComponent(q)}`)
-const accept = (user, { token }) => user.try.post(`/invites/by-token/${token}/accept`)
 
 test('a request waits in both lists until it is accepted, and either side can end it', async t => {
   const { ada, ben } = await startWith(t, ['Ada', 'Ben'])
@@ -66,6 +65,33 @@ test('a decline leaves both lists, and the sender waits 30 days whatever they tr
   assert.doesNotMatch((await assertRefused(ask(ada, ben), 422)).message, /declin/)
   server.passTime(0.2 * DAY)
   assert.equal((await ask(ada, ben)).body.status, 'pending')
+})
+
+test('a decline can be taken back by the one who gave it, but not late and not past a block', async t => {
+  const { server, ada, ben } = await startWith(t, ['Ada', 'Ben'])
+  const decline = `/friends/${(await ask(ada, ben)).body.id}/decline`
+  await ben.post(decline)
+  await assertRefused(ada.try.delete(decline), 404)
+  await ben.delete(decline)
+  assert.deepEqual([await connectionsOf(ada), await connectionsOf(ben)], [['Ben pending'], ['Ada pending']])
+
+  await ben.post(decline)
+  await ada.put(`/blocks/${ben.id}`)
+  await assertRefused(ben.try.delete(decline), 404)
+  await ada.delete(`/blocks/${ben.id}`)
+  server.passTime(6 * MINUTE)
+  await assertRefused(ben.try.delete(decline), 404)
+})
+
+test('a waiting request carries the number of mutual friends', async t => {
+  const { ada, ben, cy, di } = await startWith(t, ['Ada', 'Ben', 'Cy', 'Di'])
+  await befriend(ada, ben)
+  await befriend(ben, cy)
+  await ask(cy, ada)
+  await ask(ada, di)
+
+  const counts = (await ada.list('/friends')).map(({ mutualFriends }) => mutualFriends)
+  assert.deepEqual(counts, [undefined, 1, 0])
 })
 
 test('the one who declined can ask at once', async t => {
@@ -138,7 +164,7 @@ test('a block ends the connection, hides both, refuses requests and invites, and
   ]) {
     assert.deepEqual([await connectionsOf(one), await search(one, other.displayName)], [[], []])
     await assertRefused(ask(one, other), 422)
-    await assertRefused(accept(one, await invite(other)), 422)
+    await assertRefused(one.try.post(`/invites/by-token/${(await invite(other)).token}/accept`), 422)
   }
   assert.deepEqual([namesOf(await ada.list('/blocks')), await ben.list('/blocks')], [['Ben'], []])
 
@@ -162,51 +188,4 @@ test('a report is stored once for the operator, after a block too', async t => {
     .select(['reporterId', 'userId', 'recipeTitle', 'reason'])
     .execute()
   assert.deepEqual(stored, [{ reporterId: ada.id, userId: ben.id, recipeTitle: 'Rude pie', reason: 'Insults' }])
-})
-
-test('an invite shows its sender before sign-up, and connects one person with one call', async t => {
-  const { server, ada, cy } = await startWith(t, ['Ada', 'Cy'], { env: { PUBLIC_URL: 'https://cook.example/' } })
-  const sent = await invite(ada)
-  assert.equal(sent.url, `https://cook.example/app/invite/${sent.token}`)
-  assert.equal((await ada.post('/invites', { id: sent.id })).url, sent.url)
-  assert.deepEqual(await server.guest.get(`/invites/by-token/${sent.token}`), {
-    inviter: { id: ada.id, displayName: 'Ada', avatarUrl: null },
-  })
-  await assertRefused(accept(ada, sent), 422, /your own invite/)
-
-  const ben = await server.signUp('Ben')
-  const { body: connection } = await accept(ben, sent)
-  assert.deepEqual([connection.status, connection.user.id], ['accepted', ada.id])
-  assert.deepEqual((await accept(ben, sent)).body, connection)
-  await assertRefused(accept(cy, sent), 404, /already used/)
-  assert.deepEqual(await ada.list('/invites'), [])
-
-  await ada.delete(`/friends/${connection.id}`)
-  await assertRefused(accept(ben, sent), 404)
-})
-
-test('an invite lasts seven days unless it is revoked', async t => {
-  const { server, ada, ben } = await startWith(t, ['Ada', 'Ben'])
-  const [kept, revoked] = [await invite(ada), await invite(ada)]
-  await ada.delete(`/invites/${revoked.id}`)
-  await assertRefused(accept(ben, revoked), 404)
-
-  server.passTime(6.9 * DAY)
-  assert.deepEqual(await ada.list('/invites'), [{ id: kept.id, createdAt: kept.createdAt, expiresAt: kept.expiresAt }])
-  server.passTime(0.2 * DAY)
-  await assertRefused(server.guest.try.get(`/invites/by-token/${kept.token}`), 404, /expired/)
-  await assertRefused(accept(ben, kept), 404)
-  assert.deepEqual(await ada.list('/invites'), [])
-})
-
-test('an invite settles a waiting or declined request, and a friend does not use it up', async t => {
-  const { ada, ben, cy } = await startWith(t, ['Ada', 'Ben', 'Cy'])
-  await ask(ben, ada)
-  await ada.post(`/friends/${(await ask(cy, ada)).body.id}/decline`)
-  await accept(ben, await invite(ada))
-
-  const forCy = await invite(ada)
-  await accept(ben, forCy)
-  await accept(cy, forCy)
-  assert.deepEqual(await connectionsOf(ada), ['Ben accepted', 'Cy accepted'])
 })

@@ -125,6 +125,7 @@ export const ACCESS_RULES = {
 
   // Requests that other people sent to the owner.
   'POST /friends/:id/decline': [({ requests }) => [`/friends/${requests[0].id}/decline`], OWNER_ONLY],
+  'DELETE /friends/:id/decline': [({ requests }) => [`/friends/${requests[0].id}/decline`], OWNER_ONLY],
   'POST /friends/:id/accept': [({ requests }) => [`/friends/${requests[1].id}/accept`], OWNER_ONLY],
   'DELETE /friends/:id': [({ requests }) => [`/friends/${requests[1].id}`], OWNER_ONLY],
 
