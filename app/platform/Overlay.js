@@ -3,10 +3,12 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 
 import { SetOverlayCount } from './SetOverlayCount'
+import useCloseWhenLeft from './useCloseWhenLeft'
 
 /** Lies over every screen. Not a native modal, since iOS cannot open one, or a picker, while another is closing. */
 export default function Overlay({ label, onClose, children }) {
   const setCount = useContext(SetOverlayCount)
+  useCloseWhenLeft(onClose)
 
   useLayoutEffect(() => {
     // A keyboard left open by the screen would cover the overlay.

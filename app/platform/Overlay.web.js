@@ -1,20 +1,25 @@
-import { NavigationContainerRefContext } from '@react-navigation/native'
-import { use, useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { Modal } from 'react-native'
 
-/** In a browser Modal keeps the keyboard's focus inside and closes on Escape. */
-export default function Overlay({ label, onClose, children }) {
-  const navigation = use(NavigationContainerRefContext)
-  const close = useEffectEvent(() => onClose())
+import useCloseWhenLeft from './useCloseWhenLeft'
 
-  // The browser's Back changes the screen underneath.
+// It hears Android's back gesture as well as Escape. Safari has none, and no such gesture either.
+const { CloseWatcher } = window
+
+/** In a browser Modal keeps the keyboard's focus inside, and gives it back. */
+export default function Overlay({ label, onClose, children }) {
+  const close = useEffectEvent(() => onClose())
+  useCloseWhenLeft(onClose)
+
   useEffect(() => {
-    const openedOver = navigation.getCurrentRoute()?.key
-    return navigation.addListener('state', () => navigation.getCurrentRoute()?.key !== openedOver && close())
-  }, [navigation])
+    if (!CloseWatcher) return
+    const watcher = new CloseWatcher()
+    watcher.onclose = () => close()
+    return () => watcher.destroy()
+  }, [])
 
   return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
+    <Modal transparent aria-label={label} onRequestClose={CloseWatcher ? undefined : onClose}>
       {children}
     </Modal>
   )

@@ -1,2 +1,2 @@
-/** A phone presses a focused control itself. */
-export function pressByKey() {}
+/** A phone presses a focused control, and moves between controls, itself. */
+export function keysFor() {}

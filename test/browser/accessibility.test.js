@@ -75,6 +75,33 @@ test('Space ticks and chooses, Enter follows a link, and Escape gives the focus 
   await button(page, 'Cook').waitFor()
 })
 
+test('arrow keys move among tabs and choices without choosing', async t => {
+  const { page } = await startWithStew(t, LAPTOP, 'list')
+
+  await page.getByRole('tab', { name: 'List' }).press('ArrowRight')
+  await expectFocus(page.getByRole('tab', { name: 'Home', selected: false }))
+
+  await button(page, 'More for carrots').press('Enter')
+  await expectFocus(button(sheet(page), 'Close'))
+  await sheet(page).getByRole('radio', { name: 'Produce' }).press('ArrowLeft')
+  await expectFocus(sheet(page).getByRole('radio', { name: 'Other', checked: false }))
+})
+
+test('the focus enters a screen at its top, and Back returns it to the control that opened it', async t => {
+  const { page } = await startWithStew(t, LAPTOP, 'recipes')
+
+  await link(page, 'Stew').press('Enter')
+  await page
+    .locator(':focus')
+    .filter({ has: button(page, 'Cook') })
+    .waitFor()
+  await page.keyboard.press('Tab')
+  await expectFocus(button(page, 'Back'))
+  await page.keyboard.press('Enter')
+
+  await expectFocus(link(page, 'Stew'))
+})
+
 test("the wheel scrolls a laptop's page from its margin", async t => {
   const { page } = await startWithStew(t, LAPTOP, 'list')
   const topOfLeeks = async () => (await button(page, 'More for leeks').boundingBox()).y

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { useIsFocused } from '@react-navigation/native'
 import { useContext } from 'react'
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { BottomClearance } from '../../context/BottomClearance'
+import ScreenFrame from '../../platform/ScreenFrame'
 import { column, theme, wideColumn } from '../../style/theme'
 import ScreenHeader from './ScreenHeader'
 import SyncStatus from './SyncStatus'
@@ -20,13 +20,11 @@ const TAB_BAR_CLEARANCE = theme.size.tabBar + theme.size.plus
 export default function Screen({ title, wayOut, actions, band, footer, isWide, children }) {
   const { bottom, left, right } = useSafeAreaInsets()
   const isTab = useContext(BottomTabBarHeightContext) !== undefined
-  const isFocused = useIsFocused()
   const measure = isWide ? wideColumn : column
   const clearance = footer ? theme.space.gutter : bottom + (isTab ? TAB_BAR_CLEARANCE : theme.space.lg)
 
   return (
-    // A browser keeps the other tabs beneath this one, where the Tab key would find them.
-    <KeyboardAvoidingView inert={!isFocused} behavior='padding' style={styles.screen}>
+    <ScreenFrame style={styles.screen}>
       <ScreenHeader title={title} wayOut={wayOut} actions={actions} measure={measure} />
       {band}
       <SyncStatus />
@@ -38,7 +36,7 @@ export default function Screen({ title, wayOut, actions, band, footer, isWide, c
           <View style={[column, styles.footerRow]}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </ScreenFrame>
   )
 }
 

@@ -14,11 +14,11 @@ export default function ScreenHeader({ title, wayOut, actions, measure }) {
 
   return (
     <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={[measure, styles.bar]}>
+      <View style={[measure, styles.bar, !wayOut && styles.wrappingBar]}>
         {wayOut && <IconButton {...WAYS_OUT[wayOut]} onPress={() => navigation.goBack()} />}
-        <View style={[styles.title, !wayOut && styles.leadingTitle]}>
+        <View style={wayOut ? styles.title : styles.leadingTitle}>
           {title ? (
-            <Text variant='title' level={1} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            <Text variant='title' level={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
           ) : null}
@@ -32,6 +32,8 @@ export default function ScreenHeader({ title, wayOut, actions, measure }) {
 const styles = StyleSheet.create({
   header: { backgroundColor: theme.colors.cream },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: theme.size.header, paddingHorizontal: theme.space.xs },
-  title: { flex: 1, marginHorizontal: theme.space.xs },
-  leadingTitle: { marginLeft: theme.space.md },
+  // With large text, a tab's actions move below its title.
+  wrappingBar: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'center' },
+  title: { flex: 1, margin: theme.space.xs },
+  leadingTitle: { flexGrow: 1, marginLeft: theme.space.md },
 })

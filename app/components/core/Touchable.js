@@ -2,18 +2,21 @@ import { useId } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 
 import { isSecondTap } from '../../platform/doubleTap'
-import { pressByKey } from '../../platform/keyPresses'
+import { keysFor } from '../../platform/keyPresses'
 import { theme } from '../../style/theme'
 
 let lastPressedId
 
-/** Anything that can be tapped: large enough for a thumb, and it shows the press. */
-export default function Touchable({ role = 'button', disabled, style, onPress, ...props }) {
+/**
+ * Anything that can be tapped: large enough for a thumb, and it shows the press. `changesWhenTapped` is for a control
+ * that its own tap turns into another, as Save becomes Saved.
+ */
+export default function Touchable({ role = 'button', changesWhenTapped, disabled, style, onPress, ...props }) {
   const id = useId()
 
   // The second half of a double tap was not meant for whatever the first half brought under the finger.
   function press(event) {
-    const isStray = isSecondTap(event) && lastPressedId !== id
+    const isStray = isSecondTap(event) && (changesWhenTapped || lastPressedId !== id)
     lastPressedId = id
     if (!isStray) onPress?.(event)
   }
@@ -22,7 +25,7 @@ export default function Touchable({ role = 'button', disabled, style, onPress, .
     <Pressable
       role={role}
       disabled={disabled}
-      onKeyDown={pressByKey(role, !disabled && onPress)}
+      onKeyDown={keysFor(role, !disabled && onPress)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       onPress={press}
       {...props}
