@@ -24,8 +24,8 @@ const BUILD = {
   ios: hasFirebase ? { useFrameworks: 'dynamic' } : {},
 }
 
-// The project template and the secure store ask for these, and the app uses none.
-const UNUSED_PERMISSIONS = ['SYSTEM_ALERT_WINDOW', 'VIBRATE', 'USE_BIOMETRIC', 'USE_FINGERPRINT']
+// The project template, the secure store and NetInfo ask for these, and the app uses none.
+const UNUSED_PERMISSIONS = ['SYSTEM_ALERT_WINDOW', 'VIBRATE', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'ACCESS_WIFI_STATE']
 
 module.exports = {
   name: 'Tablemates',
@@ -58,7 +58,8 @@ module.exports = {
     ['expo-image-picker', PHOTO_LIBRARY],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-build-properties', BUILD],
-    'expo-localization',
+    // The app's words are English, so a phone set to Hebrew or Arabic must not mirror its screens.
+    ['expo-localization', { supportsRTL: false }],
     './plugins/withRoomForRecipes',
     ...(hasFirebase ? FIREBASE_PACKAGES : []),
   ],
