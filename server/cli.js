@@ -8,6 +8,7 @@ const COMMANDS = {
   restore: { about: 'Put a backup into the database', load: () => import('./commands/restore.js') },
   'move-to-postgres': { about: 'Copy SQLite to PostgreSQL', load: () => import('./commands/moveToPostgres.js') },
   reports: { about: 'List what users have reported', load: () => import('./commands/reports.js') },
+  'delete-account': { about: "Delete someone's account for good", load: () => import('./commands/deleteAccount.js') },
 }
 
 const USAGE = [

@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { requireStoredDatabase, withDatabase } from '../db/openDatabase.js'
 import { readSettings } from '../settings.js'
 import { command } from './command.js'
+import { asPlainLine } from './output.js'
 
 const help = `Usage: tablemates reports [--since YYYY-MM-DD] [--json]
 
@@ -49,6 +50,3 @@ function describe(report) {
   ]
   return lines.filter(Boolean).map(asPlainLine).join('\n')
 }
-
-// Users wrote this text, so it may neither steer the terminal nor pass for a line of ours.
-const asPlainLine = text => text.replace(/[\p{Cc}\p{Bidi_Control}]+/gu, ' ')

@@ -4,7 +4,8 @@ import { test } from 'node:test'
 
 import { withDatabase } from '../../server/db/openDatabase.js'
 import { DAY } from '../../server/time.js'
-import { addRecipe } from '../support/actions.js'
+import { addRecipe, befriend, titlesOf } from '../support/actions.js'
+import { assertRefused } from '../support/client.js'
 import { assertFails, assertRuns, makeFolder } from '../support/processes.js'
 import { startWith } from '../support/server.js'
 
@@ -12,7 +13,7 @@ test('each command explains itself, and refuses what it does not take', async t 
   const env = { DATA_DIR: await makeFolder(t) }
   const overview = await assertRuns(['--help'], env)
 
-  for (const name of ['serve', 'backup', 'restore', 'move-to-postgres', 'reports']) {
+  for (const name of ['serve', 'backup', 'restore', 'move-to-postgres', 'reports', 'delete-account']) {
     assert.match(overview, new RegExp(`^  ${name} `, 'm'))
     await assertRuns([name, '--help'], env, new RegExp(`^Usage: tablemates ${name}`))
   }
@@ -27,6 +28,7 @@ test('a mistyped DATA_DIR is not taken for an empty database', async t => {
   const env = { DATA_DIR: await makeFolder(t) }
   await assertFails(['backup', env.DATA_DIR], env, /There is no database in/)
   await assertFails(['reports'], env, /There is no database in/)
+  await assertFails(['delete-account', 'ada@example.com'], env, /There is no database in/)
   assert.deepEqual(await readdir(env.DATA_DIR), [])
 })
 
@@ -61,4 +63,24 @@ test("reports are listed newest first, with users' text made harmless", async t 
   ])
   const [latest, ...older] = JSON.parse(await assertRuns(['reports', '--json', '--since', '2027-03-09'], env))
   assert.deepEqual([latest.reportedId, latest.reporterId, older], [ada.id, ben.id, []])
+})
+
+test("an account is deleted under a running server, only with --yes, and friends' copies stay", async t => {
+  const { server, ada, ben } = await startWith(t, ['Ada', 'Ben'], { env: { DATABASE_URL: '' } })
+  const env = { DATA_DIR: server.settings.dataDir }
+  await befriend(ada, ben)
+  const recipe = await addRecipe(ben, 'Cheap watches')
+  await ben.put(`/recipes/${recipe.id}/favourite`)
+  await ada.post(`/recipes/${recipe.id}/save`)
+
+  await assertFails(['delete-account', 'Ben'], env, /Give the account's e-mail address/)
+  await assertFails(['delete-account', 'bem@example.com', '--yes'], env, /no account for bem@example\.com/)
+  await assertFails(['delete-account', ben.email], env, /would delete Ben <ben@example\.com> with 1 recipe.*--yes/)
+  assert.deepEqual(titlesOf(await ben.list('/recipes')), ['Cheap watches'])
+
+  await assertRuns(['delete-account', ' Ben@Example.com', '--yes'], env, /^Deleted Ben /)
+  await assertRefused(ben.try.get('/recipes'), 401)
+  assert.deepEqual(await ada.list('/friends'), [])
+  const [{ title, recommendCount }] = await ada.list('/recipes')
+  assert.deepEqual([title, recommendCount], ['Cheap watches', 0])
 })
