@@ -1,11 +1,8 @@
 import { readFile } from 'node:fs/promises'
 
-import { MONDAY } from './server.js'
+import { MONDAY } from './samples.js'
 
-export function addRecipe(user, title = 'Pancakes', lines = ['200 g flour'], fields = {}) {
-  const ingredients = lines.map(rawText => ({ rawText }))
-  return user.post('/recipes', { title, baseServings: 4, ingredients, steps: ['Cook it.'], ...fields })
-}
+export { addRecipe } from './samples.js'
 
 export function planDinner(user, recipe, date = MONDAY, fields = {}) {
   return user.post('/plan', { recipeId: recipe.id, date, meal: 'dinner', ...fields })

@@ -6,9 +6,9 @@ import { createApp } from '../../server/app.js'
 import { readSettings } from '../../server/settings.js'
 import { createClient, signUp } from './client.js'
 import { createDatabase } from './database.js'
+import { MONDAY } from './samples.js'
 
-/** The Monday on which a test server's clock starts. */
-export const MONDAY = '2027-03-08'
+export { MONDAY }
 
 /**
  * A fresh server, which is closed when test `t` ends (pass null to close it yourself). `env` adds settings, `now` is
