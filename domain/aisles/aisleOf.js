@@ -1,4 +1,4 @@
-import { foldedWords } from '../ingredients/names.js'
+import { foldedWords, foldName } from '../ingredients/names.js'
 import { splitList } from '../ingredients/Phrases.js'
 import { BAKERY } from './foods/bakery.js'
 import { DAIRY } from './foods/dairy.js'
@@ -19,9 +19,13 @@ const FOODS = {
 }
 const MOST_WORDS_IN_FOOD = 3
 const COMPOUND_END = { shortest: 4, longest: 14 }
+const SHORTEST_FIRST_PART = 5
+const SHORTEST_LAST_PART = 4
 const PRESERVING_UNITS = ['can', 'jar']
+const PEPPERS = ['pepper', 'paprika', "paprika's"]
 const SPICE_UNITS = ['tsp', 'pinch', 'dash']
-const SPOONED_SPICES = ['ginger', 'coriander']
+// By the teaspoon, and with no word of chopping or grating, these come from the spice rack.
+const SPOONED_SPICES = ['ginger', 'coriander', 'thyme', 'rosemary', 'sage', 'chilli']
 // Weighed by the 400 g, these come in tins.
 const TINNED = /^(?:chopped|peeled) (?:whole |plum )?tomatoes$/i
 
@@ -39,32 +43,39 @@ let aislesByFood
  * cans are in the pantry, and "peas (frozen)" in the freezer.
  */
 export function aisleOf(name, { quantity, unit, note } = {}) {
-  const words = foldedWords(name.replace(/\b([dl])['’]/gi, '$1 '))
-  const said = [...words, ...stateIn(note)]
+  const words = wordsOfName(name.replace(/\b([dl])['’]/gi, '$1 '))
+  const aisle = aisleOfPepper(words, name, quantity, unit) ?? aisleOfWords(words) ?? aisleOfFirstPart(words) ?? 'other'
+  // The freezing in "butter, frozen" is the cook's work.
+  const said = ['dairy', 'pantry'].includes(aisle) ? words : [...words, ...statesIn(note)]
+  const says = states => said.some(word => states.has(word))
   if (words[0] === 'refrigerated') return 'dairy'
-  if (said.some(word => frozenWords.has(word))) return 'frozen'
-  if (PRESERVING_UNITS.includes(unit) || said.some(word => preservedWords.has(word))) return 'pantry'
-  const isPepper = words.at(-1) === 'pepper' && !words.includes('roasted') && !words.includes('salt')
+  if (says(frozenWords)) return 'frozen'
+  if (PRESERVING_UNITS.includes(unit) || says(preservedWords)) return 'pantry'
   if (SPICE_UNITS.includes(unit) && !note && SPOONED_SPICES.includes(words.join(' '))) return 'pantry'
   if (unit === 'g' && quantity % 400 === 0 && TINNED.test(`${note} ${name}`)) return 'pantry'
-  const aisle = (isPepper && aisleOfPepper(name, quantity, unit)) || aisleOfWords(words)
-  return aisle === 'produce' && said.some(word => groundWords.has(word)) ? 'pantry' : aisle
+  return aisle === 'produce' && says(groundWords) ? 'pantry' : aisle
 }
 
 /** Whether some food is known in a name. */
-export const isFood = name => aisleOfWords(foldedWords(name)) !== 'other'
+export const isFood = name => (aisleOfWords(wordsOfName(name)) ?? 'other') !== 'other'
 
 /** Whether a name is, word for word, one known food. */
-export const isListedFood = name => (aislesByFood ??= indexFoods()).has(foldedWords(name).join(' '))
+export const isListedFood = name => aisleOfFood(foldName(name)) !== undefined
+
+const wordsOfName = name => foldName(name).split(' ')
+
+// The index is made on first use, to keep it out of the app's start.
+const aisleOfFood = food => (aislesByFood ??= indexFoods()).get(food)
 
 /** The vegetable is counted and the spice is spooned. */
-function aisleOfPepper(name, quantity, unit) {
+function aisleOfPepper(words, name, quantity, unit) {
+  if (!PEPPERS.includes(words.at(-1)) || words.includes('roasted') || words.includes('salt')) return null
   if (/s$/i.test(name) || (quantity && !unit)) return 'produce'
   return SPICE_UNITS.includes(unit) ? 'pantry' : null
 }
 
 /** Remarks of one word, such as "dried". Longer ones are about something else: "or 1 tsp dried". */
-function stateIn(note) {
+export function statesIn(note) {
   const remarks = (note ?? '').split(', ')
   const choiceAt = remarks.findIndex(remark => /^or\b/i.test(remark))
   // Herbs that are "washed, dried" are fresh.
@@ -82,13 +93,12 @@ function aisleOfWords(words) {
     at = food.lastAt
     if (food.isWholeName) break
   }
-  return aisle ?? 'other'
+  return aisle
 }
 
 function foodAt(words, at) {
-  aislesByFood ??= indexFoods()
   for (let lastAt = Math.min(at + MOST_WORDS_IN_FOOD, words.length) - 1; lastAt >= at; lastAt -= 1) {
-    const aisle = aislesByFood.get(words.slice(at, lastAt + 1).join(' '))
+    const aisle = aisleOfFood(words.slice(at, lastAt + 1).join(' '))
     // "cream of" settles it, whatever follows.
     if (aisle) return { aisle, lastAt, isWholeName: prepositions.has(words[lastAt]) }
   }
@@ -98,19 +108,31 @@ function foodAt(words, at) {
 
 /** "swordfish", "Weizenmehl" and "Cherrytomaten" are what their last part is. */
 function aisleOfCompound(word) {
-  for (const stem of [word, word.replace(/n$/, ''), word.replace(/en?$/, '')]) {
+  for (const stem of [word, `${word}s`, word.replace(/n$/, ''), word.replace(/en?$/, '')]) {
     for (let length = Math.min(stem.length, COMPOUND_END.longest); length >= COMPOUND_END.shortest; length -= 1) {
       const isWordOrCompound = length === stem.length || length <= stem.length - 3
-      const aisle = isWordOrCompound && aislesByFood.get(stem.slice(-length))
+      const aisle = isWordOrCompound && aisleOfFood(stem.slice(-length))
       if (aisle) return aisle
     }
   }
   return PANTRY_ENDING.test(word) ? 'pantry' : null
 }
 
+/** Where the last part is unknown, the first is the best guess: "Fenchelknolle", "citroenrasp". */
+function aisleOfFirstPart(words) {
+  const word = words.at(-1)
+  for (
+    let length = Math.min(word.length - SHORTEST_LAST_PART, COMPOUND_END.longest);
+    length >= SHORTEST_FIRST_PART;
+    length -= 1
+  ) {
+    const aisle = aisleOfFood(word.slice(0, length))
+    if (aisle) return aisle
+  }
+  return null
+}
+
 function indexFoods() {
-  const entries = Object.entries(FOODS).flatMap(([aisle, list]) =>
-    splitList(list).map(food => [foldedWords(food).join(' '), aisle]),
-  )
+  const entries = Object.entries(FOODS).flatMap(([aisle, list]) => splitList(list).map(food => [foldName(food), aisle]))
   return new Map(entries)
 }

@@ -7,8 +7,12 @@ export class Phrases {
   root = { branches: new Map() }
 
   static of(list) {
+    return Phrases.withMeanings([[true, list]])
+  }
+
+  static withMeanings(listsByMeaning) {
     const phrases = new Phrases()
-    phrases.addAll(list, true)
+    for (const [meaning, list] of listsByMeaning) phrases.addAll(list, meaning)
     return phrases
   }
 

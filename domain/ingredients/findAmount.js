@@ -69,14 +69,14 @@ function countedAmount(tokens, { numbers, next }) {
   return { numbers, written, ...size, foodAt: skipRestatements(tokens, written.next, written.unit) }
 }
 
-/** Passes "x 400g/14oz", "(15 ounce)" and "1-by-4-inch". */
+/** Passes "x 400g/14oz", "(15 ounce)", ", 14 oz" and "1-by-4-inch". */
 function skipSizes(tokens, at) {
   while (at < tokens.length) {
     const measure = tokens[at].isWord ? null : measureAt(tokens, at)
     const sizeWord = SIZES.find(tokens, at)
     if (tokens[at].inBrackets) at = skipBrackets(tokens, at)
     else if (measure && (measure.unit || measure.isHyphenated || isDimension(tokens[measure.next]))) at = measure.next
-    else if (isDimension(tokens[at])) at += 1
+    else if (isDimension(tokens[at]) || isCommaBeforeFigures(tokens, at)) at += 1
     else if (sizeWord && startsFigures(tokens[sizeWord.next])) at = sizeWord.next
     else break
   }
@@ -84,6 +84,8 @@ function skipSizes(tokens, at) {
 }
 
 const isDimension = token => token !== undefined && DIMENSION.test(token.key)
+
+const isCommaBeforeFigures = (tokens, at) => tokens[at].key === ',' && tokens[at + 1]?.value > 0
 
 const startsFigures = token => token !== undefined && (token.value !== null || token.key === '(')
 

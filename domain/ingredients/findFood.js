@@ -29,7 +29,7 @@ export function findFood(tokens, amount) {
   const words = indexes.map(index => tokens[index])
   const isPacked = amount.written?.unit.kind === 'pack'
   const name = withLostFood(words, pickName(words, isPacked), isPacked).map(position => indexes[position])
-  const written = amount.written ? null : unitAfterFood(tokens, name)
+  const written = amount.written?.unit.name ? null : unitAfterFood(tokens, name)
   return { indexes: written ? name.slice(0, -1) : name, written }
 }
 
@@ -121,10 +121,20 @@ function sizeEnd(words, at) {
 function endsName(words, at) {
   const { key, isWord, start, end } = words[at]
   if (key === ',' || REMARK_STARTS.has(words, at) || startsPreparationNote(words, at)) return true
+  if (startsSentence(words, at) || isClosingSize(words, at)) return true
   if (key === 'from') return !PARTS_OF_FOOD.has(words, at - 1)
   if (key === '-') return words[at].text === '—' || words[at - 1].end < start || words[at + 1]?.start > end
   if (isWord) return JOINING_WORDS.has(words, at) && startsAmount(words, at + 1)
   return Boolean(measureAt(words, at)?.unit)
+}
+
+// Not the "Germain" of "St. Germain".
+const startsSentence = (words, at) => /\p{L}{5}\.$/u.test(words[at - 1].text) && /^\p{Lu}/u.test(words[at].text)
+
+// "huevos medianos"
+function isClosingSize(words, at) {
+  const size = SIZES.find(words, at)
+  return size !== null && (size.next === words.length || words[size.next].key === ',')
 }
 
 function startsAmount(words, at) {

@@ -1,7 +1,15 @@
 import { LIMITS } from '../limits.js'
 import { valueInUnit } from './numerals.js'
 import { unitAt } from './units.js'
-import { AFTER_FIGURES_IN_NAMES, NUMBER_WORDS, OF, RANGE_WORDS, SIZES, UNIT_ADJECTIVES } from './words/amounts.js'
+import {
+  ADDED_FRACTIONS,
+  AFTER_FIGURES_IN_NAMES,
+  NUMBER_WORDS,
+  OF,
+  RANGE_WORDS,
+  SIZES,
+  UNIT_ADJECTIVES,
+} from './words/amounts.js'
 
 const MOST_UNIT_ADJECTIVES = 4
 
@@ -30,6 +38,12 @@ export function describedUnitAt(tokens, at) {
 }
 
 function numberAt(tokens, at) {
+  const whole = plainNumberAt(tokens, at)
+  const fraction = whole && whole.value < LIMITS.quantity && ADDED_FRACTIONS.find(tokens, whole.next)
+  return fraction ? { ...whole, value: whole.value + fraction.meaning, next: fraction.next } : whole
+}
+
+function plainNumberAt(tokens, at) {
   const token = tokens[at]
   if (!token) return null
   const next = at + 1

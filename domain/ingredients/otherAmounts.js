@@ -44,7 +44,9 @@ function growingPart(tokens, statement, amount) {
   const before = indexBefore(tokens, first.at)
   const { next } = statement.at(-1)
   if (!first.unit) {
-    const isAnnounced = BEFORE_COUNTS.has(tokens, before) || (before < first.at - 1 && tokens[before]?.key === ',')
+    // ", about 3" and "1 onion, 2 parsnips"
+    const isListed = tokens[before]?.key === ',' && (before < first.at - 1 || tokens[next]?.isWord)
+    const isAnnounced = BEFORE_COUNTS.has(tokens, before) || isListed
     return isAnnounced && isCount(tokens, first, amount) ? statement : []
   }
 

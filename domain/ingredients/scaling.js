@@ -3,6 +3,7 @@ import { nameAndNote } from './ingredient.js'
 import { formForCount, nameForCount } from './names.js'
 import { otherAmounts } from './otherAmounts.js'
 import { splitLine } from './splitLine.js'
+import { REMARK_STARTS } from './words/preparation.js'
 
 export function scaleQuantity(quantity, servings, baseServings) {
   return quantity === null ? null : (quantity * servings) / baseServings
@@ -25,7 +26,8 @@ export function scaleLine(ingredient, factor, locale) {
   if (factor !== 1) {
     for (const measure of [amount, ...others]) scaleMeasure(cells, measure, factor, locale)
     keepCountFromSize(cells, tokens, amount)
-    if (!amount.written) inflectName(cells, parts.name, amount.numbers.at(-1).value, factor)
+    inflectName(cells, parts.name, amount, factor)
+    for (const other of others) inflectName(cells, foodAfter(tokens, other), other, factor)
   }
   return runsOf(cells)
 }
@@ -81,8 +83,15 @@ function keepCountFromSize(cells, tokens, { numbers, impliesOne }) {
   if (!impliesOne && tokens[next]?.value > 0) cells[at].text += ' ×'
 }
 
-function inflectName(cells, name, count, factor) {
-  if (isSeveral(count) === isSeveral(count * factor)) return
+/** The name that a further count is of: "and 1 egg white", "(from 1 lime)". */
+function foodAfter(tokens, { next }) {
+  const rest = tokens.findIndex((token, at) => at >= next && (!token.isWord || REMARK_STARTS.has(tokens, at)))
+  return tokens.slice(next, rest === -1 ? undefined : rest).map((_, offset) => next + offset)
+}
+
+function inflectName(cells, name, { numbers, written }, factor) {
+  const count = numbers.at(-1).value
+  if (written?.unit.name || isSeveral(count) === isSeveral(count * factor)) return
   const words = nameForCount(name.map(index => cells[index].text).join(' '), count * factor).split(' ')
   if (words.length === name.length) name.forEach((index, position) => (cells[index].text = words[position]))
 }

@@ -29,10 +29,12 @@ function partsOf(tokens) {
   return { tokens, amount: { ...amount, written: null }, name: isUnitAsFood ? [amount.written.at] : [], isUnitAsFood }
 }
 
-/** Past a bullet, and past a label such as "To serve:". */
+/** Past a bullet or "1.", and past a label such as "To serve:". */
 function contentStart(tokens) {
   const first = tokens.findIndex(token => token.isWord || token.value !== null)
   if (first === -1) return tokens.length
+  if (tokens[first].value > 0 && ['.', ')'].includes(tokens[first + 1]?.key) && tokens[first + 2]?.value > 0)
+    return first + 2
   const colon = LABELS.has(tokens, first) ? tokens.findIndex(token => token.key === ':') : -1
   return colon > first && colon < tokens.length - 1 ? colon + 1 : first
 }

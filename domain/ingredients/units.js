@@ -12,8 +12,7 @@ import {
 } from './words/units.js'
 
 const SMALL_METRIC_UNITS = ['mg', 'g', 'ml']
-// The one spelling whose case matters: "T" is a tablespoon and "t" a teaspoon.
-const CAPITAL_T = /^T\.?$/
+const MOST_FRENCH_SPOONS = 9
 
 const spellings = new Phrases()
 const ownSpellings = new Map()
@@ -45,15 +44,28 @@ spellings.addAll(NOT_UNITS, null)
 export function unitAt(tokens, at) {
   const found = spellings.find(tokens, at)
   if (!found?.meaning) return null
-  const { unit, one, many } = CAPITAL_T.test(tokens[at].text) ? spellingOf('tbsp') : found.meaning
+  const { unit, one, many } = otherMeaningAt(tokens, at) ?? found.meaning
   return { unit, one, many, at, next: found.next }
 }
 
+// "T" is a tablespoon and "t" a teaspoon. French counts in "pièces", and its "1 cc" is a "cuillère à café".
+function otherMeaningAt(tokens, at) {
+  const { text, key } = tokens[at]
+  if (key === 't' && text[0] === 'T') return spellingOf('tbsp')
+  if (/^pièce/i.test(text)) return spellingOf('stück')
+  return key === 'cc' && tokens[at - 1]?.value <= MOST_FRENCH_SPOONS ? spellingOf('tsp') : null
+}
+
 /** The one name of a unit however it is spelled ("Grams" gives "g"), or null if the text is no unit. */
-export function foldUnit(text) {
-  const tokens = tokenize(text ?? '')
+export const foldUnit = text => unitSpelled(text ?? '')?.name ?? null
+
+/** Whether a text is a unit, or a word that only counts, such as "Stück". */
+export const isUnit = text => unitSpelled(text) !== null
+
+function unitSpelled(text) {
+  const tokens = tokenize(text)
   const found = unitAt(tokens, 0)
-  return found?.next === tokens.length ? found.unit.name : null
+  return found?.next === tokens.length ? found.unit : null
 }
 
 /** `{unit, one, many}` for a folded unit's name; undefined for a unit of the user's own. */

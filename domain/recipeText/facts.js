@@ -4,7 +4,9 @@ import { foldText } from '../text.js'
 import { PART_TIME, TOTAL_TIME, YIELD_OPENING } from './words.js'
 
 const LONGEST_FACT_LINE = 120
-const BETWEEN_FACTS = / ?[|·•;] ?|, (?=\D)| [–—/] /
+const BETWEEN_FACTS = / ?[|·•;] ?|, (?=\D)| [–—/] |(?<=\d (?:mins?|minutes|hrs?|hours?)) (?=[A-Z])/
+// Recipe cards spell a unit out for screen readers, and a copy has both: "10 minutes mins".
+const SECOND_SPELLING = /(?<=minutes?|hours?) (?:mins?|hrs?)\b/g
 const COUNT_AND_WORD = /^\d+(?: ?[-–] ?\d+)? ?\S+$/
 const DURATION_ONLY = /^:? ?(?:about |ca\.? )?\d[^a-z]*(?:[a-z]+\.?(?: ?\d[^a-z]*(?:[a-z]+\.?)?)?)?$/
 
@@ -36,8 +38,11 @@ function factsIn({ text, heading, marker }) {
 }
 
 function factIn(text) {
-  const folded = foldText(text).replace(/^\(|[).]$/g, '')
-  if (statesYield(text) && (YIELD_OPENING.test(folded) || COUNT_AND_WORD.test(folded))) return { yield: text }
+  const folded = foldText(text)
+    .replace(/^\(|[).]$/g, '')
+    .replace(SECOND_SPELLING, '')
+  if (statesYield(text) && (YIELD_OPENING.test(folded) || COUNT_AND_WORD.test(folded)))
+    return { yield: text.replace(/^\((.*)\)$/, '$1') }
   const totalMinutes = minutesAfter(TOTAL_TIME, folded)
   // "Cook 10 minutes." is a step.
   const partMinutes = text.endsWith('.') && !/:|time/.test(folded) ? null : minutesAfter(PART_TIME, folded)

@@ -1,10 +1,13 @@
 import { splitLine } from '../ingredients/splitLine.js'
-import { GROUP_OPENING, STAPLE, STEP_OPENING } from './words.js'
+import { opensGroup } from '../recipeWords/headings.js'
+import { STAPLE, STEP_OPENING } from './words.js'
 
 const MOST_HEADING_WORDS = 6
 const FEWEST_SENTENCE_WORDS = 3
 const FEWEST_PROSE_WORDS = 12
-const SENTENCE_END = /[.!?]["”)]?$/
+// German and Dutch put the verb last: "10 Minuten quellen lassen".
+const OPENS_WITH_TIME = /^\d+(?: ?[-–] ?\d+)? (?:minuten|stunden?|uur) [a-z]/
+const SENTENCE_END = /[.!?。]["”)]?$/
 
 export const wordCount = line => line.text.split(' ').length
 
@@ -23,20 +26,20 @@ export function hasAmount(line) {
 export function isStep(line) {
   // "1 Preheat the oven" is numbered without a stop.
   if (/^\d{1,2} /.test(line.text) && STEP_OPENING.test(line.folded.replace(/^\d+ /, ''))) return wordCount(line) > 3
-  if (hasAmount(line)) return endsSentence(line) && line.marker !== 'bullet' && wordCount(line) >= FEWEST_PROSE_WORDS
+  if (line.text.endsWith('。') || OPENS_WITH_TIME.test(line.folded)) return true
+  // An ingredient may have whole sentences in its brackets.
+  const bare = { text: line.text.replace(/(?!^) ?\(.*\)/, '') }
+  const isLong = wordCount(bare) >= FEWEST_PROSE_WORDS
+  if (hasAmount(line)) return endsSentence(bare) && line.marker !== 'bullet' && isLong
   if (STAPLE.test(line.folded.replace(/[.,]/g, '')) && !STEP_OPENING.test(line.folded)) return false
   const isSentence = endsSentence(line) && wordCount(line) >= FEWEST_SENTENCE_WORDS
-  return isSentence || STEP_OPENING.test(line.folded) || wordCount(line) >= FEWEST_PROSE_WORDS
+  return isSentence || STEP_OPENING.test(line.folded) || isLong
 }
 
 /** Whether a line is a heading by its own looks: "For the sauce", "Topping:", "## Dough". */
 export function isSubheading(line) {
   if (wordCount(line) > MOST_HEADING_WORDS || endsSentence(line) || /^\d/.test(line.text)) return false
-  return (
-    line.marker === 'emphasis' ||
-    line.text.endsWith(':') ||
-    (GROUP_OPENING.test(line.folded) && !/[:,]/.test(line.text))
-  )
+  return line.marker === 'emphasis' || line.text.endsWith(':') || opensGroup(line.text)
 }
 
 /** Whether a line of an ingredient list is a heading by its place: a bare "Dressing" above its items. */

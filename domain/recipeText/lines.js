@@ -1,9 +1,9 @@
 import { headingKind } from '../recipeWords/headings.js'
 import { foldText } from '../text.js'
 
-const BULLET = /^(?:[-–—*+>]\s|[•·▪▫◦‣▢□☐✓✔●○■]|-(?=\S))\s?(?:\[[ x]?\]\s)?/
+const BULLET = /^(?:[-–—*+>]\s|[•·▪▫◦‣▢□☐✓✔●○■]\ufe0f?|-(?=\S))\s?(?:\[[ x]?\]\s)?/
 const NUMBERING =
-  /^(?:(?:step|schritt|stap|[ée]tape|paso|passo) ?\d{1,3}\b ?[.:)–-]?|\(?\d{1,3}(?:\)|[.:](?=\s|$|\p{Lu}\p{Ll})))/iu
+  /^(?:(?:step|schritt|stap|[ée]tape|paso|passo) ?\d{1,3}\b ?[.:)–-]?|\(?\d{1,3}(?:\)|\ufe0f?\u20e3|[.:](?=\s|$|\p{Lu}\p{Ll})))/iu
 const EMPHASIS = /^#{1,6} ?|^(?:\*\*|__)(?=[^*_]+(?:\*\*|__):?$)/
 const LABEL_AND_REST = /^([^:]{3,40}): (.+)$/
 
@@ -16,7 +16,7 @@ export function linesOf(pasted) {
   let afterGap = false
   let waitingMarker = null
   for (const written of pasted.split(/\r\n|[\n\r\u2028\u2029]/)) {
-    const { text, marker } = withoutMarker(written.replace(/[\s\u200b]+/g, ' ').trim())
+    const { text, marker } = withoutMarker(written.replace(/[\s\p{Cc}\u200b\u2060-\u2064]+/gu, ' ').trim())
     if (!/[\p{L}\p{N}]/u.test(text)) {
       // A marker on a line of its own belongs to the next one.
       if (marker) waitingMarker = marker

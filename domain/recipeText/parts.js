@@ -8,11 +8,12 @@ export function sortIntoParts(lines) {
   const hasStepsHeading = lines.some(line => line.heading === 'steps')
   const hasTitle = lines.length > 0 && isTitle(lines, hasIngredientsHeading)
   const parts = { title: hasTitle ? lines[0].text.replace(/^title: |:$/gi, '') : null, ingredients: [], steps: [] }
+  const notes = []
 
   for (const { heading, body } of blocksOf(lines.slice(Number(hasTitle)))) {
     const kind = heading?.heading
     if (kind === 'steps') parts.steps.push(...body)
-    else if (kind === 'notes') parts.steps.push({ ...heading, marker: 'emphasis' }, ...body)
+    else if (kind === 'notes') notes.push({ ...heading, marker: 'emphasis' }, ...body)
     else if (kind || !hasIngredientsHeading) {
       const start = kind ? 0 : listStart(body)
       const list = body.slice(start)
@@ -22,7 +23,7 @@ export function sortIntoParts(lines) {
       parts.steps.push(...(end < list.length || hasStepsHeading ? list.slice(end) : body.slice(0, start)))
     }
   }
-  return parts
+  return { ...parts, steps: [...parts.steps, ...notes] }
 }
 
 function blocksOf(lines) {
@@ -37,17 +38,21 @@ function blocksOf(lines) {
 function isTitle([first, ...rest], hasIngredientsHeading) {
   if (rest.length === 0 || first.text.length > LIMITS.title) return false
   // "How to make lentil soup" heads the whole text.
-  if (first.heading) return first.heading === 'steps' && first.folded.startsWith('how to') && hasIngredientsHeading
+  const isAboveList = hasIngredientsHeading || (rest[0].afterGap && isItem(rest[0]))
+  if (first.heading) return first.heading === 'steps' && first.folded.startsWith('how to') && isAboveList
   if (hasIngredientsHeading) return true
   if (first.marker) return first.marker === 'emphasis'
+  if (isAboveList && /!\)?$/.test(first.text)) return true
   if (isSubheading(first) || (isStep(first) && (endsSentence(first) || !rest.some(hasAmount)))) return false
 
   const standsApart = rest[0].afterGap || rest[0].marker !== null || rest[0].heading !== null
   if (hasAmount(first)) return standsApart && /^\d+[ -]\p{Lu}\p{Ll}+ \p{Lu}/u.test(first.text)
   if (standsApart) return true
-  const isItem = /^\p{Ll}/u.test(first.text) || STAPLE.test(first.folded)
-  return !isItem && rest.some(line => hasAmount(line) || isStep(line))
+  const isFood = /^\p{Ll}/u.test(first.text) || STAPLE.test(first.folded)
+  return !isFood && rest.some(line => hasAmount(line) || isStep(line))
 }
+
+const isItem = line => hasAmount(line) && !isStep(line) && !endsSentence(line) && line.marker !== 'number'
 
 /** Past any prose above the list. */
 function listStart(lines) {
@@ -59,11 +64,15 @@ function listStart(lines) {
 /** At the first step, or at the heading just above it. */
 function listEnd(lines) {
   const startsNumbering = (line, at) => line.marker === 'number' && at > 0 && lines[at - 1].marker !== 'number'
-  const isAmongBullets = (line, next) => line.marker === 'bullet' && next?.marker === 'bullet' && hasAmount(next)
+  // A wordy ingredient reads like a step, but the list goes on below it.
+  const isAmongItems = (line, next) =>
+    next !== undefined && !line.afterGap && !next.afterGap && next.marker === line.marker && isItem(next)
   const firstStep = lines.findIndex(
     (line, at) =>
-      (isStep(line) && !isAmongBullets(line, lines[at + 1])) || (startsNumbering(line, at) && !hasAmount(line)),
+      (isStep(line) && !isAmongItems(line, lines[at + 1])) || (startsNumbering(line, at) && !hasAmount(line)),
   )
   if (firstStep === -1) return lines.length
-  return firstStep > 0 && isSubheading(lines[firstStep - 1]) ? firstStep - 1 : firstStep
+  const above = lines[firstStep - 1]
+  const opensParagraph = firstStep > 1 && above.afterGap && !lines[firstStep].afterGap && !hasAmount(above)
+  return above && (opensParagraph || isSubheading(above)) ? firstStep - 1 : firstStep
 }

@@ -1,4 +1,7 @@
 import { toIngredient } from '../ingredients/ingredient.js'
+import { isUnit } from '../ingredients/units.js'
+import { isCardLabel } from '../recipeWords/cardLabels.js'
+import { withAmountsJoined } from './amountLines.js'
 import { takeFacts } from './facts.js'
 import { hasAmount, headingText, headsGroup } from './lineKinds.js'
 import { linesOf } from './lines.js'
@@ -7,13 +10,19 @@ import { readSteps } from './steps.js'
 
 // "Ingredients for the dough" also names a group.
 const NAMES_GROUP = / (?:for|für|voor|pour|para|per) \D+$/i
+const YIELD_IN_TITLE = /^(\s{0,9}.{1,120}) (?=\((?:serves|makes) [^)]+\)\s)/i
+// An address, a trail of breadcrumbs, or hashtags.
+const LINKS = /^https?:\S+$|^home [»>›/] |^#?\p{L}+(?: #\S+)+$/iu
 
 /** Reads a pasted recipe, or a bare list of ingredients. What the text does not state is null or empty. */
 export function readRecipeText(text) {
-  const { facts, lines } = takeFacts(linesOf(text))
+  const { facts, lines } = takeFacts(linesOf(text.replace(YIELD_IN_TITLE, '$1\n')).filter(isOfRecipe))
   const { title, ingredients, steps } = sortIntoParts(lines)
-  return { title, ...facts, ingredients: readIngredients(ingredients), ...readSteps(steps) }
+  return { title, ...facts, ingredients: readIngredients(withAmountsJoined(ingredients)), ...readSteps(steps) }
 }
+
+// A unit may stand on a line of its own, and "Shopping list" above the ingredients.
+const isOfRecipe = ({ text, heading }) => !LINKS.test(text) && (heading || isUnit(text) || !isCardLabel(text))
 
 function readIngredients(lines) {
   const items = []

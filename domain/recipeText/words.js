@@ -1,3 +1,4 @@
+import { COOKING_TIME_LABELS, PREPARATION_TIME_LABELS, TOTAL_TIME_LABELS } from '../recipeWords/timeLabels.js'
 import { anyOf } from '../recipeWords/wordList.js'
 
 const startsWith = list => new RegExp(`^${anyOf(list)}(?![a-z'-])`)
@@ -12,23 +13,13 @@ export const STEP_OPENING = startsWith(`
   mélangez, ajouter, ajoutez, faire, faites, couper, coupez, precalentar, precalienta, mezclar, mezcla, añadir, añade,
   cortar, misture, adicione, coloque, mescolare, mescolate, aggiungere, aggiungete, tagliate`)
 
-export const GROUP_OPENING = startsWith(`
-  for the, für den, für die, für das, voor de, voor het, pour le, pour la, pour les, para el, para la, para o, para a,
-  per il, per la, to serve, to finish, to garnish`)
-
 export const YIELD_OPENING = startsWith(`
   serves, servings, serving, feeds, makes, yield, yields, portions, for, für, ergibt, portionen, voor, porties, pour,
   para, raciones, porciones, rende, rendimento, per, dosi, porzioni`)
 
-export const TOTAL_TIME = startsWith(`
-  total, total time, time, ready in, takes, gesamtzeit, dauer, totale tijd, temps total, tiempo total, tempo total,
-  tempo totale`)
+export const TOTAL_TIME = startsWith(TOTAL_TIME_LABELS)
 
-export const PART_TIME = startsWith(`
-  prep, prep time, preparation, preparation time, cook, cook time, cooking, cooking time, baking time, bake time,
-  resting time, arbeitszeit, zubereitungszeit, kochzeit, backzeit, bereidingstijd, kooktijd, oventijd, cuisson,
-  temps de préparation, temps de cuisson, tiempo de preparación, tiempo de cocción, tempo de preparo,
-  tempo di preparazione, cottura, tempo di cottura`)
+export const PART_TIME = startsWith(`${PREPARATION_TIME_LABELS}, ${COOKING_TIME_LABELS}, resting time`)
 
 // Foods that stand in a list with no amount, where they could be taken for a title or a heading.
 export const STAPLE = new RegExp(

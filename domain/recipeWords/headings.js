@@ -28,7 +28,7 @@ const STEPS = anyOf(`
   作り方, 手順, 做法, 步骤, 步驟, 作法, 만드는 법, 조리법, วิธีทำ, विधि, طريقة التحضير, אופן ההכנה, הוראות הכנה`)
 
 const NOTES = anyOf(`
-  notes, note, tips, tip, top tip, top tips, hints, variations, storage, nutrition, nutrition facts,
+  notes, note, tips, tip, top tip, top tips, hints, variations, storage, equipment, nutrition, nutrition facts,
   nutrition information, nutritional information, nutritional info, notizen, hinweise, hinweis, tipp, tipps, nährwerte,
   notities, opmerkingen, voedingswaarde, voedingswaarden, astuce, astuces, conseil, conseils, remarques, notas, nota,
   consejos, dicas, dica, consigli, conservazione, anteckningar, näringsvärde, wskazówki, uwagi, poznámky, megjegyzés,
@@ -46,6 +46,14 @@ const AFTER = anyOf(`
 const HOW_TO = anyOf(`
   how to make, how to cook, how to prepare, how do you make, hoe maak je, zo maak je, comment faire, comment préparer,
   cómo hacer, cómo preparar, como fazer, come preparare, come fare, come si prepara, jak zrobić, как приготовить`)
+
+const GROUP_FOR = anyOf(`
+  for the, für den, für die, für das, voor de, voor het, pour le, pour la, pour les, para el, para la, para o, para a,
+  per il, per la`)
+const USUAL_GROUPS = anyOf(
+  'to serve, to finish, to garnish, for serving, for garnish, topping, toppings, garnish, filling, glaze',
+)
+const GROUP = new RegExp(`^(?:${GROUP_FOR}(?: [^ :,]+){1,4}|${USUAL_GROUPS})$`)
 
 const headingOf = (words, tail) => new RegExp(`^(?:${BEFORE} )?${words}(?:${tail})?$`)
 
@@ -65,3 +73,6 @@ export function headingKind(text) {
     .trim()
   return KINDS.find(([, pattern]) => pattern.test(words))?.[0] ?? null
 }
+
+/** Whether a line names a group of ingredients or steps by its words alone: "For the sauce", "To serve". */
+export const opensGroup = text => GROUP.test(foldText(text))

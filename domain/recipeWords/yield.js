@@ -21,6 +21,9 @@ const FIRST_COUNT = new RegExp(`(\\d+)(?:[.,]\\d+)?${RANGE_END}(?:( dozen)|([ -]
 const BARE_COUNT = new RegExp(
   `^(?:(?:${LABELS}|${SERVING_WORDS})[ :]*)*\\d+(?:\\.0+)?(?: ?${SERVING_WORDS})*(?:\\(\\w+\\))?\\.?$`,
 )
+const ONLY_SERVINGS = new RegExp(
+  `^(?=.*${SERVING_WORDS})(?:(?:${LABELS}|${SERVING_WORDS})[ :]*)*\\d+${RANGE_END}(?: ?${SERVING_WORDS})?\\.?$`,
+)
 const YIELD_LABEL = /^(?:yields?|makes)\b[ :]*/i
 
 /**
@@ -35,7 +38,7 @@ export function readYield(value) {
     .filter(text => text.length <= LONGEST_YIELD && countIn(text) !== 0)
   const counts = texts.map(countIn).filter(count => count >= 1 && count <= LIMITS.servings.max)
   const wording = texts.find(text => /\d/.test(withDigits(text)) && !BARE_COUNT.test(withDigits(text)))
-  return { baseServings: counts[0] ?? null, yieldText: wording?.replace(YIELD_LABEL, '') ?? null }
+  return { baseServings: counts[0] ?? null, yieldText: wording?.replace(YIELD_LABEL, '').replace('(s)', 's') ?? null }
 }
 
 /** Whether a line states a yield in so many words, as "Serves 4", "4 Portionen" and "Makes 12" do. */
@@ -44,6 +47,9 @@ export function statesYield(text) {
   const words = withDigits(text)
   return COUNT_THEN_WORD.test(words) || WORD_THEN_COUNT.test(words) || (YIELD_LABEL.test(words) && /\d/.test(words))
 }
+
+/** Whether a line says how many it serves and nothing else: "for 3 to 4 servings", but not "4 servings of rice". */
+export const isServings = text => text.length <= LONGEST_YIELD && ONLY_SERVINGS.test(foldText(text))
 
 function withDigits(text) {
   return foldText(text).replace(SPELLED_NUMBER, word => NUMBER_WORDS.indexOf(word) + 1)

@@ -37,6 +37,30 @@ const WAYS_TO_WRITE_IT = {
   'with step labels': ['Lentil soup', ...ITEMS, ...numbered(n => `STEP ${n}\n`, STEPS)],
   'with numbers but no stops': ['Lentil soup', ...ITEMS, ...numbered(n => `${n} `, STEPS)],
   'with numbers on their own lines': ['Lentil soup', ...ITEMS, 'Method', ...numbered(n => `${n}\n`, STEPS)],
+  'with keycap numbers and hashtags': [
+    'Lentil soup',
+    ...ITEMS,
+    ...numbered(n => `${n}\ufe0f\u20e3 `, STEPS),
+    '#soup #easy',
+  ],
+  'with its address': ['Lentil soup', 'https://kitchen.example/soup', '', ...ITEMS, ...STEPS],
+  'with control characters': plain.replace('oil.', 'oil.\0'),
+  'with the controls of its page': [
+    ...['Skip to content', 'Home » Soups', 'Lentil soup', 'Jump to Recipe', 'Ingredients', '1x 2x 3x', ...ITEMS],
+    ...['Cook Mode', 'Prevent your screen from going dark', 'Method', ...STEPS],
+  ],
+  'with amounts on their own lines': [
+    'Lentil soup',
+    'Ingredients',
+    '200',
+    'g',
+    'red lentils',
+    '1',
+    'onion, chopped',
+    ITEMS[2],
+    'Method',
+    ...STEPS,
+  ],
   'in Markdown': ['# Lentil soup', '## Ingredients', ...bullets('* ', ITEMS), '---', '**Method**', ...STEPS],
 }
 
@@ -51,6 +75,9 @@ const LISTS = [
   ['Milk', 'Eggs', 'Bread'],
   ['Farina 200 g', 'Uova 3'],
   ['2 leeks'],
+  ['4 cloves', 'salt'],
+  ['2 leeks', 'Cream of any kind that you happen to have left over in the fridge', '1 egg'],
+  ['2 leeks', '1 cup cream (Any kind will do, so use what you have in the fridge.)'],
   ['1.5 cups flour', '1 tsp. salt', 'Pepper, to taste.'],
 ]
 
@@ -64,6 +91,38 @@ test('a title may start with a number', () => {
   assert.equal(outline(['3 Bean Chili', '', ...ITEMS]).title, '3 Bean Chili')
   assert.equal(outline(['15-minute soup', ...ITEMS]).title, '15-minute soup')
   assert.equal(outline(['One pot pasta', ...ITEMS]).title, 'One pot pasta')
+})
+
+test('a title may exclaim or say how', () => {
+  for (const title of ['The best lentil soup!', 'How to make lentil soup']) {
+    assert.deepEqual(outline([title, '', ...ITEMS, '', ...STEPS]), { ...SOUP, title })
+  }
+})
+
+test('servings in the title are taken out', () => {
+  const { title, baseServings, yieldText } = readRecipeText(plain.replace('soup', 'soup (serves 6)'))
+  assert.deepEqual([title, baseServings, yieldText], ['Lentil soup', 6, null])
+})
+
+test('amounts on the lines below their foods', () => {
+  assert.deepEqual(outline(['Ingredients', 'flour', '200 g', 'salt', 'eggs', '2']).items, [
+    'flour 200 g',
+    'salt',
+    'eggs 2',
+  ])
+})
+
+test('steps without full stops begin with their paragraph', () => {
+  const steps = ['Mehl und Milch verrühren', '10 Minuten quellen lassen']
+  assert.deepEqual(outline(['250 g Mehl', '1 l Milch', '', ...steps]).steps, steps)
+})
+
+test('equipment and notes go after the steps, wherever they stood', () => {
+  const { ingredients, steps, stepSections } = readRecipeText(plain.replace('Method', 'Equipment\n1 pan\nMethod'))
+  assert.deepEqual(
+    [ingredients.length, steps, stepSections],
+    [3, [...STEPS, '1 pan'], [{ title: 'Equipment', start: 2 }]],
+  )
 })
 
 test('steps alone are steps', () => assert.deepEqual(outline(STEPS), { title: null, items: [], steps: STEPS }))
@@ -81,6 +140,8 @@ const FACTS = [
   ['Makes 12 muffins\nReady in 1 hr 10 min', { baseServings: 12, yieldText: '12 muffins', totalMinutes: 70 }],
   ['Serves 2 | Prep: 10 min | Cook: 25 min', { baseServings: 2, yieldText: null, totalMinutes: 35 }],
   ['Prep Time:\n5 mins\nTotal Time:\n50 mins\nServings:\n6', { baseServings: 6, yieldText: null, totalMinutes: 50 }],
+  ['Prep 10 mins Cook 20 mins', { baseServings: null, yieldText: null, totalMinutes: 30 }],
+  ['Total Time\n1 hour hr 5 minutes mins', { baseServings: null, yieldText: null, totalMinutes: 65 }],
   ['4 Portionen', { baseServings: 4, yieldText: null, totalMinutes: null }],
 ]
 

@@ -71,6 +71,19 @@ describe('the title of a page without data', () => {
   }
 })
 
+describe("a title with its site's suffix", () => {
+  const titles = {
+    'Pancakes - Sample Kitchen': 'Pancakes',
+    'Pancakes - the thin kind – kitchen.example': 'Pancakes - the thin kind',
+    'Pancakes | Recipes': 'Pancakes',
+    'Pancakes - the thin kind': 'Pancakes - the thin kind',
+    'Crêpes | Thin pancakes': 'Crêpes | Thin pancakes',
+  }
+  for (const [name, title] of Object.entries(titles)) {
+    it(name, () => assert.equal(read(jsonLd({ name }), meta('og:site_name', 'Sample Kitchen')).title, title))
+  }
+})
+
 describe('limits', () => {
   it('shortens a long title at a word', () => {
     assert.equal(read(jsonLd({ name: 'Pancakes '.repeat(20) })).title, `${'Pancakes '.repeat(13).trim()}…`)

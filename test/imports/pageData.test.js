@@ -59,6 +59,10 @@ describe('JSON-LD', () => {
     'with steps as escaped markup': jsonLd({ recipeInstructions: list(STEPS, 'ol').replaceAll('<', '&lt;') }),
     'with numbered steps in one text': jsonLd({ recipeInstructions: `1. ${STEPS[0]} 2. ${STEPS[1]}` }),
     'with step labels': jsonLd({ recipeInstructions: ['Step 1', STEPS[0], `Step 2: ${STEPS[1]}`] }),
+    'with the steps given twice': jsonLd({ recipeInstructions: [...STEPS, ...STEPS] }),
+    'with commas for steps': jsonLd({ recipeInstructions: [STEPS[0], ',', STEPS[1]] }),
+    'with the servings as an ingredient': jsonLd({ recipeIngredient: ['for 2 to 3 people', ...INGREDIENTS] }),
+    'with invisible marks': jsonLd({ recipeIngredient: INGREDIENTS.map(line => `\u200d${line}\u2063`) }),
     'beside a related recipe': jsonLd({ name: 'Lemon curd', recipeIngredient: ['4 lemons', '2 eggs'] }) + jsonLd(),
     'split over two blocks': jsonLd({ recipeInstructions: [] }) + jsonLd({ recipeIngredient: [] }),
   })
@@ -78,6 +82,29 @@ describe('JSON-LD', () => {
         ['lemon', 'To serve'],
       ],
     )
+  })
+
+  it('drops a title that stands as the first step', () => {
+    const { steps, stepSections } = read(jsonLd({ recipeInstructions: ['Pancakes', ...STEPS] }))
+    assert.deepEqual({ steps, stepSections }, { steps: STEPS, stepSections: [] })
+  })
+
+  it('takes numbered titles between the steps for headings', () => {
+    const { steps, stepSections } = read(jsonLd({ recipeInstructions: ['1 Mix', STEPS[0], '2 Fry', STEPS[1]] }))
+    assert.deepEqual([steps, stepSections.map(section => section.title)], [STEPS, ['Mix', 'Fry']])
+  })
+
+  it('knows a group by its words or its capitals', () => {
+    const recipeIngredient = ['For the batter', '2 eggs', 'SYRUP', '50 g sugar', 'MSG', 'salt']
+    const sections = read(jsonLd({ recipeIngredient })).ingredients.map(ingredient => ingredient.section)
+    assert.deepEqual(sections, ['For the batter', 'SYRUP', 'SYRUP', 'SYRUP'])
+  })
+
+  it("mends what a site's own software broke", () => {
+    const { lines } = read(
+      jsonLd({ recipeIngredient: ['1Â½ cups milk', 'salt u0026 pepper', '2 eggs (large', 'cold)'] }),
+    )
+    assert.deepEqual(lines, ['1½ cups milk', 'salt & pepper', '2 eggs (large, cold)'])
   })
 
   it('undoes entities, however often they were escaped', () => {
@@ -131,6 +158,12 @@ describe('data checked against the page', () => {
     'steps cut short': withPage({ recipeInstructions: [STEPS[1]] }),
     'an introduction for steps': withPage({ recipeInstructions: 'Nothing says Sunday morning quite like these.' }),
     'a page that shows less than the data': jsonLd() + `<h2>Ingredients</h2>${list(INGREDIENTS.slice(0, 2))}`,
+  })
+
+  it('divides one block of steps where the page does, though the page shows only a part as its method', () => {
+    const steps = [...STEPS, 'Keep them warm under a cloth. Serve with lemon and some sugar.']
+    const html = `${jsonLd({ recipeInstructions: steps.join('') }) + SHOWN_INGREDIENTS + SHOWN_STEPS}<h2>Last</h2><p>${steps[2]}</p>`
+    assert.deepEqual(read(html).steps, steps)
   })
 
   it('takes the notes and second measures that only the page has', () => {

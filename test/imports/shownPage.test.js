@@ -38,6 +38,7 @@ describe('ingredients on a page without data', () => {
     'a second copy for small screens': SHOWN_INGREDIENTS + SHOWN_INGREDIENTS,
     'hidden cups': `${SHOWN_INGREDIENTS}<div hidden>${list(['1½ cups flour', '2 eggs', '1¼ cups milk'])}</div>`,
     'equipment after them': `${SHOWN_INGREDIENTS}<h3>Equipment</h3>${list(['1 pan', '1 whisk'])}`,
+    'servings among them': HEADING + list(['Serves 4 servings', ...INGREDIENTS]),
     'nutrients after them': SHOWN_INGREDIENTS + list(['Calories 230', 'Fat 8 g', 'Protein 9 g']),
     'remarks on them earlier in the post': `${HEADING}${list(['Flour: any plain white flour will do here.', 'Milk: whole milk browns best of all.'])}<h2>The recipe</h2>${SHOWN_INGREDIENTS}`,
   }
@@ -119,6 +120,14 @@ describe('a second recipe after the method', () => {
     const { lines, steps, stepSections } = read(HEADING + list(calling) + SHOWN_STEPS + SAUCE)
     assert.deepEqual(lines, [...calling, '2 lemons', '50 g sugar'])
     assert.deepEqual([steps.length, stepSections], [3, [{ title: 'Lemon sauce', start: 2 }]])
+  })
+
+  it('is not a row of tags that name an ingredient', () => {
+    const tags = list(['Eggs', '20 minute meals', 'Brunch'].map(tag => `<a href="/tags">${tag}</a>`))
+    const { lines } = read(
+      `${SHOWN_INGREDIENTS + SHOWN_STEPS}<p>Tags</p>${tags}<p>Add the eggs you like best to your own list.</p>`,
+    )
+    assert.deepEqual(lines, INGREDIENTS)
   })
 
   it('is left out otherwise', () => {

@@ -1,5 +1,4 @@
 export const PRODUCE = `
-  løg, hvidløg, rødløg, lök, vitlök, rödlök, gulerod, gulerødder, morot, morötter, kartofler, potatis, persille, persilja,
   apple, apricot, avocado, banana, berry, blackcurrant, redcurrant, fresh currant, cantaloupe, cherry, citrus,
   clementine, fresh coconut, damson, fig, fruit, grape, grapefruit, guava, honeydew, kiwi, kumquat, lemon, lime,
   lychee, mandarin, mango, melon, nectarine, orange, papaya, peach, pear, persimmon, pineapple, plantain, plum,
@@ -16,15 +15,14 @@ export const PRODUCE = `
   shallot, shoot, sorrel, spinach, sprout, squash, swede, taro, tomatillo, tomato, truffle, turnip, vegetable, veggie,
   veg, yam, yuca, zucchini, fresh turmeric, green bean, french bean, runner bean, string bean, wax bean, long bean,
   broad bean, fava bean, haricot vert, fresh pea, snap pea, snow pea, pea pod, english pea, sugar snap,
-  sugar snap pea, fresh corn kernel, mustard green, collard green, mixed green, salad green, baby green, leafy green,
-  turnip green, dandelion, purslane,
+  sugar snap pea, fresh corn kernel, mustard green, mixed green, salad green, baby green, leafy green, dandelion, purslane,
 
   bell pepper, red pepper, green pepper, yellow pepper, orange pepper, sweet pepper, hot pepper, banana pepper,
-  romano pepper, shishito pepper, chile, chili, chilli, chile pepper, chili pepper, chilli pepper, jalapeño,
+  romano pepper, shishito pepper, chilli, chilli pepper, jalapeño,
   jalapeño pepper, serrano, serrano pepper, habanero, habanero pepper, poblano, poblano pepper, scotch bonnet,
   bonnet pepper,
 
-  herb, basil, chervil, chive, cilantro, coriander, curry leaf, lime leaf, dill, epazote, lemongrass, lemon grass,
+  herb, basil, chervil, chive, cilantro, coriander, curry leaf, lime leaf, dill, epazote, lemongrass,
   lovage, mint, parsley, rosemary, sage, shiso, perilla, petal, tarragon, thyme, fresh oregano, fresh marjoram,
   fresh bay, flower, blossom, bouquet garni, guacamole, pico de gallo, tofu, tempeh, seitan, bean curd,
 
@@ -32,12 +30,12 @@ export const PRODUCE = `
   obst, gemüse, kartoffel, zwiebel, knoblauch, knoblauchzehe, lauch, porree, möhre, karotte, sellerie, kohl, wirsing,
   gurke, tomate, paprikaschote, chilischote, kürbis, spargel, spinat, salat, pilz, champignon, brokkoli, fenchel,
   radieschen, rote bete, grüne bohnen, ingwer, schalotte, petersilie, basilikum, thymian, rosmarin, minze, salbei,
-  koriander, kräuter, rucola,
+  koriander, kräuter, rucola, pfifferling, zuckerschote, sprossen,
 
   appel, peer, aardbei, pruimen, framboos, frambozen, citroen, limoen, citroensap, limoensap, banaan, groente,
   aardappel, ui, bosui, knoflook, prei, wortel, selderij, kool, komkommer, tomaat, tomaatje, pompoen, spinazie, sla,
   paddenstoel, venkel, gember, sjalot, peterselie, basilicum, bieslook, tijm, rozemarijn, munt, sperziebonen,
-  rode paprika, rode peper, witlof,
+  rode paprika, rode peper, witlof, spruiten, spruitjes, koolrabi, salie, bessen,
 
   pomme, poire, fraise, framboise, myrtille, cerise, abricot, banane, citron, jus de citron, ananas, légume, oignon,
   ail, échalote, poireau, carotte, navet, céleri, chou, concombre, poivron, piment, potiron, courge, épinard, laitue,
@@ -53,4 +51,7 @@ export const PRODUCE = `
 
   mela, mele, fragole, arancia, arance, succo di limone, cipolla, aglio, porro, carota, sedano, cavolo, cavolfiore,
   cetriolo, pomodoro, pomodorini, peperone, peperoni, peperoncino, zucchine, zucca, melanzana, melanzane, spinaci,
-  insalata, funghi, finocchio, carciofi, zenzero, prezzemolo, basilico, rosmarino, salvia, timo`
+  insalata, funghi, finocchio, carciofi, zenzero, prezzemolo, basilico, rosmarino, salvia, timo,
+
+  løg, hvidløg, rødløg, lök, vitlök, rödlök, hvitløk, gulerod, gulerødder, morot, morötter, kartofler, potatis, tomater,
+  gurka, agurk, persille, persilja`

@@ -6,7 +6,7 @@ export const FROZEN_WORDS = `
 export const PRESERVED_WORDS = `
   canned, tinned, jarred, dried, sundried, dehydrated, desiccated, powdered, instant, pickled, preserved, candied,
   crystallized, crystallised, getrocknet, getrocknete, getrockneter, gedroogd, gedroogde, séché, séchée, poudre,
-  polvo, pó, polvere, secchi, secco`
+  triturado, polvo, pó, polvere, secchi, secco`
 
 // These turn produce into a spice, but leave meat where it is.
 export const GROUND_WORDS = `

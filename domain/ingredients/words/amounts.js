@@ -8,7 +8,7 @@ const NUMBERS_IN_WORDS = [
     `half, half a, half an, half of a, half of an, a half, one half, one-half, halbe, halber, halbes, eine halbe,
      ein halber, halve, een halve, demi, un demi, une demi, media, medio, meia, meio, mezzo, mezza`,
   ],
-  [3 / 2, 'one and a half, one and one-half, anderhalve, anderthalb'],
+  [3 / 2, 'anderhalve, anderthalb'],
   [1, 'one, a, an, ein, eine, einen, een, un, une, una, uno, um, uma'],
   [2, 'two, a couple, a couple of, zwei, twee, deux, dos, dois, duas, due'],
   [3, 'three, drei, drie, trois, tres, tre'],
@@ -31,8 +31,15 @@ const NUMBERS_IN_WORDS = [
   ],
 ]
 
-export const NUMBER_WORDS = new Phrases()
-for (const [value, list] of NUMBERS_IN_WORDS) NUMBER_WORDS.addAll(list, value)
+export const NUMBER_WORDS = Phrases.withMeanings(NUMBERS_IN_WORDS)
+
+// What a whole number may be followed by: "3 and a half cups".
+export const ADDED_FRACTIONS = Phrases.withMeanings([
+  [1 / 4, 'and a quarter, and one-quarter'],
+  [1 / 3, 'and a third, and one-third'],
+  [1 / 2, 'and a half, and half, and one-half, et demi, et demie, y media, y medio, e meia, e meio, e mezzo, e mezza'],
+  [3 / 4, 'and three quarters, and three-quarters'],
+])
 
 // A figure before one of these is part of a name: "2% milk", "5-spice powder".
 export const AFTER_FIGURES_IN_NAMES = Phrases.of(`
@@ -48,20 +55,20 @@ export const ROUGHLY = Phrases.of(`
 
 export const VAGUE_AMOUNTS = Phrases.of(`
   a few, few, a little, a bit, a touch, a good amount, a generous amount, a generous quantity, a small amount, some,
-  several, plenty, lots, etwas, einige, ein paar, ein wenig, ein bisschen, evtl, een paar, een beetje, wat, un peu,
-  quelques, un filet, un poco, un po', un filo, um pouco, um fio, qualche, q.b., qb`)
+  several, plenty, lots, etwas, einige, ein paar, ein wenig, ein bisschen, evtl, n. B., een paar, een beetje, wat, un peu,
+  quelques, qq, selon le goût, un filet, un poco, un po', un filo, um pouco, um fio, qualche, q.b., qb`)
 
 export const SIZES = Phrases.of(`
   small, medium, large, big, jumbo, sm, md, med, lg, lge, smallish, largish, extra large, extra-large, x-large, xl,
   extra small, very large, very small, medium-large, small-medium, size, sized, small-size, small-sized, medium-size,
   medium-sized, large-size, large-sized, good-size, good-sized, small to medium, medium to large, small-to-medium,
-  medium-to-large, klein, kleine, kleiner, kleines, groß, große, großer, großes, mittelgroß, mittelgroße, m.-große,
-  grote, middelgrote, gros, grosse, grosses, petit, grande, grandes, pequeño, pequeña, piccolo, piccola`)
+  medium-to-large, average sized, average-sized, thumb size, thumb sized, thumb-size, thumb-sized, klein, kleine, kleiner, kleines, groß, große, großer, großes, mittelgroß, mittelgroße, m.-große,
+  grote, middelgrote, flinke, gros, grosse, grosses, petit, grande, grandes, pequeño, pequeña, pequeños, pequeñas, mediano, mediana, medianos, medianas, médios, médias, piccolo, piccola`)
 
 // What may stand between a number and its unit, besides a size: "2 heaped tbsp".
 export const UNIT_ADJECTIVES = Phrases.of(`
   heaped, heaping, level, rounded, scant, generous, good, full, thin, thick, fat, packed, slightly, very, whole, long,
-  thumb size, thumb sized, thumb-size, thumb-sized, gehäufter, gehäufte, geh, gestrichener, gestrichene, gestr, flinke, volle, bonne, belle,
+  gehäufter, gehäufte, geh, gestrichener, gestrichene, gestr, volle, bonne, belle,
   belles`)
 
 // Between an amount and another that adds to it or stands in for it.
@@ -80,7 +87,7 @@ export const GRADE_WORDS = Phrases.of(`
   type, typ, tipo, no, nr, n, number, size, größe, gr, grade, #, °, step, page, note`)
 
 // What brings in a further amount, rather than describing the first.
-const FURTHER = 'or, plus, +, and, use, substitute, oder, ou, und, et'
+const FURTHER = 'or, plus, +, and, use, substitute, oder, alternativ, ou, o, und, et'
 export const OTHER_FOOD_LINKS = Phrases.of(FURTHER)
 
 // In the rest of a line, a bare count scales only after one of these: "or 2 small", "(about 3 lemons)".
@@ -89,8 +96,8 @@ export const BEFORE_COUNTS = Phrases.of(`${FURTHER}, from, (`)
 // A number before one of these is no amount of food.
 export const AFTER_NON_AMOUNTS = Phrases.of(`
   %, °, º, percent, degrees, degree, f, minutes, minute, mins, min, minuten, hours, hour, hrs, days, day, weeks,
-  seconds, months, years, times, in, by, x, -, per, ply, proof`)
+  seconds, sec, secs, hr, months, years, times, in, by, x, -, /, less, per, ply, proof`)
 
 // An amount next to one of these is the size of each piece: "6 oz each", "cut into 50 g portions".
-export const BEFORE_SIZES = Phrases.of('each, into, in, à, a, je, per, elk, de, da')
-export const AFTER_SIZES = Phrases.of('each, apiece, per, a piece, chacun, chacune, cada, elk, pro')
+export const BEFORE_SIZES = Phrases.of('each, x, into, in, à, a, je, per, elk, de, da')
+export const AFTER_SIZES = Phrases.of('each, apiece, per, a piece, chacun, chacune, cada, elk, pro, l’una, l’uno')

@@ -11,7 +11,7 @@ export const PREPARATIONS = Phrases.of(`
   hard cooked, well-shaken, well-beaten, well-drained, hot cooked, cold cooked, warm cooked, cold boiled, lukewarm,
   room temperature, room-temperature, freshly ground, fresh ground, fresh-ground, freshly-ground, freshly-grated,
   fresh-squeezed, fresh squeezed, freshly-squeezed, fresh grated, fresh cracked, finely-chopped, thinly-sliced,
-  fine chopped, additional, optional, heaping, heaped, level, rounded, scant, generous,
+  fine chopped, small-diced, medium-diced, large-diced, additional, optional, heaping, heaped, level, rounded, scant, generous,
 
   gehackt, gehackte, gehackter, gehacktes, gerieben, geriebene, geriebener, gewürfelt, gewürfelte, geschält,
   geschälte, geschmolzene, weiche, lauwarme, lauwarmes, frisch gemahlen, frisch gemahlener, gehakte, fijngehakte,
@@ -67,9 +67,9 @@ export const REMARK_STARTS = Phrases.of(`
   or other, or any, or a, or an, or another, or your, or use, or substitute, or similar, of your choice, of choice,
   that, which, you, into, in a, in one, in the, in their, in its, with a, with the, with their, with its,
 
-  zum, zur, für, nach, aus der, z.b., in würfeln, in stücken, in scheiben, in streifen, in kleinen, om, voor, naar,
-  zoals, in blokjes, in plakjes, in stukjes, pour, selon, au goût, en dés, en morceaux, en rondelles, du moulin, para,
-  p/, al gusto, a gosto, à vontade, en trozos, en cuartos, en dados, en rodajas, em cubos, em pedaços, em rodelas,
+  zum, zur, für, nach, aus der, z.b., in würfeln, in stücken, in scheiben, in streifen, in kleinen, circa, om, voor, naar,
+  zoals, in blokjes, in plakjes, in stukjes, pour, selon, au goût, en dés, en morceaux, en rondelles, du moulin, para, p/, til,
+  al gusto, a gosto, à vontade, en trozos, en cuartos, en dados, en rodajas, em cubos, em pedaços, em rodelas,
   q.b., qb, a piacere, a cubetti, a fette, a temperatura`)
 
 export const JOINING_WORDS = Phrases.of(
@@ -84,5 +84,5 @@ export const ALTERNATIVE_WORDS = Phrases.of('or, and/or')
 
 // How a label before a colon begins: "For the sauce: 2 tbsp oil".
 export const LABELS = Phrases.of(`
-  for, to, optional, garnish, garnishes, topping, toppings, serve, serving, suggested, plus, also, alternativ,
+  for, to, optional, dressing, marinade, garnish, garnishes, topping, toppings, serve, serving, suggested, plus, also, alternativ,
   außerdem, für, zum, voor, optioneel, pour, facultatif, para, opcional, per, facoltativo`)

@@ -7,6 +7,14 @@ export function itemsOf(entries) {
   return entries.filter(entry => !entry.isHeading).map(entry => entry.text)
 }
 
+/** A list that is given twice over, as for two screen sizes, once. */
+export function withoutSecondCopy(entries) {
+  const half = entries.slice(0, entries.length / 2)
+  const isDoubled =
+    half.length > 1 && entries.length % 2 === 0 && half.every(({ text }, at) => text === entries[half.length + at].text)
+  return isDoubled ? half : entries
+}
+
 const wordsByList = new WeakMap()
 
 export function wordsOfList(entries) {

@@ -16,9 +16,9 @@ export function readPage(html, url) {
   const page = parsePage(html)
   const stated = readStatedRecipe(page, url)
   const shown = readShown(page, stated)
+  const title = chooseTitle(page, stated, url)
   const ingredients = chooseIngredients(stated.ingredients, shown.ingredients)
-  const steps = chooseSteps(stated.steps, shown.steps)
-  const title = chooseTitle(page, stated)
+  const steps = chooseSteps(stated.steps, shown.steps, { page, title })
   if (!title || !isRecipe({ stated, shown, ingredients, steps })) throw new ImportFailure('no_recipe', { title })
 
   return toPreview({

@@ -1,4 +1,6 @@
-import { itemsOf, wordsOfList } from '../lists.js'
+import { opensGroup } from '../../../../domain/recipeWords/headings.js'
+import { isServings } from '../../../../domain/recipeWords/yield.js'
+import { itemsOf, withoutSecondCopy, wordsOfList } from '../lists.js'
 import { shareAmong, shareOf, wordsOf } from '../page/text.js'
 import { hasAmount, hasLetter, hasMeasure, hasNumber, startsWithAmount, startsWithMeasure } from '../shown/lineKinds.js'
 import { borrowHeadings, markHeadings } from './headings.js'
@@ -8,10 +10,17 @@ const GARBLED = /[ÂÃ][\s\u0080-\u00bf]|â€/
 
 /** The data's ingredients, unless they have a fault that the list on the page does not. */
 export function chooseIngredients(stated, shown) {
-  const entries = markHeadings(withoutSecondCopy(stated), shown?.entries)
+  const lines = withBracketsRejoined(withoutSecondCopy(stated)).filter(({ text }) => !isServings(text))
+  const entries = markHeadings(lines, shown?.entries, namesGroup)
   if (!shown) return entries
   const comparison = compare(entries, shown)
   return FAULTS.some(hasFault => hasFault(comparison)) ? shown.entries : borrowHeadings(entries, shown.entries)
+}
+
+// "For the sauce", or "FILLING" in a list that is not all in capitals.
+function namesGroup(text, next = '') {
+  const isInCapitals = line => /\p{Lu}{3}/u.test(line) && line === line.toUpperCase()
+  return opensGroup(text) || (isInCapitals(text) && !isInCapitals(next) && hasAmount(next))
 }
 
 const FAULTS = [isStub, lacksAmounts, isRunTogether, isCutShort, lacksDetails, hasStrayLines, isGarbled]
@@ -79,9 +88,12 @@ function isGarbled({ data, page, onPage }) {
   return onPage >= 0.6 && GARBLED.test(data.join()) && !GARBLED.test(page.join())
 }
 
-function withoutSecondCopy(entries) {
-  const half = entries.slice(0, entries.length / 2)
-  const isDoubled =
-    half.length > 1 && entries.length % 2 === 0 && half.every(({ text }, at) => text === entries[half.length + at].text)
-  return isDoubled ? half : entries
+// Some sites cut their list at every comma, even within brackets.
+function withBracketsRejoined(entries) {
+  const joined = []
+  for (const entry of entries) {
+    const continuesLast = /^[^(]*\)/.test(entry.text) && /\([^)]*$/.test(joined.at(-1)?.text ?? '')
+    joined.push(continuesLast ? { text: `${joined.pop().text}, ${entry.text}` } : entry)
+  }
+  return joined
 }

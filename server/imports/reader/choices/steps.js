@@ -1,15 +1,16 @@
-import { itemsOf, wordsOfList } from '../lists.js'
-import { shareAmong, wordsOf } from '../page/text.js'
-import { withoutStepNumber } from '../shown/lineKinds.js'
+import { itemsOf, withoutSecondCopy, wordsOfList } from '../lists.js'
+import { keyOf, shareAmong, wordsOf } from '../page/text.js'
 import { borrowHeadings, markHeadings } from './headings.js'
+import { splitAtNumbers, splitAtParagraphs, unnumbered } from './stepTexts.js'
 
 const FEWEST_WORDS = 4
-const INLINE_NUMBER = /(?<=^|[.!)] ?)(?=\d{1,2}[.)] ?\p{Lu})/u
 
 /** The data's steps, unless they are missing, cut short, not the method at all, or one block that the page divides. */
-export function chooseSteps(stated, shown) {
-  const entries = unnumbered(splitAtNumbers(stated))
-  if (!shown) return markHeadings(entries)
+export function chooseSteps(stated, shown, { page, title = '' }) {
+  const entries = unnumbered(splitAtNumbers(withoutSecondCopy(stated)))
+  const isTitle = text => keyOf(text) === keyOf(title)
+  const fromData = shownEntries => markHeadings(splitAtParagraphs(entries, page), shownEntries, isTitle)
+  if (!shown) return fromData()
   const shownEntries = unnumbered(shown.entries)
   const [dataWords, pageWords] = [entries, shownEntries].map(
     list => new Set(wordsOf(list.map(entry => entry.text).join(' '))),
@@ -23,22 +24,5 @@ export function chooseSteps(stated, shown) {
   const isIntroduction = isOneBlock && onPage < 0.6 && shown.isOrdered
   if (isMissing || isCutShort || isIntroduction) return shownEntries
   if (isOneBlock && onPage > 0.9) return shownEntries.filter(({ text }) => shareAmong(wordsOf(text), dataWords) > 0.8)
-  return borrowHeadings(markHeadings(entries, shownEntries), shownEntries)
-}
-
-// "1. Chop. 2. Fry." in a single text.
-function splitAtNumbers(entries) {
-  const parts = entries.length === 1 ? entries[0].text.split(INLINE_NUMBER) : []
-  return countsUp(parts) ? parts.map(text => ({ text: text.trim() })) : entries
-}
-
-function unnumbered(entries) {
-  const isCounted = countsUp(itemsOf(entries))
-  const bare = ({ text, isHeading }) =>
-    isCounted && !isHeading ? text.replace(/^\d+[ .):–-]*/, '') : withoutStepNumber(text)
-  return entries.map(entry => ({ ...entry, text: bare(entry) })).filter(entry => entry.text)
-}
-
-function countsUp(texts) {
-  return texts.length > 1 && texts.every((text, place) => parseInt(text) === place + 1)
+  return borrowHeadings(fromData(shownEntries), shownEntries)
 }

@@ -1,17 +1,25 @@
 import { readMinutes } from '../../../../domain/recipeWords/duration.js'
+import {
+  COOKING_TIME_LABELS,
+  PREPARATION_TIME_LABELS,
+  TOTAL_TIME_LABELS,
+} from '../../../../domain/recipeWords/timeLabels.js'
+import { wholeWords } from '../../../../domain/recipeWords/wordList.js'
 import { readYield, statesYield } from '../../../../domain/recipeWords/yield.js'
 import { foldText } from '../../../../domain/text.js'
 import { metaContent } from '../page/elements.js'
 import { textOfMarkup } from '../page/markupText.js'
 import { isNutrient } from '../shown/lineKinds.js'
-import { COOKING_TIME, PREPARATION_TIME, TOTAL_TIME } from '../words/pageWords.js'
 
 const LINES_AROUND = 40
 const LONGEST_FACT = 60
 const LONGEST_VALUE = 20
 // "Ingredients for 4 people", "Easy. Serves 4"
 const BEFORE_YIELD = /^.*\b(?=serves|makes|yield)|^(?:ingr|zutaten)\D*/i
-const TIME_LABEL = new RegExp(`(${PREPARATION_TIME})|(${COOKING_TIME})|${TOTAL_TIME}`, 'g')
+const TIME_LABEL = new RegExp(
+  `(${wholeWords(PREPARATION_TIME_LABELS)})|(${wholeWords(COOKING_TIME_LABELS)})|${wholeWords(TOTAL_TIME_LABELS)}`,
+  'g',
+)
 
 export function findYield(page, stated, shownIngredients) {
   const fromData = readYield(stated.yields)

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../../domain/limits.js'
 import { headingRank, metaContent } from '../page/elements.js'
 import { textOfMarkup } from '../page/markupText.js'
-import { likeness, shorten, wordsOf } from '../page/text.js'
+import { keyOf, likeness, shorten, wordsOf } from '../page/text.js'
 import { partOpenedBy } from '../shown/landmarks.js'
 
 const MOST_HEADINGS = 50
@@ -16,28 +16,42 @@ export function pageTitles(page) {
     .filter(title => /\p{L}/u.test(title))
 }
 
-export function chooseTitle(page, stated) {
+export function chooseTitle(page, stated, url) {
   // Careless microdata names a recipe after its author or its rating.
   const isDoubtful = stated.ingredients.length === 0 && stated.fit === 0
-  const title = (!isDoubtful && stated.title) || findTitle(page) || stated.title
-  return title ? shorten(title, LIMITS.title) : undefined
+  const isSite = siteTest(page, url)
+  const headings = mainHeadings(page).filter(line => !isSite(line.text))
+  const title = (!isDoubtful && stated.title) || findTitle(page, headings, isSite) || stated.title
+  return title ? shorten(withoutSuffix(title, headings, isSite), LIMITS.title) : undefined
+}
+
+function mainHeadings(page) {
+  return page.lines.filter(line => headingRank(line) <= 2 && !partOpenedBy(line)).slice(0, MOST_HEADINGS)
+}
+
+// A site goes by its stated name, or by its address with or without the ending.
+function siteTest(page, url) {
+  const host = new URL(url).hostname.replace(/^www\./, '')
+  const names = [metaContent(page, 'og:site_name'), host, host.split('.')[0]].map(keyOf)
+  return text => names.includes(keyOf(text))
+}
+
+// "Pancakes - Sample Kitchen", and "Pancakes | Recipes" on a page that is headed "Pancakes".
+function withoutSuffix(title, headings, isSite) {
+  const parts = title.split(SITE_SEPARATOR)
+  if (parts.length === 1) return title
+  if (title.includes(' | ') && headings.some(line => keyOf(line.text) === keyOf(parts[0]))) return parts[0]
+  return isSite(parts.at(-1)) ? title.slice(0, -parts.at(-1).length).replace(/ \S+ $/, '') : title
 }
 
 // The heading that best agrees with the page's own title, or else that title without the site's name.
-function findTitle(page) {
-  const site = metaContent(page, 'og:site_name')
-  const ownTitles = pageTitles(page).map(title => withoutSiteName(title, site))
+function findTitle(page, headings, isSite) {
+  const ownTitles = pageTitles(page).map(title => title.split(SITE_SEPARATOR).find(part => !isSite(part)) ?? title)
   const ownWords = ownTitles.map(wordsOf)
-  const headings = page.lines.filter(line => headingRank(line) <= 2 && !partOpenedBy(line) && line.text !== site)
-  const rated = headings.slice(0, MOST_HEADINGS).map(line => {
+  const rated = headings.map(line => {
     const agreement = Math.max(0, ...ownWords.map(words => likeness(words, wordsOf(line.text))))
     return { text: line.text, rating: agreement + (headingRank(line) === 1 ? 0.35 : 0) }
   })
   const [best] = rated.sort((a, b) => b.rating - a.rating)
   return best?.rating > 0.7 ? best.text : (ownTitles[0] ?? best?.text)
-}
-
-function withoutSiteName(title, site) {
-  const parts = title.split(SITE_SEPARATOR)
-  return parts.find(part => part.toLowerCase() !== site.toLowerCase()) ?? title
 }

@@ -2,7 +2,8 @@ import { foldText } from '../../../../domain/text.js'
 
 const WORD = /\d+|[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}]|[^\P{L}\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}]+/gu
 
-const INVISIBLE = /[\u00ad\u200b\ufeff▢□☐]/g
+// A joiner shows only within an emoji or a script that needs it. The Â of "Â½" is left by a site's wrong decoding.
+const INVISIBLE = /[\u00ad\u200b\u2060-\u2064\ufeff▢□☐]|(?<![^ -~])\u200d|Â(?=[\u00a0-\u00be])/g
 const ODD_SPACE = /[\s\0-\x1f]{2,}|[^\S ]|[\0-\x1f]/g
 const SPACE_AT_MARK = / (?=[,.)](?: |$))|(?<=\() /g
 
@@ -15,6 +16,9 @@ export function tidy(text) {
 export function wordsOf(text) {
   return foldText(text).match(WORD) ?? []
 }
+
+/** What two spellings of one text share. */
+export const keyOf = text => wordsOf(text).join('')
 
 /** The share of `words` that also stand in the set `among`. */
 export function shareAmong(words, among) {

@@ -1,9 +1,10 @@
+import { isCardLabel } from '../../../../domain/recipeWords/cardLabels.js'
 import { headingKind } from '../../../../domain/recipeWords/headings.js'
 import { foldText } from '../../../../domain/text.js'
 import { closest, headingRank, lineCount, NO_HEADING, spans } from '../page/elements.js'
 import { ASIDE_NAMES, COMMENT_NAMES, INGREDIENT_NAMES } from '../words/classNames.js'
-import { CARD_LABEL, CLOSING_HEADING } from '../words/pageWords.js'
-import { endsSentence, LONGEST_HEADING, looksLikeHeading } from './lineKinds.js'
+import { CLOSING_HEADING } from '../words/pageWords.js'
+import { endsSentence, looksLikeHeading } from './lineKinds.js'
 
 const ASIDE_TAGS = new Set(['aside', 'figcaption', 'footer', 'nav'])
 const ABOUT_TIME = /time|tijd|zeit|\d ?min/i
@@ -38,8 +39,7 @@ function otherPart(line) {
 
 /** A button, caption, advert or the like within the part of the page that begins at the line `anchor`. */
 export function isAside(line, anchor, part) {
-  if (isControl(line) || !/[\p{L}\p{N}]/u.test(line.text)) return true
-  if (line.text.length < LONGEST_HEADING && CARD_LABEL.test(foldText(line.text))) return true
+  if (isControl(line) || !/[\p{L}\p{N}]/u.test(line.text) || isCardLabel(line.text)) return true
   // Some cards repeat under each step the ingredients that it uses.
   const mayBeReminder = part === 'steps' && !endsSentence(line.text)
   const isAsideElement = ({ tag, names }) =>

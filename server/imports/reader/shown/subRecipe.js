@@ -27,5 +27,5 @@ function findHeading(page, ingredients, steps) {
   const opensList = line => !hasAmount(line.text.split('(')[0]) && hasAmount(page.lines[line.index + 1]?.text ?? '')
   return page.lines
     .slice(steps.last + 1, steps.last + 1 + LINES_BETWEEN)
-    .find(line => isCalledFor(line.text) && opensList(line))
+    .find(line => !line.isLink && isCalledFor(line.text) && opensList(line))
 }

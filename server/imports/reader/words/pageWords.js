@@ -22,14 +22,6 @@ export const CLOSING_HEADING = new RegExp(
   'u',
 )
 
-/** Lines of a recipe card that are neither an ingredient nor a step. */
-export const CARD_LABEL = new RegExp(
-  `^(?:${anyOf(`
-    advertisement, anzeige, werbung, publicité, publicidad, publicidade, advertentie, annons, reklama, print, print recipe,
-    pin, pin it, pin recipe, save, save recipe, share, jump to recipe, cook mode, us customary, metric, imperial, us, cups,
-    original, units, scale, convert, select all, deselect all, add to shopping list, add to list, shopping list, [\\d.½/⁄]+ ?x`)}[ :|/-]*)+$`,
-)
-
 export const TIP = new RegExp(
   `^[*\\s]*${anyOf("note, notes, tip, tips, top tip, chef's tip, cook's note, tipp, hinweis, astuce, nota, dica, consejo")} ?[:!]`,
 )
@@ -52,8 +44,7 @@ export const NUTRIENT = new RegExp(
 /** Units that show a line to be an ingredient, in languages that the ingredient parser leaves whole. */
 export const OTHER_UNIT = new RegExp(
   `^${anyOf(`
-    msk, tsk, krm, ss, ts, spsk, stk, st, rkl, kpl, szt, łyżka, łyżki, łyżek, łyżeczka, łyżeczki, szklanka, szklanki, ks,
-    lžíce, lžička, dkg, db, ek, tk, adet, г, гр, кг, мл, л, шт, ст, ч, γρ, κ, φλ, 克, 毫升, 个, 勺, 個, 本, 枚, 개, 큰술, 작은술`)}$`,
+    rkl, kpl, szklanka, szklanki, ks, lžíce, lžička, dkg, ek, tk, ст, ч, κ, φλ, 克, 毫升, 个, 勺, 個, 本, 枚, 개, 큰술, 작은술`)}$`,
 )
 
 /** Words that nearly every method has, for telling steps without a heading from other prose. */
@@ -69,16 +60,3 @@ export const COOKING_WORD = new RegExp(
     minut, dodaj, dodać, wymieszaj, přidejte, perc, percig, hozzáadjuk, keverjük, sütjük, ekleyin, dakika,
     λεπτά, ψήνουμε, προσθέτουμε, минут, добавить, добавьте, 混ぜ, 加え, 焼, 炒, 煮, 沸, 加入, 分钟, 넣고`),
 )
-
-export const TOTAL_TIME = wholeWords(`
-  total time, total, ready in, time, takes, gesamtzeit, totale tijd, temps total, tiempo total, tempo total, tempo totale,
-  total tid, tid, czas`)
-
-export const PREPARATION_TIME = wholeWords(`
-  prep time, preparation time, prep, preparation, active time, hands-on time, arbeitszeit, vorbereitungszeit,
-  zubereitungszeit, voorbereidingstijd, bereidingstijd, temps de préparation, tiempo de preparación, tempo de preparo,
-  preparazione`)
-
-export const COOKING_TIME = wholeWords(`
-  cook time, cooking time, bake time, baking time, cook, cooking, kochzeit, backzeit, kooktijd, oventijd,
-  temps de cuisson, cuisson, tiempo de cocción, cottura`)
