@@ -24,6 +24,11 @@ export function countOf(count, noun) {
   return `${count} ${noun}${count === 1 ? '' : 's'}`
 }
 
+/** "Ada, Ben and Cy". */
+export function joinWithAnd(parts) {
+  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ')
+}
+
 export function capitalised(text) {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { describeBatch, describeEvent } from '../../domain/feed/describeEvents.js'
+import { describeBatch, describeDeeds } from '../../domain/feed/describeEvents.js'
 import { foldEvents } from '../../domain/feed/foldEvents.js'
 
 const event = (id, actor, recipe, fields) => ({
@@ -57,7 +57,7 @@ test('each kind of event has its words', () => {
     { kind: 'planned', date: '2027-03-08', meal: 'dinner' },
     { kind: 'planned', date: '2027-03-08', meal: 'lunch' },
     { kind: 'planned', date: '2027-03-14', meal: 'breakfast' },
-  ].map(fields => describeEvent(fields, '2027-03-08'))
+  ].map(fields => describeDeeds([fields], '2027-03-08'))
 
   assert.deepEqual(said, [
     'Favourited this',
@@ -66,6 +66,17 @@ test('each kind of event has its words', () => {
     'Planned this for lunch today',
     'Planned this for Sunday breakfast',
   ])
+})
+
+test('all that was done with one recipe is one sentence', () => {
+  const planned = date => ({ kind: 'planned', date, meal: 'dinner' })
+  const say = (...events) => describeDeeds(events, '2027-03-08')
+
+  assert.equal(
+    say(planned('2027-03-12'), { kind: 'collected', collectionName: 'Soups' }, { kind: 'favourited' }),
+    'Favourited this, added it to Soups and planned it for Friday dinner',
+  )
+  assert.equal(say(planned('2027-03-12'), planned('2027-03-08')), 'Planned this for tonight and Friday dinner')
 })
 
 test('a batch names its collection when there is one, and counts each recipe once', () => {

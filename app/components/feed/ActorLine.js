@@ -13,8 +13,8 @@ const MINUTE_MS = 60_000
 
 const timeSince = (instant, now) => (now - new Date(instant) < MINUTE_MS ? 'Just now' : moment(instant).from(now))
 
-/** Whose card this is, and since when. It opens their profile. */
-export default observer(function ActorLine({ card: { actor, events } }) {
+/** Whose card this is, since when, and their `deeds` in words. It opens their profile. */
+export default observer(function ActorLine({ card: { actor, events }, deeds }) {
   const { calendar } = useApp()
   const navigation = useNavigation()
 
@@ -22,12 +22,15 @@ export default observer(function ActorLine({ card: { actor, events } }) {
     <Touchable role='link' onPress={() => navigation.navigate('FriendProfile', { id: actor.id })} style={styles.line}>
       <Avatar person={actor} size={36} style={styles.face} />
       <View style={styles.words}>
-        <Text bold color='brick' numberOfLines={1} style={styles.name}>
-          {actor.displayName}
-        </Text>
-        <Text variant='small' color='olive'>
-          {timeSince(events[0].createdAt, calendar.now)}
-        </Text>
+        <View style={styles.byline}>
+          <Text variant='label' color='brick' numberOfLines={1} style={styles.name}>
+            {actor.displayName}
+          </Text>
+          <Text variant='small' color='olive'>
+            {timeSince(events[0].createdAt, calendar.now)}
+          </Text>
+        </View>
+        {deeds && <Text variant='small'>{deeds}</Text>}
       </View>
     </Touchable>
   )
@@ -37,6 +40,7 @@ const styles = StyleSheet.create({
   line: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
   face: { borderWidth: 1.5, borderColor: theme.colors.white },
   // A right-to-left name also stays beside its face.
-  name: { textAlign: 'left' },
+  name: { flexShrink: 1, textAlign: 'left' },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space.sm },
   words: { flex: 1 },
 })

@@ -3,8 +3,8 @@ import { useRecyclingState } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { describeBatch, nameMeal } from '../../../domain/feed/describeEvents'
-import { capitalised, compareText } from '../../../domain/text'
+import { describeBatch, inDateOrder, nameMeal } from '../../../domain/feed/describeEvents'
+import { capitalised } from '../../../domain/text'
 import { useApp } from '../../context/AppContext'
 import { theme } from '../../style/theme'
 import Button from '../core/Button'
@@ -50,10 +50,12 @@ const BatchRecipe = observer(function BatchRecipe({ event }) {
         </View>
       </Touchable>
       <View style={styles.actions}>
-        <AddToPlanButton recipe={recipe} kind='white' style={styles.plan} />
-        <AddToListButton recipe={recipe} isCompact />
-        <SaveButton recipe={recipe} isCompact />
-        <HeartButton recipe={recipe} />
+        <AddToPlanButton recipe={recipe} kind='white' />
+        <View style={styles.icons}>
+          <AddToListButton recipe={recipe} isCompact />
+          <SaveButton recipe={recipe} isCompact />
+          <HeartButton recipe={recipe} />
+        </View>
       </View>
     </View>
   )
@@ -62,13 +64,15 @@ const BatchRecipe = observer(function BatchRecipe({ event }) {
 /** The recipes of one Plan my week or one board sync. */
 export default function BatchCard({ card }) {
   const [shownCount, setShownCount] = useRecyclingState(FIRST_SHOWN, [card.id])
-  const events = [...card.events].sort((a, b) => compareText(a.date, b.date))
+  const events = inDateOrder(card.events)
   const moreCount = Math.min(events.length - shownCount, MORE_AT_A_TIME)
 
   return (
     <View testID='feed-card' style={styles.card}>
       <ActorLine card={card} />
-      <Text variant='title'>{describeBatch(events)}</Text>
+      <Text variant='title' style={styles.title}>
+        {describeBatch(events)}
+      </Text>
       {events.slice(0, shownCount).map(event => (
         <BatchRecipe key={event.id} event={event} />
       ))}
@@ -93,9 +97,10 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.cream,
     borderRadius: theme.radius.card,
   },
+  title: { marginTop: -theme.space.sm },
   recipe: { gap: theme.space.sm, paddingTop: theme.space.md, borderTopWidth: 1, borderTopColor: theme.colors.divider },
   link: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
   words: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', marginRight: -theme.space.sm },
-  plan: { flexShrink: 1, marginRight: 'auto' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  icons: { flexDirection: 'row', marginRight: -theme.space.sm },
 })

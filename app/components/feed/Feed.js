@@ -30,14 +30,15 @@ export default observer(function Feed() {
   const refreshAll = () => Promise.all([refresh(), sync.refresh(), boards.sync()])
   useRefreshOnFocus(refresh)
 
+  const hasFriends = feed.cards.length > 0 || friends.peopleWith('friend').length > 0
   const header = (
     <View style={styles.header}>
       <ReconnectBanner />
       <Tonight />
       {recipes.byId.size === 0 && <FirstRecipeCard />}
-      {friends.peopleWith('friend').length > 0 && (
+      {hasFriends && (
         <View style={styles.heading}>
-          <SectionTitle style={styles.title}>From your friends</SectionTitle>
+          <SectionTitle>From your friends</SectionTitle>
           <Button
             title='Refresh'
             icon='refresh'
@@ -69,7 +70,12 @@ export default observer(function Feed() {
 const styles = StyleSheet.create({
   feed: { alignSelf: 'center', width: '100%', maxWidth: WIDEST },
   header: { gap: theme.space.sm, paddingTop: theme.space.md },
-  heading: { flexDirection: 'row', alignItems: 'center', marginTop: -theme.space.sm },
-  title: { flex: 1 },
-  refresh: { paddingRight: 0 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -theme.space.sm,
+  },
+  refresh: { paddingHorizontal: 0 },
 })

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { describeEvent } from '../../../domain/feed/describeEvents'
+import { describeDeeds } from '../../../domain/feed/describeEvents'
 import { useApp } from '../../context/AppContext'
 import { theme } from '../../style/theme'
-import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import AddToListButton from '../list/AddToListButton'
@@ -17,19 +16,22 @@ import Recommenders from '../recipe/Recommenders'
 import SaveButton from '../recipe/SaveButton'
 import ActorLine from './ActorLine'
 
-const ICONS = { favourited: 'heart-outline', planned: 'calendar-blank-outline', collected: 'bookshelf' }
-const PLATE_HEIGHT = 150
+const PLATE_HEIGHT = 140
+
+// Any taller, and on a small phone the first card's Add to plan would start out behind the tab bar.
+const photoHeightFor = windowHeight => Math.min(Math.max(PLATE_HEIGHT, windowHeight - 500), 240)
 
 /** One recipe, and what a friend did with it. */
 export default observer(function FeedCard({ card }) {
   const { calendar } = useApp()
   const navigation = useNavigation()
+  const { height } = useWindowDimensions()
   const [{ recipe, recommenders }] = card.events
 
   return (
     <View testID='feed-card' style={styles.card}>
       <View style={styles.top}>
-        <ActorLine card={card} />
+        <ActorLine card={card} deeds={describeDeeds(card.events, calendar.today)} />
         <HeartButton recipe={recipe} size={24} />
       </View>
       <View>
@@ -41,7 +43,7 @@ export default observer(function FeedCard({ card }) {
           <RecipePicture
             recipe={recipe}
             size={PLATE_HEIGHT}
-            style={[styles.picture, recipe.imageUrl && styles.photo]}
+            style={[styles.picture, recipe.imageUrl && { height: photoHeightFor(height) }]}
           />
           <View style={styles.naming}>
             <Text variant='title' numberOfLines={2}>
@@ -55,17 +57,11 @@ export default observer(function FeedCard({ card }) {
         <SaveButton recipe={recipe} kind='white' style={styles.save} />
       </View>
       <View style={styles.body}>
-        {card.events.map(event => (
-          <View key={event.id} style={styles.deed}>
-            <Icon name={ICONS[event.kind]} color='brick' size={18} />
-            <Text style={styles.deedText}>{describeEvent(event, calendar.today)}</Text>
-          </View>
-        ))}
-        <Recommenders recipe={{ ...recipe, recommenders }} />
         <View style={styles.actions}>
           <AddToPlanButton recipe={recipe} style={styles.action} />
           <AddToListButton recipe={recipe} kind='white' style={styles.action} />
         </View>
+        <Recommenders recipe={{ ...recipe, recommenders }} />
       </View>
     </View>
   )
@@ -75,17 +71,15 @@ const styles = StyleSheet.create({
   card: { marginBottom: theme.space.gutter, backgroundColor: theme.colors.cream, borderRadius: theme.radius.card },
   top: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     paddingVertical: theme.space.sm,
     paddingLeft: theme.space.md,
     paddingRight: theme.space.xs,
   },
   picture: { width: '100%', borderRadius: 0 },
-  photo: { height: 'auto', aspectRatio: 3 / 2 },
   save: { position: 'absolute', top: theme.space.md, right: theme.space.md },
-  naming: { paddingHorizontal: theme.space.md, paddingTop: theme.space.md },
-  body: { gap: theme.space.xs, padding: theme.space.md, paddingTop: theme.space.sm },
-  deed: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
-  deedText: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm, marginTop: theme.space.sm },
+  naming: { paddingHorizontal: theme.space.md, paddingTop: theme.space.sm },
+  body: { gap: theme.space.md, padding: theme.space.md, paddingTop: theme.space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 })

@@ -28,7 +28,7 @@ export default observer(function Tonight() {
             <Text variant='small' color='brick' bold>
               Tonight, for {servings}
             </Text>
-            <Text variant='name' numberOfLines={1}>
+            <Text variant='name' numberOfLines={2}>
               {recipe.title}
             </Text>
           </View>
