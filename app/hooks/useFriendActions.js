@@ -34,8 +34,8 @@ export default function useFriendActions(person) {
 
   const decline = () =>
     attempt(async () => {
-      await friends.decline(person)
-      tell('account-cancel', `Declined. ${name} is not told.`)
+      const declined = await friends.decline(person)
+      tell('account-cancel', `Declined. ${name} is not told.`, () => attempt(() => friends.undoDecline(declined)))
     })
 
   const remove = onDone =>
@@ -47,16 +47,18 @@ export default function useFriendActions(person) {
 
   const block = onDone =>
     attempt(async () => {
+      // Unblocking does not bring a friendship back, so it would be no true Undo.
+      const wasFriend = friends.standingWith(person) === 'friend'
       await friends.block(person)
-      onDone()
-      tell('cancel', `${name} is blocked. You can undo this in Settings.`)
+      onDone?.()
+      if (wasFriend) tell('cancel', `${name} is blocked. You can unblock them in Settings.`)
+      else tell('cancel', `${name} is blocked`, unblock)
     })
 
-  const unblock = onDone =>
+  const unblock = () =>
     attempt(async () => {
       await friends.unblock(person)
-      onDone()
-      tell('account-check', `${name} is unblocked`, () => block(onDone))
+      tell('account-check', `${name} is unblocked`, () => block())
     })
 
   return { isBusy, request, cancel, accept, acceptInvite, decline, remove, block, unblock }

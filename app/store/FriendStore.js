@@ -1,28 +1,37 @@
-import { observableRef, runInAction } from 'mobx'
+import { runInAction } from 'mobx'
 
 import RequestFailure from '../api/RequestFailure'
-import InviteStore from './InviteStore'
+import InviteStore, { invitePath } from './InviteStore'
 import makeStore from './makeStore'
+import RemotePages from './RemotePages'
 
 /** The user's connections. Every change needs the server, and rejects with a RequestFailure without it. */
 export default class FriendStore {
-  /** Null until they have been fetched. */
-  connections = null
-  failure = null
   /** What was typed for a report and not sent, by person, so that closing the sheet loses nothing. */
   unsentReasons = new Map()
 
   #client
   #feed
   #userId
-  #latestCall = 0
+  #connections
 
   constructor({ client, feed, userId }) {
     this.#client = client
     this.#feed = feed
     this.#userId = userId
+    this.#connections = new RemotePages({ client, path: '/friends' })
+    this.blocked = new RemotePages({ client, path: '/blocks' })
     this.invites = new InviteStore({ client })
-    makeStore(this, { invites: false, connections: observableRef, failure: observableRef, unsentReasons: false })
+    makeStore(this, { blocked: false, invites: false, unsentReasons: false })
+  }
+
+  /** Null until they have been fetched. */
+  get connections() {
+    return this.#connections.items
+  }
+
+  get failure() {
+    return this.#connections.failure
   }
 
   get byPerson() {
@@ -42,18 +51,9 @@ export default class FriendStore {
     return (this.connections ?? []).map(({ user }) => user).filter(person => this.standingWith(person) === standing)
   }
 
-  async refresh() {
-    const call = ++this.#latestCall
-    const reply = await this.#client.get('/friends').catch(error => {
-      if (!(error instanceof RequestFailure)) throw error
-      return { items: this.connections, failure: error }
-    })
-    if (call !== this.#latestCall) return
-
-    runInAction(() => {
-      this.connections = reply.items
-      this.failure = reply.failure ?? null
-    })
+  /** Never rejects: a failure lands in `failure`. */
+  refresh() {
+    return this.#connections.refresh()
   }
 
   /** Resolves to the connection, which is accepted if their own request was waiting. */
@@ -66,11 +66,16 @@ export default class FriendStore {
   }
 
   acceptInvite(inviter, token) {
-    return this.#change(inviter, this.#client.post(`/invites/by-token/${encodeURIComponent(token)}/accept`))
+    return this.#change(inviter, this.#client.post(`${invitePath(token)}/accept`))
   }
 
+  /** Resolves to the declined connection, which `undoDecline` takes. */
   decline(person) {
     return this.#change(person, this.#client.post(`${this.#pathTo(person)}/decline`))
+  }
+
+  undoDecline({ id, user }) {
+    return this.#change(user, this.#client.delete(`/friends/${id}/decline`))
   }
 
   /** Removes a friend, or cancels the user's request. */
@@ -78,12 +83,14 @@ export default class FriendStore {
     return this.#change(person, this.#client.delete(this.#pathTo(person)))
   }
 
-  block(person) {
-    return this.#change(person, this.#client.put(`/blocks/${person.id}`))
+  async block(person) {
+    await this.#change(person, this.#client.put(`/blocks/${person.id}`))
+    this.blocked.refresh()
   }
 
-  unblock(person) {
-    return this.#client.delete(`/blocks/${person.id}`)
+  async unblock(person) {
+    await this.#client.delete(`/blocks/${person.id}`)
+    await this.blocked.refresh()
   }
 
   /** Pass the same `id` on a retry. */
@@ -94,9 +101,8 @@ export default class FriendStore {
 
   #pathTo(person) {
     const connection = this.byPerson.get(person.id)
-    if (!connection)
-      throw new RequestFailure({ status: 404, code: 'not_found', message: 'That request is no longer there' })
-    return `/friends/${connection.id}`
+    if (connection) return `/friends/${connection.id}`
+    throw new RequestFailure({ status: 404, code: 'not_found', message: 'That request is no longer there' })
   }
 
   // A refusal mostly means that the other side acted first, so the lists are fetched again either way.
@@ -105,8 +111,8 @@ export default class FriendStore {
       const connection = await call
       const stands = ['pending', 'accepted'].includes(connection?.status)
       runInAction(() => {
-        const others = (this.connections ?? []).filter(({ user }) => user.id !== person.id)
-        this.connections = stands ? [...others, connection] : others
+        this.#connections.drop(({ user }) => user.id === person.id)
+        if (stands) this.#connections.add(connection)
       })
       this.refresh()
       if (!stands) this.#feed.forget(person.id)

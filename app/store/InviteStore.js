@@ -4,6 +4,9 @@ import newId from '../platform/newId'
 import makeStore from './makeStore'
 import RemotePages from './RemotePages'
 
+/** Where whoever holds an invite's link can read who sent it. */
+export const invitePath = token => `/invites/by-token/${encodeURIComponent(token)}`
+
 /** The user's own invites. */
 export default class InviteStore {
   /** The invite whose link and QR code are on screen, or null. */

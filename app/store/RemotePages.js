@@ -1,4 +1,4 @@
-import { observableRef, runInAction } from 'mobx'
+import { compareStructural, observableRef, runInAction } from 'mobx'
 
 import RequestFailure from '../api/RequestFailure'
 import makeStore from './makeStore'
@@ -10,34 +10,39 @@ export default class RemotePages {
   /** Null until a first page has come. */
   items = null
   failure = null
-  isLoading = false
   nextCursor = null
+  /** The parameters that `items` answers, which lag behind a new search. */
+  shownParams = null
 
   #client
   #path
   #params = {}
   #latestCall = 0
-  #shownQuery = null
+  #isLoading = false
 
   constructor({ client, path }) {
     this.#client = client
     this.#path = path
-    makeStore(this, { items: observableRef, failure: observableRef })
+    makeStore(this, { items: observableRef, failure: observableRef, shownParams: observableRef })
   }
 
   /** Asked the same again, it fetches all that is shown: what is gone goes, and the reader keeps their place. */
   refresh(params = this.#params) {
     this.#params = params
-    const shownCount = JSON.stringify(params) === this.#shownQuery ? (this.items?.length ?? 0) : 0
+    const shownCount = compareStructural(params, this.shownParams) ? (this.items?.length ?? 0) : 0
     return this.#fetch({ limit: Math.max(PAGE_SIZE, shownCount) }, items => items)
   }
 
   async loadMore() {
-    if (this.isLoading || !this.nextCursor) return
+    if (this.#isLoading || !this.nextCursor) return
     await this.#fetch({ limit: PAGE_SIZE, cursor: this.nextCursor }, items => {
       const shown = new Set(this.items.map(item => item.id))
       return [...this.items, ...items.filter(item => !shown.has(item.id))]
     })
+  }
+
+  add(item) {
+    this.items = [...(this.items ?? []), item]
   }
 
   drop(isGone) {
@@ -46,9 +51,9 @@ export default class RemotePages {
 
   async #fetch(page, merge) {
     const call = ++this.#latestCall
-    const query = JSON.stringify(this.#params)
-    this.isLoading = true
-    const reply = await this.#client.get(this.#path, { ...this.#params, ...page }).catch(error => {
+    const params = this.#params
+    this.#isLoading = true
+    const reply = await this.#client.get(this.#path, { ...params, ...page }).catch(error => {
       if (!(error instanceof RequestFailure)) throw error
       return { failure: error }
     })
@@ -56,13 +61,13 @@ export default class RemotePages {
 
     runInAction(() => {
       const { items, nextCursor = null, failure = null } = reply
-      this.isLoading = false
+      this.#isLoading = false
       this.failure = failure
       // What is shown outlasts a failure, unless it answers another question or may no longer be seen.
-      if (failure && !failure.isRefusal && query === this.#shownQuery) return
+      if (failure && !failure.isRefusal && compareStructural(params, this.shownParams)) return
       this.items = failure ? null : merge(items)
       this.nextCursor = nextCursor
-      this.#shownQuery = query
+      this.shownParams = params
     })
   }
 }

@@ -2,15 +2,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { addRecipe, befriend, planDinner } from '../support/actions.js'
-import { button, expectAccessible, expectText, field, link, openTab, sheet, text, toast } from '../support/browser.js'
-import { addFavourite, feedCard, personRow, recipeRow, searchBox, startAppWith } from '../support/friendScreens.js'
-
-const search = (page, words) => searchBox(page, 'Find people by name').fill(words)
-
-async function choose(page, name, choice) {
-  await button(page, `More about ${name}`).click()
-  await button(sheet(page), choice).click()
-}
+import { button, expectAccessible, expectText, link, openTab, sheet, text, toast } from '../support/browser.js'
+import { addFavourite, choose, feedCard, personRow, recipeRow, search, startAppWith } from '../support/friendScreens.js'
 
 test('acceptance check 9: Friend flow', async t => {
   const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
@@ -104,6 +97,25 @@ test('a request can be cancelled, and a declined one leaves both lists and canno
   await expectText(toast(cleos), "You can't connect with this person right now")
 })
 
+test('waiting requests come first and show mutual friends, and a decline can be undone', async t => {
+  const { open, ada, ben, cleo, dan } = await startAppWith(t, ['Ada', 'Ben', 'Cleo', 'Dan'])
+  await befriend(ada, ben)
+  await befriend(ben, cleo)
+  for (const asker of [cleo, dan]) await asker.post('/friends', { userId: ada.id })
+  const page = await open({ user: ada, path: 'friends' })
+
+  await expectText(personRow(page, 'Cleo'), '1 mutual friend')
+  await expectText(personRow(page, 'Dan'), 'No mutual friends')
+  assert.ok((await personRow(page, 'Dan').boundingBox()).y < (await button(page, 'Invite a friend').boundingBox()).y)
+  await button(personRow(page, 'Cleo'), 'Decline').click()
+  await expectText(page, 'Waiting for you · 1')
+  await button(toast(page), 'Undo').click()
+
+  await expectText(personRow(page, 'Cleo'), '1 mutual friend')
+  await button(personRow(page, 'Cleo'), 'Accept').click()
+  await expectText(page, 'Your friends · 2')
+})
+
 test('a double tap sends one request, and Undo takes it back', async t => {
   const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
   const page = await open({ user: ada, path: `people/${ben.id}` })
@@ -152,61 +164,6 @@ test('removing a friend asks first, and takes their cards off Home', async t => 
   assert.deepEqual(await ben.list('/friends'), [])
 })
 
-test('blocking ends the friendship and hides them, until they are unblocked', async t => {
-  const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
-  await befriend(ada, ben)
-  const page = await open({ user: ada, path: `people/${ben.id}` })
-
-  await choose(page, 'Ben', /^Block/)
-  await button(sheet(page), 'Block').click()
-  await expectText(page, 'No friends yet')
-  await search(page, 'ben')
-  await expectText(page, 'Nobody by that name')
-
-  await page.goto('blocked')
-  await personRow(page, 'Ben').waitFor()
-  await expectAccessible(page)
-  await button(page, 'Unblock').click()
-  await expectText(page, 'Nobody is blocked')
-  await page.goto(`people/${ben.id}`)
-  await button(page, 'Add friend').waitFor()
-})
-
-test('someone blocked from a search leaves its matches', async t => {
-  const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
-  await befriend(ada, ben)
-  const page = await open({ user: ada, path: 'friends' })
-  await search(page, 'ben')
-  await expectText(personRow(page, 'Ben'), 'Your friend')
-
-  await choose(page, 'Ben', /^Block/)
-  await button(sheet(page), 'Block').click()
-
-  await expectText(page, 'Nobody by that name')
-})
-
-test('a report needs a reason, keeps it when closed or offline, and is stored once', async t => {
-  const { server, open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
-  const page = await open({ user: ada, path: `people/${ben.id}` })
-
-  await choose(page, 'Ben', 'Report')
-  await button(page, 'Send report').click()
-  await expectText(sheet(page), /a reason/)
-  await expectAccessible(page)
-  await field(page, 'What is wrong?').fill('Sends adverts')
-  await button(sheet(page), 'Close').click()
-  await choose(page, 'Ben', 'Report')
-  await page.context().setOffline(true)
-  await button(page, 'Send report').click()
-  await expectText(sheet(page), "You're offline")
-  await page.context().setOffline(false)
-  await button(sheet(page), 'Retry').click()
-
-  await expectText(toast(page), 'Report sent. Thank you.')
-  const reports = await server.db.selectFrom('reports').select(['userId', 'reason']).execute()
-  assert.deepEqual(reports, [{ userId: ben.id, reason: 'Sends adverts' }])
-})
-
 test("offline, friend actions and search say You're offline and change nothing", async t => {
   const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
   await ben.post('/friends', { userId: ada.id })
@@ -220,6 +177,6 @@ test("offline, friend actions and search say You're offline and change nothing",
   await page.getByRole('heading', { name: "You're offline" }).waitFor()
   await page.context().setOffline(false)
 
-  await expectText(personRow(page, 'Ben'), 'Asked to be your friend')
+  await expectText(personRow(page, 'Ben'), 'Asked to be your friend · No mutual friends')
   assert.equal(await text(page, 'Your friend').count(), 0)
 })

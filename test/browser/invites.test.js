@@ -69,6 +69,19 @@ test('an open invite can be shown again, and stops working once revoked', async 
   await expectText(await open({ user: ben, path: url }), /revoked/)
 })
 
+test('revoking an invite that has just been used says who used it', async t => {
+  const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
+  const { token } = await invite(ada)
+  const page = await open({ user: ada, path: 'friends' })
+  await button(page, '1 open invite').click()
+
+  await ben.post(`/invites/by-token/${token}/accept`)
+  await button(page, 'Revoke').click()
+
+  await expectText(toast(page), 'Ben has already used this invite')
+  await expectText(page, 'Your friends · 1')
+})
+
 test('own, already-friends, used and expired invites each say what is the matter', async t => {
   const { server, open, ada, ben, cleo, dan } = await startAppWith(t, ['Ada', 'Ben', 'Cleo', 'Dan'])
   const [unused, used] = [await invite(ada), await invite(ada)]

@@ -1,5 +1,5 @@
 import { addRecipe } from './actions.js'
-import { startApp } from './browser.js'
+import { button, sheet, startApp } from './browser.js'
 
 /** As `startApp`, with a signed-up user for each name, under their first name in lower case. */
 export async function startAppWith(t, names) {
@@ -33,4 +33,12 @@ export async function scrollTo(page, locator) {
     await page.evaluate(() => new Promise(requestAnimationFrame))
   }
   await locator.scrollIntoViewIfNeeded()
+}
+
+export const search = (page, words) => searchBox(page, 'Find people by name').fill(words)
+
+/** Opens the menu about a person, and chooses from it. */
+export async function choose(page, name, choice) {
+  await button(page, `More about ${name}`).click()
+  await button(sheet(page), choice).click()
 }

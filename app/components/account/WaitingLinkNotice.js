@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import { useApp } from '../../context/AppContext'
 import useRemote from '../../hooks/useRemote'
+import { invitePath } from '../../store/InviteStore'
 import { theme } from '../../style/theme'
 import Notice from '../core/Notice'
 import OpenInAppLink from '../friends/OpenInAppLink'
@@ -13,7 +14,7 @@ const CARRY_ON = 'Sign up or sign in, and it will open.'
 export default observer(function WaitingLinkNotice() {
   const { links } = useApp().waitingLinks
   const token = links.findLast(link => link.name === 'Invite')?.params.token
-  const { data: invite, failure } = useRemote(token ? `/invites/by-token/${encodeURIComponent(token)}` : null)
+  const { data: invite, failure } = useRemote(token ? invitePath(token) : null)
 
   if (invite) {
     const title = `${invite.inviter.displayName} invited you`

@@ -7,19 +7,20 @@ import { countOf } from '../../../domain/text'
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import useAttempt from '../../hooks/useAttempt'
-import useRefreshOnFocus from '../../hooks/useRefreshOnFocus'
 import { theme } from '../../style/theme'
 import Button from '../core/Button'
 import Text from '../core/Text'
 import InviteButton from './InviteButton'
 
 function OpenInvite({ invite }) {
-  const { invites } = useAccount().friends
+  const { friends } = useAccount()
+  const { invites } = friends
   const { toasts } = useApp()
   const { attempt } = useAttempt()
 
   async function revoke() {
-    await invites.revoke(invite.id)
+    // A refusal means that someone has just used it, and is now a friend.
+    await invites.revoke(invite.id).finally(friends.refresh)
     toasts.show({ icon: 'link-variant-off', message: 'Invite revoked. Its link no longer works.' })
   }
 
@@ -31,23 +32,24 @@ function OpenInvite({ invite }) {
           Works until {moment(invite.expiresAt).format('ddd D MMM')}
         </Text>
       </View>
-      <Button title='Show' kind='plain' onPress={() => attempt(() => invites.show(invite.id))} />
-      <Button title='Revoke' kind='plain' onPress={() => attempt(revoke)} />
+      <View style={styles.buttons}>
+        <Button title='Show' kind='plain' onPress={() => attempt(() => invites.show(invite.id))} />
+        <Button title='Revoke' kind='plain' onPress={() => attempt(revoke)} />
+      </View>
     </View>
   )
 }
 
 /** Makes an invite, and lists those that nobody has used yet. */
-export default observer(function InviteCard() {
+export default observer(function InviteCard({ style }) {
   const { invites } = useAccount().friends
   const [isUnfolded, setIsUnfolded] = useState(false)
   const open = invites.open.items ?? []
-  useRefreshOnFocus(invites.open.refresh)
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, style]}>
       <Text variant='small' color='olive'>
-        Not on Tablemates yet, or standing next to you? A link or a QR code connects you in one tap.
+        Is your friend new to Tablemates, or next to you? A link or a QR code connects you in one tap.
       </Text>
       <View style={styles.buttons}>
         <InviteButton />
@@ -78,10 +80,11 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   invite: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingTop: theme.space.sm,
     borderTopWidth: 1,
     borderTopColor: theme.colors.cream,
   },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 })

@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     borderColor: theme.colors.divider,
     borderRadius: theme.radius.card,
   },
-  buttons: { flexDirection: 'row', gap: theme.space.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },
+  button: { flexGrow: 1 },
 })

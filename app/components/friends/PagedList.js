@@ -6,12 +6,17 @@ import FailureNotice from '../core/FailureNotice'
 import LongList from '../core/LongList'
 import Pending from '../core/Pending'
 import Spinner from '../core/Spinner'
+import RefreshFailure from './RefreshFailure'
 
 /** A LongList over RemotePages, which fetches on as it is scrolled. `empty` shows when the server has nothing. */
 export default observer(function PagedList({ pages, header, empty, ...props }) {
   const { items, failure, nextCursor } = pages
   const refresh = () => pages.refresh()
-  const notice = onRetry => <FailureNotice failure={failure} onRetry={onRetry} style={styles.notice} />
+  const more = failure ? (
+    <FailureNotice failure={failure} onRetry={pages.loadMore} style={styles.notice} />
+  ) : (
+    <Spinner />
+  )
 
   return (
     <LongList
@@ -19,12 +24,11 @@ export default observer(function PagedList({ pages, header, empty, ...props }) {
       ListHeaderComponent={
         <>
           {header}
-          {/* Being offline is already said under the screen's header. */}
-          {items && !failure?.isOffline && notice(refresh)}
+          {items && <RefreshFailure failure={failure} onRetry={refresh} />}
         </>
       }
       ListEmptyComponent={items ? empty : <Pending failure={failure} onRetry={refresh} />}
-      ListFooterComponent={nextCursor ? failure ? notice(pages.loadMore) : <Spinner /> : null}
+      ListFooterComponent={nextCursor ? more : null}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={1}
       onRefresh={refresh}

@@ -1,3 +1,4 @@
+import { reaction } from 'mobx'
 import { observer } from 'mobx-react-lite'
 import { useEffect } from 'react'
 
@@ -9,15 +10,9 @@ import InviteButton from './InviteButton'
 import PagedList from './PagedList'
 import standingText from './standingText'
 
-const Match = observer(function Match({ person, onBlocked }) {
+const Match = observer(function Match({ person }) {
   const { friends } = useAccount()
-  return (
-    <ConnectionRow
-      person={person}
-      detail={standingText(friends.standingWith(person), person.mutualFriends)}
-      onBlocked={onBlocked}
-    />
-  )
+  return <ConnectionRow person={person} detail={standingText(friends.standingWith(person), person.mutualFriends)} />
 })
 
 export default function PeopleSearch({ query }) {
@@ -29,10 +24,20 @@ export default function PeopleSearch({ query }) {
     friends.refresh()
   }, [friends, query])
 
+  // Blocking takes someone out of the matches, and its Undo puts them back.
+  useEffect(
+    () =>
+      reaction(
+        () => friends.blocked.items,
+        () => pages.refresh(),
+      ),
+    [friends, pages],
+  )
+
   return (
     <PagedList
       pages={pages}
-      renderItem={({ item }) => <Match person={item} onBlocked={pages.refresh} />}
+      renderItem={({ item }) => <Match person={item} />}
       empty={
         <EmptyState
           icon='account-search-outline'

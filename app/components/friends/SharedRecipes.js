@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
 import usePages from '../../hooks/usePages'
@@ -10,13 +11,14 @@ import RecipeRow from '../recipe/RecipeRow'
 import PagedList from './PagedList'
 
 /** A friend's recipes, searchable. `filter` narrows them to favourites or a collection; `empty` is EmptyState's props. */
-export default function SharedRecipes({ personId, filter, searchLabel, empty }) {
+export default observer(function SharedRecipes({ personId, filter, searchLabel, empty }) {
   const { query, box } = useSearchText()
   const pages = usePages(`/users/${personId}/recipes`, { ...filter, q: query })
+  const hasNothing = pages.items?.length === 0 && pages.shownParams.q === ''
 
   return (
     <>
-      <SearchBox label={searchLabel} {...box} style={styles.search} />
+      {!hasNothing && <SearchBox label={searchLabel} {...box} style={styles.search} />}
       <PagedList
         pages={pages}
         renderItem={({ item }) => <RecipeRow recipe={item} />}
@@ -24,7 +26,7 @@ export default function SharedRecipes({ personId, filter, searchLabel, empty }) 
       />
     </>
   )
-}
+})
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: theme.space.gutter, marginTop: theme.space.md, marginBottom: theme.space.xs },

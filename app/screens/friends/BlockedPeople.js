@@ -3,27 +3,29 @@ import EmptyState from '../../components/core/EmptyState'
 import Screen from '../../components/core/Screen'
 import PagedList from '../../components/friends/PagedList'
 import PersonRow from '../../components/friends/PersonRow'
+import { useAccount } from '../../context/AccountContext'
 import useFriendActions from '../../hooks/useFriendActions'
-import usePages from '../../hooks/usePages'
+import useRefreshOnFocus from '../../hooks/useRefreshOnFocus'
 
-function BlockedRow({ person, onChange }) {
+function BlockedRow({ person }) {
   const { unblock, isBusy } = useFriendActions(person)
 
   return (
     <PersonRow person={person}>
-      <Button title='Unblock' kind='cream' isBusy={isBusy} onPress={() => unblock(onChange)} />
+      <Button title='Unblock' kind='cream' isBusy={isBusy} onPress={unblock} />
     </PersonRow>
   )
 }
 
 export default function BlockedPeople() {
-  const pages = usePages('/blocks', {})
+  const { blocked } = useAccount().friends
+  useRefreshOnFocus(blocked.refresh)
 
   return (
     <Screen title='Blocked people' wayOut='back'>
       <PagedList
-        pages={pages}
-        renderItem={({ item }) => <BlockedRow key={item.id} person={item} onChange={pages.refresh} />}
+        pages={blocked}
+        renderItem={({ item }) => <BlockedRow key={item.id} person={item} />}
         empty={
           <EmptyState
             icon='cancel'

@@ -11,12 +11,13 @@ import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus'
 import useRemote from '../../hooks/useRemote'
+import { invitePath } from '../../store/InviteStore'
 
 export default observer(function Invite({ navigation, route }) {
   const { token } = route.params
   const { friends } = useAccount()
   const { waitingLinks } = useApp()
-  const { data, failure, reload } = useRemote(`/invites/by-token/${encodeURIComponent(token)}`)
+  const { data, failure, reload } = useRemote(invitePath(token))
   const inviter = data?.inviter
   const standing = inviter && friends.standingWith(inviter)
   // Once Accept is tapped the offer stays, or the screen would say "already friends" on its way out.
