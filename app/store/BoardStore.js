@@ -4,6 +4,7 @@ import { foldText } from '../../domain/text'
 import makeStore from './makeStore'
 
 const PROGRESS_POLL_MS = 1500
+const POLL_AFTER_FAILURE_MS = 5000
 
 /** The user's pin boards. The server does the syncing; this asks for it, and follows it while it lasts. */
 export default class BoardStore {
@@ -63,23 +64,32 @@ export default class BoardStore {
   }
 
   async connect({ code, state }) {
-    await this.#client.post('/boards/connect', { code, state })
+    const failure = await this.#client.post('/boards/connect', { code, state }).then(
+      () => null,
+      error => error,
+    )
     await this.load()
+    // The reply also lists the boards, and that part can fail after the sign-in has succeeded.
+    if (failure && !(this.failure === null && this.overview.isConnected)) throw failure
   }
 
   async link(board, collectionId) {
     // A collection made a moment ago may still be in the queue.
-    const failure = await this.#sync.refresh()
-    if (failure) throw failure
+    await this.#requireSync()
     await this.#client.post('/boards/links', { externalBoardId: board.id, collectionId })
     await this.load()
     await this.#sync.refresh()
   }
 
   /** A collection that already has the name is used, so trying again never makes a second. */
-  linkByName(board, name) {
-    const namesake = this.#collections.all.find(collection => foldText(collection.name) === foldText(name))
-    return this.link(board, namesake?.id ?? this.#collections.create(name))
+  async linkByName(board, name) {
+    // Offline, the collection would be made and the link would not.
+    await this.#requireSync()
+    await this.link(board, this.collectionNamed(name)?.id ?? this.#collections.create(name))
+  }
+
+  collectionNamed(name) {
+    return this.#collections.stored.find(collection => foldText(collection.name) === foldText(name)) ?? null
   }
 
   async unlink(link) {
@@ -102,12 +112,22 @@ export default class BoardStore {
     if (this.isSyncing) this.#sync.refresh()
     this.overview = overview
     this.failure = null
-
-    clearTimeout(this.#pollTimer)
-    if (this.isSyncing && !this.#isStopped) this.#pollTimer = setTimeout(this.load, PROGRESS_POLL_MS)
+    this.#followProgress(PROGRESS_POLL_MS)
   }
 
   fail(failure) {
     this.failure = failure
+    // Reconnecting loads again by itself.
+    if (!failure.isOffline) this.#followProgress(POLL_AFTER_FAILURE_MS)
+  }
+
+  #followProgress(pause) {
+    clearTimeout(this.#pollTimer)
+    if (this.isSyncing && !this.#isStopped) this.#pollTimer = setTimeout(this.load, pause)
+  }
+
+  async #requireSync() {
+    const failure = await this.#sync.refresh()
+    if (failure) throw failure
   }
 }

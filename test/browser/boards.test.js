@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { button, expectAccessible, expectNoText, expectText, field, sheet, startApp, text } from '../support/browser.js'
+import {
+  button,
+  expectAccessible,
+  expectNoText,
+  expectText,
+  field,
+  sheet,
+  startApp,
+  text,
+  toast,
+} from '../support/browser.js'
 import { FAULTS } from '../support/pinterest.js'
 import { connect, linkBoard, sendRecipe, startOutsideWorld, titlesIn } from '../support/pinterestUser.js'
 
@@ -73,9 +83,63 @@ test('a board goes to an existing collection, and its first import shows its pro
   await expectText(page, /Goes to Suppers\s+Synced/)
 
   await button(page, /Weeknights/).click()
-  await button(sheet(page), /Suppers\s*2 recipes/).waitFor()
-  await button(sheet(page), 'Stop syncing this board').click()
+  await button(sheet(page), 'Open Suppers').click()
+  await expectText(page, 'Stew')
+})
+
+test('a board whose collection was deleted goes to another, and stopping it can be undone', async t => {
+  const { site, server, ada, board, openAt } = await start(t)
+  board.pin(site.pageOf('Leek soup'))
+  await connect(ada)
+  const { collectionId } = await linkBoard(ada, board)
+  await server.settled()
+  await ada.delete(`/collections/${collectionId}`)
+  await ada.post('/collections', { name: 'weeknights' })
+  const page = await openAt('boards')
+
+  await button(page, /Its collection was deleted/).click()
+  await button(sheet(page), 'Choose another collection').click()
+  await expectText(sheet(page), /You already have one by this name/)
+  await button(sheet(page), 'Import').click()
+  await button(page, /Goes to weeknights\s+Synced/).click()
+  await button(sheet(page), /^Stop syncing this board/).click()
   await expectText(page, 'Pick a board to import')
+  await button(toast(page), 'Undo').click()
+
+  await expectText(page, /Goes to weeknights\s+Synced/)
+  assert.deepEqual(await titlesIn(ada, (await ada.list('/boards/links'))[0]), ['Leek soup'])
+})
+
+test('offline, mapping a board says so and leaves no collection behind', async t => {
+  const { ada, openAt } = await start(t)
+  await connect(ada)
+  const page = await openAt('boards')
+  await button(page, /Weeknights/).click()
+
+  await page.context().setOffline(true)
+  await button(sheet(page), 'Create and import').click()
+  await expectText(sheet(page), "You're offline")
+
+  assert.equal(await text(page, /waiting to sync/).count(), 0)
+})
+
+test("a pin's guessed servings are marked until the recipe is edited", async t => {
+  const { site, server, ada, board, openAt } = await start(t)
+  board.pin(site.pageOf('Leek soup'))
+  await connect(ada)
+  await linkBoard(ada, board)
+  await server.settled()
+  const [{ id }] = await ada.list('/recipes')
+  const page = await openAt(`recipes/${id}`)
+
+  await expectText(page, /so 4 is a guess/)
+  await button(page, 'Edit').click()
+  await expectText(page, /^A guess/)
+  await button(page, 'Save').click()
+
+  await expectText(toast(page), 'Changes saved')
+  await expectText(page, /200 g/)
+  await expectNoText(page, /so 4 is a guess/)
 })
 
 test('a revoked authorisation shows the banner, and Reconnect catches up', async t => {
@@ -122,12 +186,12 @@ test('saying no on Pinterest, and a refused kind of account, are each explained'
   await button(page, 'Connect Pinterest').click()
   await expectText(page, /Access was not given/)
   await expectAccessible(page)
-  await button(page, 'Back to pin boards').click()
 
   pinterest.refusesSignIn = false
   pinterest.intercept = call => (call.path === '/boards' ? FAULTS.personalAccount : null)
-  await button(page, 'Connect Pinterest').click()
+  await button(page, 'Try again').click()
   await expectText(page, /personal accounts/)
+  assert.equal(await text(page, "Couldn't connect").count(), 0)
 })
 
 test('a server without Pinterest credentials says so', async t => {

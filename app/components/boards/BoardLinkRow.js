@@ -1,5 +1,5 @@
-import moment from 'moment'
 import { observer } from 'mobx-react-lite'
+import moment from 'moment'
 import { ActivityIndicator } from 'react-native'
 
 import { countOf } from '../../../domain/text'
@@ -7,6 +7,7 @@ import { useAccount } from '../../context/AccountContext'
 import { theme } from '../../style/theme'
 import Icon from '../core/Icon'
 import MenuRow from '../core/MenuRow'
+import Text from '../core/Text'
 
 const ICONS = { active: 'pin-outline', paused: 'pause-circle-outline', error: 'alert-circle-outline' }
 
@@ -22,7 +23,14 @@ function statusOf({ problem, isSyncing, pinsFound, pinsWaiting, lastSyncedAt }) 
 /** A linked board: where its pins go, and how its sync stands. */
 export default observer(function BoardLinkRow({ link, onPress }) {
   const collection = useAccount().collections.find(link.collectionId)
-  const detail = [collection && `Goes to ${collection.name}`, statusOf(link)].filter(Boolean).join('\n')
+  const detail = (
+    <>
+      {collection && `Goes to ${collection.name}\n`}
+      <Text variant='small' color={link.problem ? 'error' : 'olive'}>
+        {statusOf(link)}
+      </Text>
+    </>
+  )
 
   return (
     <MenuRow icon={ICONS[link.status]} label={link.boardName} detail={detail} onPress={onPress}>

@@ -15,6 +15,7 @@ import Icon from '../core/Icon'
 import MenuRow from '../core/MenuRow'
 import SectionTitle from '../core/SectionTitle'
 import Sheet from '../core/Sheet'
+import Text from '../core/Text'
 
 /** Chooses the collection, new or existing, that a board's pins go to. */
 export default observer(function BoardMappingSheet({ board, onClose }) {
@@ -26,13 +27,20 @@ export default observer(function BoardMappingSheet({ board, onClose }) {
     schema: collectionInput,
     onSubmit: ({ name }) => boards.linkByName(board, name).then(onClose),
   })
-  const closingAfter = work => () => attempt(() => work().then(onClose))
+  const isTaken = !form.isBusy && boards.collectionNamed(form.values.name) !== null
 
   return (
-    <Sheet title={`Where should pins from ${board.name} go?`} onClose={onClose}>
-      <Field label='New collection' Input={SheetInput} {...form.field('name')} onSubmitEditing={form.submit} />
+    <Sheet title={board.name} onClose={onClose}>
+      <Text color='olive'>Where should this board&apos;s pins go?</Text>
+      <Field
+        label='New collection'
+        hint={isTaken && 'You already have one by this name, so the pins will join it'}
+        Input={SheetInput}
+        {...form.field('name')}
+        onSubmitEditing={form.submit}
+      />
       <FailureNotice failure={form.failure} onRetry={form.submit} />
-      <Button title='Create and import' isBusy={form.isBusy} onPress={form.submit} />
+      <Button title={isTaken ? 'Import' : 'Create and import'} isBusy={form.isBusy} onPress={form.submit} />
       {collections.all.length > 0 && (
         <View>
           <SectionTitle level={3}>Or one of yours</SectionTitle>
@@ -43,15 +51,12 @@ export default observer(function BoardMappingSheet({ board, onClose }) {
               label={name}
               detail={countOf(recipeCount, 'recipe')}
               disabled={isBusy}
-              onPress={closingAfter(() => boards.link(board, id))}
+              onPress={() => attempt(() => boards.link(board, id).then(onClose))}
             >
               {id === link?.collectionId && <Icon name='check' color='brick' />}
             </MenuRow>
           ))}
         </View>
-      )}
-      {link && (
-        <Button title='Stop syncing this board' kind='plain' onPress={closingAfter(() => boards.unlink(link))} />
       )}
     </Sheet>
   )

@@ -44,7 +44,7 @@ export default observer(function BoardSettings() {
       {(boards.overview?.isConnected || boards.links.length > 0) && (
         <MenuRow
           icon='link-variant-off'
-          label='Disconnect'
+          label='Disconnect Pinterest'
           detail='Stops the syncing and keeps your recipes'
           disabled={isBusy}
           onPress={() => attempt(disconnect)}

@@ -6,6 +6,7 @@ import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
 import Spinner from '../../components/core/Spinner'
 import { useAccount } from '../../context/AccountContext'
+import useBoardSignIn from '../../hooks/useBoardSignIn'
 
 const NOT_APPROVED = 'Access was not given on Pinterest, so nothing has changed.'
 
@@ -13,6 +14,7 @@ const NOT_APPROVED = 'Access was not given on Pinterest, so nothing has changed.
 export default function BoardReturn({ navigation, route }) {
   const { code, state } = route.params ?? {}
   const { boards } = useAccount()
+  const { signIn, isBusy } = useBoardSignIn()
   const [failed, setFailed] = useState({})
 
   useEffect(() => {
@@ -30,7 +32,8 @@ export default function BoardReturn({ navigation, route }) {
           <Spinner message='Connecting to Pinterest…' />
         ) : (
           <EmptyState icon='pin-off-outline' title="Couldn't connect" message={code ? failed.message : NOT_APPROVED}>
-            <Button title='Back to pin boards' kind='olive' onPress={() => navigation.popTo('Boards')} />
+            <Button title='Try again' isBusy={isBusy} onPress={signIn} />
+            <Button title='Back to pin boards' kind='cream' onPress={() => navigation.popTo('Boards')} />
           </EmptyState>
         )}
       </ScrollBody>

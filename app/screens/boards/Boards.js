@@ -1,30 +1,31 @@
+import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { View } from 'react-native'
 
-import BoardLinkRow from '../../components/boards/BoardLinkRow'
 import BoardMappingSheet from '../../components/boards/BoardMappingSheet'
+import LinkedBoards from '../../components/boards/LinkedBoards'
 import ReconnectBanner from '../../components/boards/ReconnectBanner'
 import UnlinkedBoards from '../../components/boards/UnlinkedBoards'
 import Button from '../../components/core/Button'
 import EmptyState from '../../components/core/EmptyState'
-import FailureNotice from '../../components/core/FailureNotice'
 import Pending from '../../components/core/Pending'
 import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
-import SectionTitle from '../../components/core/SectionTitle'
-import Text from '../../components/core/Text'
+import RefreshFailure from '../../components/friends/RefreshFailure'
 import { useAccount } from '../../context/AccountContext'
-import useAttempt from '../../hooks/useAttempt'
 import useBoardSignIn from '../../hooks/useBoardSignIn'
 
 function NotSetUp() {
+  const navigation = useNavigation()
+
   return (
     <EmptyState
       icon='pin-off-outline'
       title='Pin boards are not set up here'
       message="Whoever runs this server can switch them on. Until then, paste a recipe's link to save it."
-    />
+    >
+      <Button title='Paste a link' icon='link-variant' onPress={() => navigation.replace('Import')} />
+    </EmptyState>
   )
 }
 
@@ -42,47 +43,22 @@ function NotConnected() {
   )
 }
 
-const BoardLists = observer(function BoardLists() {
-  const { boards } = useAccount()
-  const { attempt, isBusy } = useAttempt()
-  const [chosen, setChosen] = useState(null)
-  const { isConnected } = boards.overview
-  const choose = link => setChosen({ id: link.externalBoardId, name: link.boardName })
-
-  return (
-    <>
-      <FailureNotice failure={boards.failure} onRetry={boards.load} />
-      {boards.links.length > 0 && (
-        <View>
-          <SectionTitle>Your linked boards</SectionTitle>
-          {boards.links.map(link => (
-            <BoardLinkRow key={link.id} link={link} onPress={() => choose(link)} />
-          ))}
-        </View>
-      )}
-      {isConnected && boards.links.length > 0 && (
-        <>
-          <Text variant='small' color='olive'>
-            New pins arrive every six hours, and when you pull to refresh.
-          </Text>
-          <Button title='Sync now' kind='olive' icon='sync' isBusy={isBusy} onPress={() => attempt(boards.syncNow)} />
-        </>
-      )}
-      {isConnected && <UnlinkedBoards onChoose={setChosen} />}
-      {chosen && <BoardMappingSheet board={chosen} onClose={() => setChosen(null)} />}
-    </>
-  )
-})
-
 export default observer(function Boards() {
   const { boards } = useAccount()
   const { overview } = boards
+  const [chosen, setChosen] = useState(null)
 
   function content() {
     if (!overview) return <Pending failure={boards.failure} onRetry={boards.load} />
     if (!overview.isSetUp) return <NotSetUp />
     if (!overview.isConnected && !boards.needsReconnecting) return <NotConnected />
-    return <BoardLists />
+    return (
+      <>
+        <RefreshFailure failure={boards.failure} onRetry={boards.load} />
+        <LinkedBoards onChoose={setChosen} />
+        {overview.isConnected && <UnlinkedBoards onChoose={setChosen} />}
+      </>
+    )
   }
 
   return (
@@ -92,6 +68,7 @@ export default observer(function Boards() {
         <ReconnectBanner />
         {content()}
       </ScrollBody>
+      {chosen && <BoardMappingSheet board={chosen} onClose={() => setChosen(null)} />}
     </Screen>
   )
 })
