@@ -15,14 +15,13 @@ export default class ServerClient {
     this.#listeners = { onReach, onUnauthorised }
     this.#http = axios.create({
       baseURL: serverUrl,
-      timeout: TIMEOUT_MS,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
       validateStatus: null,
     })
   }
 
-  get(url, params, options) {
-    return this.#send({ method: 'get', url, params, ...options })
+  get(url, params) {
+    return this.#send({ method: 'get', url, params })
   }
 
   post(url, data = {}, options) {
@@ -42,18 +41,28 @@ export default class ServerClient {
   }
 
   async #send(request) {
-    const reply = await this.#http.request(request).catch(error => {
-      if (axios.isCancel(error)) throw error
-      if (error.code === 'ETIMEDOUT' || error.code === 'ECONNABORTED') throw RequestFailure.tooSlow()
-      this.#listeners.onReach(false)
-      throw RequestFailure.offline()
-    })
-
+    const reply = await this.#requestInTime(request)
     this.#listeners.onReach(true)
     if (reply.status === 401) this.#listeners.onUnauthorised?.()
     // A page instead of JSON is some network's sign-in page, and must not pass for a saved change.
     const isPage = typeof reply.data === 'string' && reply.data !== ''
     if (reply.status >= 300 || isPage) throw RequestFailure.fromReply(reply)
     return reply.data
+  }
+
+  // Not axios's own time-out, which Android reports as a lost connection.
+  async #requestInTime(request) {
+    const call = new AbortController()
+    const timer = setTimeout(() => call.abort(), TIMEOUT_MS)
+
+    try {
+      return await this.#http.request({ ...request, signal: call.signal })
+    } catch {
+      if (call.signal.aborted) throw RequestFailure.tooSlow()
+      this.#listeners.onReach(false)
+      throw RequestFailure.offline()
+    } finally {
+      clearTimeout(timer)
+    }
   }
 }

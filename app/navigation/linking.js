@@ -1,5 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
+import { Linking } from 'react-native'
 
 import { APP_BASE_PATH } from '../config/environment'
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES, TAB_ROUTES } from '../screens/stacks/routes'
@@ -29,6 +30,8 @@ export function linkingFor({ isSignedIn, waitingLinks }) {
   return {
     prefixes: [createURL('/'), 'tablemates://'],
     config: isSignedIn ? SIGNED_IN : SIGNED_OUT,
+    // The default gives up after 150 ms, and so loses the link when the start is busy.
+    getInitialURL: () => Linking.getInitialURL(),
     getStateFromPath(path, config) {
       const waiting = !isSignedIn && waitingRouteOf(path)
       // The first path is read while rendering, when a store must not change.

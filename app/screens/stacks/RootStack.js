@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useReducedMotion } from 'react-native-reanimated'
 
+import neverReordering from './neverReordering'
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes'
 import Tabs from './Tabs'
 
@@ -13,7 +14,7 @@ export default function RootStack({ isSignedIn }) {
   const isStill = useReducedMotion()
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={neverReordering}>
       {isSignedIn && <Stack.Screen name='Tabs' component={Tabs} />}
       {(isSignedIn ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES).map(({ name, component, title, rises, identify = byId }) => (
         <Stack.Screen

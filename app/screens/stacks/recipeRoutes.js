@@ -5,7 +5,7 @@ import Import from '../recipes/Import'
 import RecipeDetail from '../recipes/RecipeDetail'
 import RecipeEditor from '../recipes/RecipeEditor'
 
-// A second link never replaces a preview that is being edited, and the same link never opens twice.
+// A second link never replaces a preview that is being edited, and the link on show does not open twice.
 const byLink = params => readShared(params).link ?? params.text ?? params.url
 
 export const recipeRoutes = [

@@ -1,7 +1,7 @@
 import Home from '../Home'
+import ShoppingList from '../list/ShoppingList'
 import MealPlan from '../plan/MealPlan'
 import Recipes from '../recipes/Recipes'
-import ShoppingList from '../list/ShoppingList'
 import { accountRoutes, signedOutRoutes } from './accountRoutes'
 import { boardRoutes } from './boardRoutes'
 import { friendRoutes } from './friendRoutes'
@@ -9,8 +9,8 @@ import { planRoutes } from './planRoutes'
 import { recipeRoutes } from './recipeRoutes'
 
 // A route is `{name, component, title, path}`. `rises` makes it come up from below, as editors and pickers do. A link
-// to a route that `waits` is kept while nobody is signed in. A screen is open only once for each `id` parameter, or for
-// each result of its route's `identify(params)`.
+// to a route that `waits` is kept while nobody is signed in. The screen on top is not opened again for the same `id`
+// parameter, or the same result of its route's `identify(params)`.
 
 export const TAB_ROUTES = [
   { name: 'Home', component: Home, title: 'Home', path: '', icon: 'home-variant-outline' },
