@@ -23,10 +23,14 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible,
+      [data-field]:has(> :is(input, textarea):focus) {
         outline: 2px solid #b34b29;
         /* Brings a focused row out from under the tab bar. */
         scroll-margin-bottom: 120px;
+      }
+      [data-field] > :is(input, textarea) {
+        outline: none;
       }
       [role='tab']:focus-visible {
         outline-offset: -2px;

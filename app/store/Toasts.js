@@ -5,11 +5,26 @@ import makeStore from './makeStore'
 /** The one passing message on screen: `{message, icon?, actions?: [{label, onPress}]}`. */
 export default class Toasts {
   current = null
+  openSheets = 0
 
   #shown = 0
 
   constructor() {
     makeStore(this, { current: observableRef })
+  }
+
+  get isSheetOpen() {
+    return this.openSheets > 0
+  }
+
+  /** What was said before the sheet opened is not about it. */
+  sheetOpened() {
+    this.openSheets++
+    this.dismiss()
+  }
+
+  sheetClosed() {
+    this.openSheets--
   }
 
   /** Falsy actions are left out, so that a caller can write `condition && action`. */

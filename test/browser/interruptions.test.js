@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { addRecipe } from '../support/actions.js'
-import { button, expectText, field, openTab, sheet, toast } from '../support/browser.js'
+import { addRecipe, befriend } from '../support/actions.js'
+import { button, expectNoText, expectText, field, openTab, sheet, startApp, toast } from '../support/browser.js'
 import { centreOf, expectPlan, expectRows, startWithAda } from '../support/planning.js'
 import { expectRecipe, importPath, openPlusMenu, startWithSite } from '../support/recipeScreens.js'
 
@@ -129,4 +129,36 @@ test("the browser's Back closes what was open over the screen that it leaves", a
   await page.goBack()
 
   await sheet(page).waitFor({ state: 'detached' })
+})
+
+test("the failure of a sheet's own button shows over the sheet, and can be retried there", async t => {
+  const { server, open } = await startApp(t)
+  const [ada, ben] = [await server.signUp('Ada'), await server.signUp('Ben')]
+  await befriend(ada, ben)
+  const page = await open({ user: ada, path: `people/${ben.id}` })
+  await button(page, 'More about Ben').click()
+  await button(page, 'Remove friend').click()
+  await page.route('**/friends/*', route => route.fulfill({ status: 500 }), { times: 1 })
+
+  await button(sheet(page), 'Remove').click()
+  await expectText(sheet(page), 'The server had a problem')
+  await button(toast(page), 'Retry').click()
+
+  await sheet(page).waitFor({ state: 'detached' })
+  assert.deepEqual(await ada.list('/friends'), [])
+})
+
+test('a sync that fails offers Retry above what the device has', async t => {
+  const { openAs } = await startWithAda(t)
+  const page = await openAs('list')
+  await field(page, 'Add an item').waitFor()
+  await page.route('**/sync*', route => route.fulfill({ status: 500 }))
+  await comeBackTo(page)
+
+  await button(page, 'Retry syncing').click()
+  await expectText(page, "Can't sync just now")
+  await page.unroute('**/sync*')
+  await comeBackTo(page)
+
+  await expectNoText(page, "Can't sync just now")
 })

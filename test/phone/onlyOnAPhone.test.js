@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { BackHandler, DeviceEventEmitter, Keyboard } from 'react-native'
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Keyboard } from 'react-native'
 
+import deviceStorage from '../../app/platform/deviceStorage'
 import secretStorage from '../../app/platform/secretStorage'
-import { launchApp, press, type } from './support/app'
+import { launchApp, press, receiveLink, type } from './support/app'
 import { addRecipe, newUser } from './support/people'
 
 async function launchWithSheet() {
@@ -58,4 +59,37 @@ test('a toast stands above the keyboard', async () => {
   await launchApp()
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300, screenY: 500 } }))
   expect(screen.getByTestId('toast')).toHaveStyle({ bottom: 376 })
+})
+
+test('a link that arrives under an open sheet closes it', async () => {
+  await launchWithSheet()
+  await receiveLink('tablemates://friends')
+  expect(await screen.findByRole('button', { name: 'Invite a friend' })).toBeOnTheScreen()
+  expect(screen.queryByRole('radio', { name: 'Lunch' })).toBeNull()
+})
+
+test('a screen that lies buried is opened afresh, since a native stack cannot be reordered', async () => {
+  const ada = await newUser('Ada')
+  const [soup, pie] = [await addRecipe(ada, 'Soup', ['1 leek']), await addRecipe(ada, 'Pie', ['1 pear'])]
+  await launchApp({ user: ada })
+  for (const { id } of [soup, pie, soup, soup]) await receiveLink(`tablemates://recipes/${id}`)
+
+  for (const name of ['Soup', 'Pie', 'Soup']) {
+    await screen.findByRole('heading', { name })
+    await press('Back')
+  }
+  expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen()
+})
+
+test("a screen reader says a field's fault", async () => {
+  await launchApp()
+  await press('Sign in')
+  const [fault] = await screen.findAllByRole('alert')
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(fault.props.children)
+})
+
+test('the device gives back every key, however many', async () => {
+  const pairs = Array.from({ length: 450 }, (_, number) => [`many/${number}`, { number }])
+  await deviceStorage.write(pairs)
+  expect(await deviceStorage.read('many/')).toEqual(pairs)
 })

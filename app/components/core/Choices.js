@@ -4,8 +4,8 @@ import { capitalised } from '../../../domain/text'
 import { theme } from '../../style/theme'
 import Button from './Button'
 
-/** One of a few words, such as a meal or an aisle. `icons` has an icon for each, by word. */
-export default function Choices({ label, words, icons, chosen, onChange }) {
+/** One of a few words, such as a meal. */
+export default function Choices({ label, words, chosen, onChange }) {
   return (
     <View role='radiogroup' aria-label={label} style={styles.choices}>
       {words.map(word => (
@@ -14,7 +14,6 @@ export default function Choices({ label, words, icons, chosen, onChange }) {
           role='radio'
           aria-checked={word === chosen}
           title={capitalised(word)}
-          icon={icons?.[word]}
           kind={word === chosen ? 'olive' : 'cream'}
           onPress={() => onChange(word)}
           style={styles.choice}

@@ -4,6 +4,9 @@ import { theme } from '../../style/theme'
 import FieldError from './FieldError'
 import Text from './Text'
 
+// In a browser the whole box shows the focus ring: see public/index.html.
+export const FIELD_BOX = { field: '' }
+
 /** A labelled input with its error beneath. `accessory` sits inside the box; in a Sheet, pass SheetInput as `Input`. */
 export default function Field({
   label,
@@ -23,7 +26,7 @@ export default function Field({
           {label}
         </Text>
       )}
-      <View style={[styles.box, error && styles.faultyBox]}>
+      <View dataSet={FIELD_BOX} style={[styles.box, error && styles.faultyBox]}>
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -63,7 +66,6 @@ const styles = StyleSheet.create({
     fontFamily: theme.fonts.sans,
     fontSize: theme.type.body.fontSize,
     color: theme.colors.ink,
-    outlineColor: theme.colors.brick,
   },
   multiline: { paddingVertical: 11, lineHeight: theme.type.body.lineHeight, textAlignVertical: 'top' },
 })

@@ -1,6 +1,8 @@
+import useAnnouncement from '../../hooks/useAnnouncement'
 import Text from './Text'
 
 export default function FieldError({ children }) {
+  useAnnouncement(children)
   if (!children) return null
 
   return (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import useAnnouncement from '../../hooks/useAnnouncement'
 import { theme } from '../../style/theme'
 import Button from './Button'
 import Icon from './Icon'
@@ -7,6 +8,8 @@ import Text from './Text'
 
 /** A line that stays until it is dealt with. `action` is `{label, onPress}`. */
 export default function Notice({ icon = 'information-outline', title, message, action, isProblem, style }) {
+  useAnnouncement(isProblem && title)
+
   return (
     <View role={isProblem ? 'alert' : undefined} style={[styles.notice, isProblem && styles.problem, style]}>
       <Icon name={icon} color='brick' />

@@ -1,12 +1,13 @@
 import { StyleSheet, TextInput, View } from 'react-native'
 
 import { theme } from '../../style/theme'
+import { FIELD_BOX } from './Field'
 import Icon from './Icon'
 import IconButton from './IconButton'
 
 export default function SearchBox({ label, value, onChangeText, style, ...props }) {
   return (
-    <View style={[styles.box, style]}>
+    <View dataSet={FIELD_BOX} style={[styles.box, style]}>
       <TextInput
         role='searchbox'
         aria-label={label}
@@ -44,6 +45,5 @@ const styles = StyleSheet.create({
     fontFamily: theme.fonts.sans,
     fontSize: theme.type.body.fontSize,
     color: theme.colors.ink,
-    outlineColor: theme.colors.brick,
   },
 })

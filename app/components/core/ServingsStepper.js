@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
 import { LIMITS } from '../../../domain/limits'
-import { theme } from '../../style/theme'
 import { countOf } from '../../../domain/text'
+import { theme } from '../../style/theme'
 import IconButton from './IconButton'
 import Text from './Text'
 

@@ -1,13 +1,16 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { useLayoutEffect } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AccountContext, useAccount } from '../../context/AccountContext'
+import { useApp } from '../../context/AppContext'
 import Overlay from '../../platform/Overlay'
 import { theme } from '../../style/theme'
 import IconButton from './IconButton'
 import Text from './Text'
+import Toast from './Toast'
 
 const MAX_WIDTH = 520
 const RISE = { duration: 180 }
@@ -27,6 +30,12 @@ export default function Sheet({ title, onClose, children }) {
   const { width } = useWindowDimensions()
   // On a phone the content outlives the sheet by one render, in which the user may already be signed out.
   const account = useAccount()
+  const { toasts } = useApp()
+
+  useLayoutEffect(() => {
+    toasts.sheetOpened()
+    return toasts.sheetClosed
+  }, [toasts])
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -55,6 +64,7 @@ export default function Sheet({ title, onClose, children }) {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        <Toast isOverSheet />
       </GestureHandlerRootView>
     </Overlay>
   )

@@ -1,11 +1,12 @@
 import { observer } from 'mobx-react-lite'
 import { useDeferredValue, useEffect, useState } from 'react'
-import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native'
+import { Animated, StyleSheet, View } from 'react-native'
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useApp } from '../../context/AppContext'
+import useAnnouncement from '../../hooks/useAnnouncement'
 import { useKeyboardHeight } from '../../platform/keyboard'
 import { canAnimateNatively } from '../../platform/motion'
 import { theme } from '../../style/theme'
@@ -27,12 +28,12 @@ function Message({ toast, onDone }) {
     .runOnJS(true)
     .onStart(onDone)
 
+  useAnnouncement(message)
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
     Animated.spring(scale, { toValue: 1, friction: 5, useNativeDriver: canAnimateNatively }).start()
     const timer = setTimeout(onDone, actions.length > 0 ? DECIDING_MS : READING_MS)
     return () => clearTimeout(timer)
-  }, [message, actions, scale, onDone])
+  }, [actions, scale, onDone])
 
   function choose(action) {
     onDone()
@@ -64,18 +65,21 @@ function Message({ toast, onDone }) {
   )
 }
 
-export default observer(function Toast() {
+/** The app has one, above the tab bar. An open sheet covers that, so it has its own, at the top of the screen. */
+export default observer(function Toast({ isOverSheet = false }) {
   const { toasts } = useApp()
-  const { bottom } = useSafeAreaInsets()
+  const { top, bottom } = useSafeAreaInsets()
   const keyboardHeight = useKeyboardHeight()
   const { current: toast } = toasts
   // The tapped control answers first, and its toast a frame later.
   const isDue = useDeferredValue(toast) === toast
+  if (isOverSheet !== toasts.isSheetOpen) return null
 
   const lift = keyboardHeight > 0 ? keyboardHeight + ABOVE_FOOTER : ABOVE_TAB_BAR
+  const edge = isOverSheet ? { top: top + theme.space.gutter } : { bottom: bottom + lift }
 
   return (
-    <View role='status' testID='toast' style={[styles.place, { bottom: bottom + lift }]}>
+    <View role='status' testID='toast' style={[styles.place, edge]}>
       {toast && isDue && <Message key={toast.id} toast={toast} onDone={toasts.dismiss} />}
     </View>
   )

@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native'
 import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -33,11 +34,25 @@ function TabStrip({ navigationState: { routes, index }, jumpTo }) {
   )
 }
 
-/** Swipeable pages. Each of `tabs` is `{key, title, icon?, content}`; a page is built when it is first shown. */
+/**
+ * Swipeable pages. Each of `tabs` is `{key, title, icon?, content}`; a page is built when it is first shown. The
+ * route's `tab` parameter names the one to start on, so that it outlives a reload.
+ */
 export default function TopTabs({ tabs }) {
-  const [index, setIndex] = useState(0)
+  const navigation = useNavigation()
+  const { params } = useRoute()
+  const [shownKey, setShownKey] = useState(params?.tab)
+  const index = Math.max(
+    0,
+    tabs.findIndex(tab => tab.key === shownKey),
+  )
   const { width } = useWindowDimensions()
   const isStill = useReducedMotion()
+
+  function show(position) {
+    setShownKey(tabs[position].key)
+    navigation.setParams({ tab: tabs[position].key })
+  }
 
   return (
     <TabView
@@ -51,7 +66,7 @@ export default function TopTabs({ tabs }) {
           {tabs.find(tab => tab.key === route.key).content}
         </View>
       )}
-      onIndexChange={setIndex}
+      onIndexChange={show}
     />
   )
 }
