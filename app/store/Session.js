@@ -8,6 +8,8 @@ export default class Session {
   account = null
   isRestored = false
   hasExpired = false
+  /** What the signed-out forms start with, so that nobody types their address twice. */
+  typedEmail = ''
 
   #client
   #credentials
@@ -17,7 +19,7 @@ export default class Session {
     this.#client = client
     this.#credentials = credentials
     this.#buildAccount = buildAccount
-    makeStore(this, { account: observableRef })
+    makeStore(this, { account: observableRef, typedEmail: false })
   }
 
   async restore() {
@@ -29,6 +31,10 @@ export default class Session {
       reportFault(error, 'The session could not be restored')
     }
     this.show(null)
+  }
+
+  keepTypedEmail(email) {
+    this.typedEmail = email
   }
 
   signUp(input) {
@@ -94,6 +100,7 @@ export default class Session {
     const { account } = this
     if (!account) return
 
+    this.keepTypedEmail(keepUnsent ? account.me.email : '')
     this.show(null, { hasExpired: keepUnsent })
     await Promise.all([this.#credentials.remove(), account.wipe({ keepUnsent })])
   }

@@ -40,6 +40,20 @@ test('the display name and who sees the plan are saved, and a bad name is kept w
   assert.equal(await field(page, 'Display name').inputValue(), 'Ada Lovelace')
 })
 
+test('closing Settings with a name that is not saved asks first', async t => {
+  const { ada, page } = await openSettings(t)
+  await field(page, 'Display name').fill('Ada Lovelace')
+
+  await button(page, 'Close').click()
+  await button(sheet(page), 'Cancel').click()
+  assert.equal(await field(page, 'Display name').inputValue(), 'Ada Lovelace')
+  await button(page, 'Close').click()
+  await button(sheet(page), 'Discard').click()
+
+  await page.getByRole('heading', { name: 'Home' }).waitFor()
+  assert.equal((await ada.get('/account')).displayName, 'Ada')
+})
+
 test('offline, the plan does not pretend to be private', async t => {
   const { page } = await openSettings(t)
   await page.context().setOffline(true)

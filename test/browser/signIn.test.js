@@ -73,3 +73,21 @@ test('a revoked token returns the user to sign-in', async t => {
   await expectText(page, /You were signed out/)
   await button(page, 'Sign in').waitFor()
 })
+
+test('the typed address is carried to the other forms, and Enter moves through the fields', async t => {
+  const { open } = await startApp(t)
+  const page = await open()
+  await field(page, 'E-mail').fill('ada@example.com')
+
+  await button(page, 'Forgot your password?').click()
+  await button(page, 'Send me a link').click()
+  await expectText(page, /If ada@example.com has an account/)
+  await button(page, 'Back').click()
+  await button(page, 'Create an account').click()
+  await field(page, 'Display name').fill('Ada')
+  await page.keyboard.press('Enter')
+  await page.keyboard.press('Enter')
+  await page.keyboard.type('a good long password\n')
+
+  await expectText(page, 'Add your first recipe')
+})

@@ -5,10 +5,12 @@ import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import useAttempt from '../../hooks/useAttempt'
 import useForm from '../../hooks/useForm'
+import useUnsavedWork from '../../hooks/useUnsavedWork'
 import Button from '../core/Button'
 import FailureNotice from '../core/FailureNotice'
-import Field from '../core/Field'
+import DiscardSheet from '../editor/DiscardSheet'
 import PhotoField from '../photo/PhotoField'
+import DisplayNameField from './DisplayNameField'
 
 /** The picture and the name that friends know the user by. */
 export default observer(function ProfileSettings() {
@@ -21,12 +23,17 @@ export default observer(function ProfileSettings() {
     schema: displayNameInput,
     async onSubmit(input) {
       await settings.change(input)
-      form.set('displayName', null)
+      followAccount()
       toasts.show({ message: 'Your name is saved' })
     },
   })
   const name = form.values.displayName ?? me.displayName
-  const isEdited = name !== me.displayName
+  const isEdited = name.trim() !== me.displayName
+  const unsaved = useUnsavedWork(isEdited, followAccount)
+
+  function followAccount() {
+    form.set('displayName', null)
+  }
 
   return (
     <>
@@ -37,10 +44,7 @@ export default observer(function ProfileSettings() {
         seed={me.id}
         onChange={avatarUrl => attempt(() => settings.change({ avatarUrl }))}
       />
-      <Field
-        label='Display name'
-        hint='Friends find you by this name'
-        autoComplete='name'
+      <DisplayNameField
         enterKeyHint='done'
         {...form.field('displayName')}
         value={name}
@@ -52,6 +56,7 @@ export default observer(function ProfileSettings() {
         }
       />
       <FailureNotice failure={form.failure} onRetry={form.submit} />
+      {unsaved.isAsking && <DiscardSheet onDiscard={unsaved.discard} onClose={unsaved.stay} />}
     </>
   )
 })

@@ -10,10 +10,10 @@ import { useApp } from '../../context/AppContext'
 import useForm from '../../hooks/useForm'
 
 export default function ForgotPassword({ navigation }) {
-  const { client } = useApp()
+  const { client, session } = useApp()
   const [sentTo, setSentTo] = useState(null)
   const form = useForm({
-    initial: { email: '' },
+    initial: { email: session.typedEmail },
     schema: resetRequestInput,
     async onSubmit({ email }) {
       await client.post('/auth/reset', { email })

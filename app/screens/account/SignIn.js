@@ -9,20 +9,31 @@ import FailureNotice from '../../components/core/FailureNotice'
 import Text from '../../components/core/Text'
 import { useApp } from '../../context/AppContext'
 import useForm from '../../hooks/useForm'
+import useNextField from '../../hooks/useNextField'
 
 export default observer(function SignIn({ navigation }) {
   const { session } = useApp()
-  const form = useForm({ initial: { email: '', password: '' }, schema: signInInput, onSubmit: session.signIn })
+  const form = useForm({
+    initial: { email: session.typedEmail, password: '' },
+    schema: signInInput,
+    onSubmit: session.signIn,
+  })
+  const [toPassword, password] = useNextField()
+
+  function goOnTo(screen) {
+    session.keepTypedEmail(form.values.email)
+    navigation.navigate(screen)
+  }
 
   return (
     <WelcomeFrame title='Sign in'>
       {session.hasExpired && <Text color='olive'>You were signed out. Any unsent changes are kept for you.</Text>}
-      <EmailField {...form.field('email')} />
-      <PasswordField {...form.field('password')} onSubmitEditing={form.submit} />
+      <EmailField {...toPassword} {...form.field('email')} />
+      <PasswordField {...password} {...form.field('password')} onSubmitEditing={form.submit} />
       <FailureNotice failure={form.failure} onRetry={form.submit} />
       <Button title='Sign in' isBusy={form.isBusy} onPress={form.submit} />
-      <Button title='Create an account' kind='white' onPress={() => navigation.navigate('SignUp')} />
-      <Button title='Forgot your password?' kind='plain' onPress={() => navigation.navigate('ForgotPassword')} />
+      <Button title='Create an account' kind='white' onPress={() => goOnTo('SignUp')} />
+      <Button title='Forgot your password?' kind='plain' onPress={() => goOnTo('ForgotPassword')} />
     </WelcomeFrame>
   )
 })
