@@ -12,6 +12,11 @@ const baseUrl = z
   .url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' })
   .overwrite(url => url.replace(/\/+$/, ''))
 
+// An address copied from the browser ends in /app/. Under any other path, the web app and every link to it would break.
+const publicUrl = baseUrl
+  .overwrite(url => url.replace(/(?<!\/)\/app$/, ''))
+  .refine(url => !/\/\/.*[/?#]/.test(url), 'must have no path: Tablemates is served at the root of a host name')
+
 const folder = z.string().overwrite(name => path.resolve(name))
 
 const commaSeparated = (isValid, message) =>
@@ -35,7 +40,7 @@ const variables = z
   .object({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number(NOT_A_PORT).int(NOT_A_PORT).min(0, NOT_A_PORT).max(65535, NOT_A_PORT).default(3000),
-    PUBLIC_URL: baseUrl.optional(),
+    PUBLIC_URL: publicUrl.optional(),
     DATA_DIR: folder.prefault('tablemates-data'),
     WEB_APP_DIR: folder.prefault(BUILT_WEB_APP),
     DATABASE_URL: z

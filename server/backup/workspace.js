@@ -18,7 +18,9 @@ export function withSqliteFile(file, work) {
 /** Lends `work` the settings of a SQLite database in a private folder under `parent`, which is then removed. */
 export async function withDraft(parent, work) {
   const dataDir = await mkdtemp(path.join(parent, '.tablemates-draft-')).catch(error => {
-    throw new SetupError(`Cannot write to ${parent} (${error.code}).`)
+    throw new SetupError(
+      error.code === 'ENOENT' ? `There is no folder ${parent}.` : `Cannot write to ${parent} (${error.code}).`,
+    )
   })
   return work({ dataDir }).finally(() => rm(dataDir, { recursive: true, force: true }))
 }

@@ -1,3 +1,4 @@
+import { existsSync, writeFileSync } from 'node:fs'
 import Database from 'better-sqlite3'
 import { CompiledQuery, SqliteDialect } from 'kysely'
 
@@ -23,6 +24,9 @@ class WriteLockingDialect extends SqliteDialect {
 }
 
 function connect(file) {
+  // SQLite would let every user of the machine read a new file, and DATA_DIR may be an existing, open folder.
+  if (file !== ':memory:' && !existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 })
+
   const database = new Database(file)
   database.pragma('journal_mode = WAL')
   database.pragma('synchronous = FULL')

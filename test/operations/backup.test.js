@@ -51,6 +51,7 @@ test('restore replaces data only when asked and the server is stopped, and keeps
   }
 
   await assertFails(['backup', file], env, /already exists/)
+  await assertFails(['backup', `${file}s${path.sep}`], env, /There is no folder .*monday\.backups/)
   await assertFails(['restore', file], env, /already a database.*--replace/)
   await assertFails(['restore', file, '--replace'], env, /A server is using/)
 

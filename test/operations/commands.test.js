@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict'
-import { readdir } from 'node:fs/promises'
+import { readdir, stat } from 'node:fs/promises'
+import path from 'node:path'
 import { test } from 'node:test'
 
 import { withDatabase } from '../../server/db/openDatabase.js'
+import { readSettings } from '../../server/settings.js'
 import { DAY } from '../../server/time.js'
 import { addRecipe, befriend, titlesOf } from '../support/actions.js'
 import { assertRefused } from '../support/client.js'
-import { assertFails, assertRuns, makeFolder } from '../support/processes.js'
+import { assertFails, assertRuns, makeFolder, spawnServer } from '../support/processes.js'
 import { startWith } from '../support/server.js'
 
 test('each command explains itself, and refuses what it does not take', async t => {
@@ -30,6 +32,21 @@ test('a mistyped DATA_DIR is not taken for an empty database', async t => {
   await assertFails(['reports'], env, /There is no database in/)
   await assertFails(['delete-account', 'ada@example.com'], env, /There is no database in/)
   assert.deepEqual(await readdir(env.DATA_DIR), [])
+})
+
+test("a new server's files are its owner's alone", async t => {
+  const DATA_DIR = await makeFolder(t)
+  await spawnServer(t, { DATA_DIR })
+  const names = await readdir(DATA_DIR)
+  assert.ok(names.includes('tablemates.sqlite-wal'))
+  for (const name of names) assert.equal((await stat(path.join(DATA_DIR, name))).mode & 0o077, 0, name)
+})
+
+test('PUBLIC_URL may be copied from the browser, and is refused under a path', () => {
+  const read = PUBLIC_URL => readSettings({ PUBLIC_URL }).publicUrl
+  assert.equal(read('https://cook.example.com/app/'), 'https://cook.example.com')
+  assert.equal(read('http://app/'), 'http://app')
+  assert.throws(() => read('https://example.com/recipes'), /PUBLIC_URL must have no path/)
 })
 
 test('a database from a newer version is refused', async t => {
