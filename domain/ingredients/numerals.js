@@ -2,7 +2,7 @@ const FRACTION_SIGNS = '½⅓⅔¼¾⅕⅖⅗⅘⅙⅚⅛⅜⅝⅞'
 // Only a kitchen's denominators: "80/20 beef" and "21/25 shrimp" hold no fraction.
 const FRACTION = `(?:[${FRACTION_SIGNS}]|(?:\\d{1,2} ?[/⁄] ?[2-9]|\\d ?[/⁄] ?1[026])(?!\\d))`
 // What follows a whole number is less than one: "2-21/2" is a range, and "90/10" no number at all.
-const MIXED = `\\d{1,3}(?:(?:\\s{0,2}(?:and|&|e|et|y)\\s{1,2}|-|\\s{1,2})(?!\\d\\d)${FRACTION}|[${FRACTION_SIGNS}])`
+const MIXED = `\\d{1,3}(?:(?:\\s{0,2}(?:and|&|e|et|y)\\s{1,2}| ?[-–] ?|\\s{1,2})(?!\\d\\d)${FRACTION}|[${FRACTION_SIGNS}])`
 const SPACED_THOUSANDS = '\\d{1,3}(?:\\s000|\\u202f\\d{3})(?!\\d)'
 
 /** A number in figures, as the source of a regular expression. */

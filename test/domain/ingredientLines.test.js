@@ -17,6 +17,7 @@ const LINES = {
     ['0.33 l beer', 0.33, 'l', 'beer'],
     ['1 1/2 cups milk', 1.5, 'cup', 'milk'],
     ['1-1/2 cups milk', 1.5, 'cup', 'milk'],
+    ['1 - 1/2 cups milk', 1.5, 'cup', 'milk'],
     ['1 and ½ cups milk', 1.5, 'cup', 'milk'],
     ['11/2 cups milk', 1.5, 'cup', 'milk'],
     ['1,5 kg potatoes', 1.5, 'kg', 'potatoes'],

@@ -61,6 +61,7 @@ const PURCHASES = {
   '2 ribs celery': '2 stalk celery',
   '1 stick cinnamon': '1 cinnamon stick',
   '2 Knoblauchzehen': '2 clove Knoblauch',
+  'tomato and basil sauce': 'tomato and basil sauce',
   'For the sauce:': '',
   '*Not counted above': '',
 }

@@ -171,6 +171,11 @@ describe('data checked against the page', () => {
     assert.deepEqual(read(`${jsonLd()}<h2>Ingredients</h2>${list(shown)}`).lines, shown)
   })
 
+  it('keeps the amounts that go with the stated servings', () => {
+    const halved = ['100 g (¾ cup) flour', '1 eggs, lightly beaten', '150 ml milk', 'salt']
+    assert.deepEqual(read(`${jsonLd()}<h2>Ingredients</h2>${list(halved)}`).lines, INGREDIENTS)
+  })
+
   it('takes the groups that only the page has', () => {
     const groups = `<h3>Dry</h3>${list(INGREDIENTS.slice(0, 1))}<h3>Wet</h3>${list(INGREDIENTS.slice(1))}`
     const { ingredients } = read(`${jsonLd()}<h2>Ingredients</h2>${groups}`)

@@ -128,7 +128,7 @@ export const COUNTERS = `
 export const NOT_UNITS = `
   rib eye, rib eyes, rib roast, rib steak, rib steaks, rib chops, strip steak, strip steaks, strip loin, cube steak,
   cube steaks, pound cake, pound cakes, pot roast, bottle gourd, leaf lettuce, glass noodles, glass noodle, cup cakes,
-  bar cookies, gram flour, el paso, st germain, st louis, thumb size, thumb sized, chunk light, chunk white`
+  bar cookies, gram flour, el paso, st germain, st louis, st louis-style, thumb size, thumb sized, chunk light, chunk white`
 
 // Units that may follow their food, as in "2 garlic cloves". Null stands for any food; "2 cinnamon sticks" are a food.
 export const UNITS_AFTER_FOOD = {

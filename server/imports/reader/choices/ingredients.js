@@ -1,3 +1,4 @@
+import { tokenize } from '../../../../domain/ingredients/tokens.js'
 import { opensGroup } from '../../../../domain/recipeWords/headings.js'
 import { isServings } from '../../../../domain/recipeWords/yield.js'
 import { itemsOf, withoutSecondCopy, wordsOfList } from '../lists.js'
@@ -10,9 +11,11 @@ const GARBLED = /[ÂÃ][\s\u0080-\u00bf]|â€/
 
 /** The data's ingredients, unless they have a fault that the list on the page does not. */
 export function chooseIngredients(stated, shown) {
-  const lines = withBracketsRejoined(withoutSecondCopy(stated)).filter(({ text }) => !isServings(text))
-  const entries = markHeadings(lines, shown?.entries, namesGroup)
-  if (!shown) return entries
+  const entries = markHeadings(withBracketsRejoined(withoutSecondCopy(stated)), shown?.entries, namesGroup)
+  return (shown ? betterOf(entries, shown) : entries).filter(({ text }) => !isServings(text))
+}
+
+function betterOf(entries, shown) {
   const comparison = compare(entries, shown)
   return FAULTS.some(hasFault => hasFault(comparison)) ? shown.entries : borrowHeadings(entries, shown.entries)
 }
@@ -70,7 +73,13 @@ function isCutShort({ data, page, onPage, inData, hasSubRecipe }) {
 function lacksDetails({ data, page, onPage, isPluginCard }) {
   if (isPluginCard || onPage < 0.8 || page.length !== data.length) return false
   const saysMore = (line, place) => startsWithAmount(line) && wordsOf(line).length >= wordsOf(data[place]).length + 2
-  return shareOf(page, saysMore) >= 0.4
+  return shareOf(page, saysMore) >= 0.4 && shareOf(page, (line, place) => hasAmountOf(line, data[place])) >= 0.7
+}
+
+// A page may show its amounts for other servings than those that the data states.
+function hasAmountOf(line, dataLine) {
+  const amount = tokenize(dataLine).find(token => token.value)?.value
+  return !amount || tokenize(line).some(token => Math.abs(token.value - amount) < 0.01)
 }
 
 function hasStrayLines({ data, page, onPage, inData }) {

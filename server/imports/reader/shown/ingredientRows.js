@@ -1,4 +1,4 @@
-import { isServings, statesYield } from '../../../../domain/recipeWords/yield.js'
+import { statesYield } from '../../../../domain/recipeWords/yield.js'
 import { headingRank, NO_HEADING, shapeOf } from '../page/elements.js'
 import { shareOf } from '../page/text.js'
 import { partOpenedBy } from './landmarks.js'
@@ -117,6 +117,6 @@ function beforeNutrients(lines) {
 // Servings, times and energy stand beside the ingredients and have numbers too.
 function isCardFact(text) {
   if (!hasNumber(text)) return false
-  if (isServings(text) || CONVERSION.test(text) || TIME_FACT.test(text) || ENERGY.test(text)) return true
+  if (CONVERSION.test(text) || TIME_FACT.test(text) || ENERGY.test(text)) return true
   return text.split(' ').length <= 5 && !text.endsWith(':') && statesYield(text) && !hasMeasure(text)
 }
