@@ -35,5 +35,6 @@ export function planMyWeek({ weekStart, from, entries, candidates }) {
     .slice(0, emptyDates.length)
     .map((recipe, index) => ({ recipe, date: emptyDates[index] }))
 
-  return { picks, needsMoreRecipes: cookable.length < DINNERS_IN_A_WEEK }
+  // Seven recipes can still leave a dinner empty, if some are planned for other meals.
+  return { picks, needsMoreRecipes: cookable.length < DINNERS_IN_A_WEEK || picks.length < emptyDates.length }
 }

@@ -1,5 +1,4 @@
-import { compareText } from '../../domain/text.js'
-import { MEALS } from '../../domain/vocabulary.js'
+import { inEatingOrder } from '../../domain/plan/inEatingOrder.js'
 import { addDays } from '../../domain/weeks.js'
 import { prepared } from '../db/prepared.js'
 
@@ -12,16 +11,9 @@ const entriesBetween = prepared((db, { userId, first, last }) =>
     .where('date', '<=', last),
 )
 
-/** A week's entries, in the order in which they are eaten. */
 export async function loadEntries(db, userId, weekStart) {
   const entries = await entriesBetween(db, { userId, first: weekStart, last: addDays(weekStart, 6) })
-  return entries.sort(
-    (a, b) =>
-      compareText(a.date, b.date) ||
-      MEALS.indexOf(a.meal) - MEALS.indexOf(b.meal) ||
-      compareText(a.createdAt, b.createdAt) ||
-      compareText(a.id, b.id),
-  )
+  return entries.sort(inEatingOrder)
 }
 
 export async function findPlannedDates(db, recipeId) {

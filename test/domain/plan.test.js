@@ -64,6 +64,15 @@ test('seven candidates are enough', () => {
   assert.deepEqual([picks.length, needsMoreRecipes], [7, false])
 })
 
+test('seven are too few if a lunch has one of them, since a dinner stays empty', () => {
+  const entries = [{ date: MONDAY, meal: 'lunch', recipeId: 'a' }]
+  const { picks, needsMoreRecipes } = plan(
+    [...'abcdefg'].map(id => candidate(id)),
+    { entries },
+  )
+  assert.deepEqual([picks.length, needsMoreRecipes], [6, true])
+})
+
 test('at the weekend, the current week stands for the coming one', () => {
   assert.equal(weekToPlan(MONDAY, FRIDAY), MONDAY)
   assert.equal(weekToPlan(MONDAY, SATURDAY), '2027-03-15')
