@@ -28,10 +28,13 @@ export default class Calendar {
     return firstPlannableDate(this.now)
   }
 
-  /** "Thu", or "Thursday" if `long`. The date is added where the weekday alone would mislead. */
-  nameDay(date, { long = false } = {}) {
-    const weekday = long ? 'dddd' : 'ddd'
-    const isWithinAWeek = date >= this.today && date < addDays(this.today, 7)
-    return formatDate(date, isWithinAWeek ? weekday : `${weekday} D MMM`)
+  /** Whether the weekday alone says which day is meant. */
+  isNear(date) {
+    return date >= this.today && date < addDays(this.today, 7)
+  }
+
+  /** "Thu", or "Thu 18 Mar". */
+  nameDay(date) {
+    return formatDate(date, this.isNear(date) ? 'ddd' : 'ddd D MMM')
   }
 }

@@ -1,15 +1,11 @@
 import { action, computedStruct, observableRef } from 'mobx'
 
+import { inEatingOrder } from '../../domain/plan/inEatingOrder'
 import { nextEmptyDinner } from '../../domain/plan/nextEmptyDinner'
 import { weekToPlan } from '../../domain/plan/planMyWeek'
-import { compareText } from '../../domain/text'
-import { MEALS } from '../../domain/vocabulary'
-import { addWeeks } from '../../domain/weeks'
+import { addWeeks, formatDate } from '../../domain/weeks'
 import newId from '../platform/newId'
 import makeStore from './makeStore'
-
-const inCookingOrder = (a, b) =>
-  compareText(a.date, b.date) || MEALS.indexOf(a.meal) - MEALS.indexOf(b.meal) || compareText(a.createdAt, b.createdAt)
 
 export default class PlanStore {
   /** What the Add to plan sheet is open for: `{recipe, entryId?, servings?}`, or null. */
@@ -30,11 +26,11 @@ export default class PlanStore {
   }
 
   get entries() {
-    return [...this.#sync.state.weeks.values()].flatMap(week => week.entries)
+    return [...this.#sync.state.weeks.values()].flatMap(week => week.entries).sort(inEatingOrder)
   }
 
   get upcoming() {
-    return this.entries.filter(entry => entry.date >= this.#calendar.today).sort(inCookingOrder)
+    return this.entries.filter(entry => entry.date >= this.#calendar.today)
   }
 
   get nextEmptyDinner() {
@@ -48,7 +44,7 @@ export default class PlanStore {
 
   entriesOfWeek(weekStart) {
     const weekEnd = addWeeks(weekStart, 1)
-    return this.entries.filter(({ date }) => date >= weekStart && date < weekEnd).sort(inCookingOrder)
+    return this.entries.filter(({ date }) => date >= weekStart && date < weekEnd)
   }
 
   find(entryId) {
@@ -61,9 +57,10 @@ export default class PlanStore {
     return this.upcoming.find(entry => entry.recipeId === recipeId) ?? null
   }
 
-  /** "Thursday dinner". */
+  /** "Thursday dinner", or "dinner on Thu 18 Mar". */
   nameSlot({ date, meal }) {
-    return `${this.#calendar.nameDay(date, { long: true })} ${meal}`
+    const calendar = this.#calendar
+    return calendar.isNear(date) ? `${formatDate(date, 'dddd')} ${meal}` : `${meal} on ${calendar.nameDay(date)}`
   }
 
   add(recipe, { date = this.nextEmptyDinner, meal = 'dinner', servings } = {}) {
@@ -93,17 +90,17 @@ export default class PlanStore {
     return { undo: () => this.#sync.change('addEntry', { entry, target: { recipeId } }) }
   }
 
-  /** Needs a connection. Resolves to the week that was planned, its new entries, and how to undo. */
-  async planMyWeek(shownWeekStart) {
+  /** Needs a connection. Pass the same `id` on a retry. Resolves to the week, its new entries, and how to undo. */
+  async planMyWeek(shownWeekStart, id) {
     const weekStart = weekToPlan(shownWeekStart, this.#calendar.today)
     // The server must know of unsent favourites and meals before it picks.
     const failure = await this.#sync.refresh()
     if (failure) throw failure
 
     const from = this.#calendar.firstPlannableDate
-    const { items: entries, needsMoreRecipes } = await this.#client.post('/plan/auto', { weekStart, from })
+    const { items: entries, needsMoreRecipes } = await this.#client.post('/plan/auto', { id, weekStart, from })
     await this.#sync.refresh()
-    const undo = action(() => entries.forEach(({ id }) => this.#sync.change('removeEntry', { id })))
+    const undo = action(() => entries.forEach(entry => this.#sync.change('removeEntry', { id: entry.id })))
     return { weekStart, entries, needsMoreRecipes, undo }
   }
 

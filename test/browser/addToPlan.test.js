@@ -138,6 +138,7 @@ test('a full week rolls over into the next, and the list says so', async t => {
   const page = await openAs('recipes')
 
   await button(page, 'Add to plan · Mon 15 Mar').click()
+  await expectText(toast(page), 'Planned for dinner on Mon 15 Mar')
   await expectPlan(ada, ['Mon dinner: Pancakes for 4'], NEXT_MONDAY)
   await openTab(page, 'List')
   await expectText(page, 'Next week has 1 item')

@@ -11,6 +11,9 @@ import { MONDAY } from '../support/server.js'
 const [, TUESDAY, WEDNESDAY, , , , SUNDAY] = datesOfWeek(MONDAY)
 const NEXT_MONDAY = addDays(MONDAY, 7)
 const SMALL_PHONE = { viewport: { width: 360, height: 640 } }
+// Too short for even an empty week.
+const TINY_PHONE = { viewport: { width: 360, height: 480 } }
+const LAPTOP = { hasTouch: false, viewport: { width: 1280, height: 800 } }
 const DAY_MS = 24 * 60 * 60 * 1000
 
 async function startWithPancakes(t, device) {
@@ -65,6 +68,45 @@ test('Plan my week says when it is offline, and Retry fills the week without ask
   await expectNoText(page, 'Add more recipes to fill your week')
 })
 
+test('Plan my week whose reply is lost plans the week once on Retry, and one Undo takes it back', async t => {
+  const { ada, openAs } = await startWithAda(t)
+  await addFavourites(ada, ['Stew', 'Pie'])
+  const page = await openAs('plan')
+  await page.route('**/plan/auto', route => route.fetch().then(() => route.abort()), { times: 1 })
+
+  await button(page, 'Plan my week').click()
+  await button(toast(page), 'Retry').click()
+  await expectText(toast(page), 'Planned 2 dinners')
+  await button(toast(page), 'Undo').press('Enter')
+
+  await expectPlan(ada, [])
+})
+
+test('on a laptop the whole week is in view, a row for each day and a column for each meal', async t => {
+  const { page } = await startWithPancakes(t, LAPTOP)
+  const [breakfast, lunch, dinner, sunday] = await Promise.all(
+    ['breakfast on Tuesday', 'lunch on Tuesday', 'dinner on Tuesday', 'dinner on Sunday'].map(slot =>
+      centreOf(button(page, `Add ${slot}`)),
+    ),
+  )
+  const pancakes = await centreOf(page.getByTestId('meal'))
+
+  assert.deepEqual([lunch.y, dinner.y, sunday.x], [breakfast.y, breakfast.y, dinner.x])
+  assert.ok(breakfast.x < lunch.x && lunch.x < pancakes.x && Math.abs(pancakes.x - dinner.x) < 44)
+  assert.ok(sunday.y < 700)
+  await expectAccessible(page)
+})
+
+test('a meal dragged to the side of the screen still names its slot in full', async t => {
+  const { page, handle } = await startWithPancakes(t, SMALL_PHONE)
+
+  const finger = await touchDown(page, handle)
+  await finger.slideTo(await centreOf(button(page, 'Add dinner on Wednesday')))
+  const { x, width } = await page.getByText('To Wednesday dinner').boundingBox()
+
+  assert.ok(x + width <= SMALL_PHONE.viewport.width)
+})
+
 test('a drag by touch moves a meal to another day, and Undo brings it back', async t => {
   const { ada, page, handle } = await startWithPancakes(t)
 
@@ -79,7 +121,7 @@ test('a drag by touch moves a meal to another day, and Undo brings it back', asy
 })
 
 test('a drag by mouse moves a meal to another meal', async t => {
-  const { ada, page, handle } = await startWithPancakes(t, { hasTouch: false, viewport: { width: 1280, height: 800 } })
+  const { ada, page, handle } = await startWithPancakes(t, LAPTOP)
   const lunch = await centreOf(button(page, 'Add lunch on Tuesday'))
 
   await page.mouse.move(handle.x, handle.y)
@@ -92,10 +134,10 @@ test('a drag by mouse moves a meal to another meal', async t => {
 })
 
 test('a meal held at the bottom edge scrolls the week on to Sunday', async t => {
-  const { ada, page, handle } = await startWithPancakes(t, SMALL_PHONE)
+  const { ada, page, handle } = await startWithPancakes(t, TINY_PHONE)
 
   const finger = await touchDown(page, handle)
-  await finger.slideTo({ x: handle.x, y: 490 })
+  await finger.slideTo({ x: handle.x, y: 345 })
   await expectText(page, 'To Sunday dinner')
   await finger.lift()
 
@@ -103,7 +145,7 @@ test('a meal held at the bottom edge scrolls the week on to Sunday', async t => 
 })
 
 test('a swipe that starts on a meal, away from its handle, scrolls the week', async t => {
-  const { ada, page } = await startWithPancakes(t, SMALL_PHONE)
+  const { ada, page } = await startWithPancakes(t, TINY_PHONE)
   const start = await centreOf(page.getByTestId('meal'))
 
   const finger = await touchDown(page, start)
@@ -159,10 +201,10 @@ test('Build list opens the list of the week that is shown', async t => {
 
 test('the plan opens with today in view, whatever its address says of the week', async t => {
   const { openAs } = await startWithAda(t, { now: `${SUNDAY}T09:00:00Z` })
-  const page = await openAs('plan?week=soon', SMALL_PHONE)
+  const page = await openAs('plan?week=soon', TINY_PHONE)
   await page.getByRole('heading', { name: 'Today, Sunday 14 March' }).waitFor()
 
-  await eventually(async () => assert.ok((await centreOf(button(page, 'Add dinner on Sunday'))).y < 520))
+  await eventually(async () => assert.ok((await centreOf(button(page, 'Add dinner on Sunday'))).y < 360))
 })
 
 test('a day picked in Denver is that day', async t => {

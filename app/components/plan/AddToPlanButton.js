@@ -3,7 +3,6 @@ import { observer } from 'mobx-react-lite'
 
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
-import useDoubleTapGuard from '../../hooks/useDoubleTapGuard'
 import useRecipeActions from '../../hooks/useRecipeActions'
 import QuickButton from '../recipe/QuickButton'
 
@@ -22,13 +21,11 @@ export default observer(function AddToPlanButton({ recipe, servings, kind = 'pri
   const { plan } = useAccount()
   const { calendar } = useApp()
   const { addToPlan } = useRecipeActions()
-  const guard = useDoubleTapGuard()
   const plannedDate = computed(() => plan.nextEntryOf(recipe)?.date).get()
 
   // These ask the store, since a second tap can come before this button has been drawn again.
   const openSheet = () => plan.openSheet({ recipe, servings, entryId: plan.nextEntryOf(recipe)?.id })
-  const press = () =>
-    plan.nextEntryOf(recipe) ? guard.second(openSheet) : guard.first(() => addToPlan(recipe, { servings }))
+  const press = () => (plan.nextEntryOf(recipe) ? openSheet() : addToPlan(recipe, { servings }))
 
   return (
     <QuickButton
@@ -36,6 +33,7 @@ export default observer(function AddToPlanButton({ recipe, servings, kind = 'pri
       icon={plannedDate ? 'calendar-check' : 'calendar-plus'}
       kind={kind}
       isDone={Boolean(plannedDate)}
+      changesWhenTapped
       onPress={press}
       onLongPress={openSheet}
       accessibilityActions={CHOOSE_DAY}

@@ -6,6 +6,7 @@ import { useAccount } from '../../context/AccountContext'
 import { theme } from '../../style/theme'
 import Text from '../core/Text'
 import RecipePicture from '../recipe/RecipePicture'
+import { CARD } from './MealDrag'
 
 /** Floats above the finger, where it hides no slot, and names the one that it would land in. */
 export default observer(function DraggedMeal({ drag: { entry, target, position } }) {
@@ -20,7 +21,7 @@ export default observer(function DraggedMeal({ drag: { entry, target, position }
         <Text variant='name' numberOfLines={1}>
           {recipe.title}
         </Text>
-        <Text variant='small' color='brick' bold numberOfLines={1}>
+        <Text variant='small' color='brick' bold>
           {target ? `To ${formatDate(target.date, 'dddd')} ${target.meal}` : 'Drag to a day'}
         </Text>
       </View>
@@ -31,9 +32,9 @@ export default observer(function DraggedMeal({ drag: { entry, target, position }
 const styles = StyleSheet.create({
   card: {
     position: 'absolute',
-    top: -80,
-    left: -theme.space.xl,
-    width: 220,
+    top: 0,
+    left: 0,
+    width: CARD.width,
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.space.sm,

@@ -11,14 +11,16 @@ import Touchable from '../core/Touchable'
 import RecipePicture from '../recipe/RecipePicture'
 import DragHandle from './DragHandle'
 
-export default observer(function MealCard({ entry, drag }) {
+/** A planned meal. `isInColumn` says that its column already names the meal, and has less room. */
+export default observer(function MealCard({ entry, drag, isInColumn }) {
   const { plan, recipes } = useAccount()
   const navigation = useNavigation()
   const recipe = recipes.byId.get(entry.recipeId)
   if (!recipe) return null
 
   const isDinner = entry.meal === 'dinner'
-  const facts = `${capitalised(entry.meal)} · ${countOf(entry.servings, 'serving')}`
+  const servings = countOf(entry.servings, 'serving')
+  const facts = `${capitalised(entry.meal)} · ${servings}`
 
   return (
     <View testID='meal' style={[styles.card, isDinner && styles.dinner, drag.entry?.id === entry.id && styles.lifted]}>
@@ -29,13 +31,13 @@ export default observer(function MealCard({ entry, drag }) {
         onPress={() => navigation.navigate('Recipe', { id: recipe.id, servings: String(entry.servings) })}
         style={styles.link}
       >
-        <RecipePicture recipe={recipe} size={isDinner ? 56 : 40} />
+        <RecipePicture recipe={recipe} size={isDinner && !isInColumn ? 56 : 40} />
         <View style={styles.words}>
           <Text variant='name' numberOfLines={3}>
             {recipe.title}
           </Text>
           <Text variant='small' color='olive'>
-            {facts}
+            {isInColumn ? servings : facts}
           </Text>
         </View>
       </Touchable>
@@ -52,6 +54,7 @@ export default observer(function MealCard({ entry, drag }) {
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     flexDirection: 'row',
     borderWidth: 1,
     borderColor: theme.colors.divider,

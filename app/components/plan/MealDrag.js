@@ -4,6 +4,9 @@ import { Animated } from 'react-native'
 
 import makeStore from '../../store/makeStore'
 
+/** The dragged card's width, and where the finger holds it from its corner. */
+export const CARD = { width: 220, x: 32, y: 80 }
+
 const EDGE = 56
 const SCROLL_STEP = 8
 const FRAME_MS = 16
@@ -20,7 +23,7 @@ export default class MealDrag {
   /** For the visible area, and for its ScrollView. */
   frame = createRef()
   scroller = createRef()
-  /** The finger, from the corner of the frame. */
+  /** The dragged card, from the corner of the frame. */
   position = new Animated.ValueXY()
 
   #zones = new Set()
@@ -81,7 +84,8 @@ export default class MealDrag {
     const point = { x: finger.x, y: finger.y + this.#scrolled - scrolled }
     const under = holds(frame, finger) ? zones.filter(zone => holds(zone.box, point)) : []
     this.zone = under.find(zone => zone.meal) ?? under[0] ?? null
-    this.position.setValue({ x: finger.x - frame.x, y: finger.y - frame.y })
+    const x = Math.max(0, Math.min(finger.x - frame.x - CARD.x, frame.width - CARD.width))
+    this.position.setValue({ x, y: finger.y - frame.y - CARD.y })
   }
 
   scrollAtEdges() {

@@ -17,8 +17,7 @@ export default observer(function PickRow({ recipe, onPick }) {
   const entry = plan.nextEntryOf(recipe)
   const facts = [
     recipe.owner && `from ${recipe.owner.displayName}`,
-    entry && `Planned ${calendar.nameDay(entry.date)}`,
-    factsOf(recipe),
+    entry ? `Planned · ${calendar.nameDay(entry.date)}` : factsOf(recipe),
   ]
 
   return (
@@ -28,7 +27,7 @@ export default observer(function PickRow({ recipe, onPick }) {
         <Text variant='name' numberOfLines={2}>
           {recipe.title}
         </Text>
-        <Text variant='small' color='olive' numberOfLines={1}>
+        <Text variant='small' color='olive' numberOfLines={2}>
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </View>

@@ -67,7 +67,7 @@ export default observer(function WeekStrip({ recipe, date, meal, exceptId, onCha
           />
         ))}
       </View>
-      <Text aria-live='polite' variant='small' color='olive' centred numberOfLines={1}>
+      <Text aria-live='polite' variant='small' color='olive' centred numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {company ? `Alongside ${company}` : `Nothing else for ${formatDate(date, 'dddd')} ${meal}`}
       </Text>
     </View>

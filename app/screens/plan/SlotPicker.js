@@ -3,6 +3,7 @@ import { useDeferredValue } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { date as dateRule } from '../../../domain/schemas/fields'
+import { capitalised } from '../../../domain/text'
 import { MEALS } from '../../../domain/vocabulary'
 import Screen from '../../components/core/Screen'
 import SearchBox from '../../components/core/SearchBox'
@@ -29,9 +30,9 @@ export default observer(function SlotPicker({ navigation, route: { params } }) {
   }
 
   return (
-    <Screen title={plan.nameSlot(slot)} wayOut='close'>
+    <Screen title={capitalised(plan.nameSlot(slot))} wayOut='close'>
       <WhenLoaded>
-        <SearchBox label='Search yours and your friends’' {...box} style={styles.search} />
+        <SearchBox label='Search recipes' {...box} style={styles.search} />
         <PickList query={query} pausedQuery={pausedQuery} onPick={pick} />
       </WhenLoaded>
     </Screen>
