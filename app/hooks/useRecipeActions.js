@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 
+import { countOf } from '../../domain/text'
 import RequestFailure from '../api/RequestFailure'
 import { useAccount } from '../context/AccountContext'
 import { useApp } from '../context/AppContext'
 
 const undoWith = undo => ({ label: 'Undo', onPress: undo })
+
+const listedFor = servings => `On your list for ${countOf(servings, 'serving')}`
 
 /** The one-tap actions on a recipe, the user's own or a friend's. Each happens at once and says so in a toast. */
 export default function useRecipeActions() {
@@ -46,19 +49,19 @@ export default function useRecipeActions() {
   /** `shownServings` is what the stepper says. The list takes the recipe's own, and the toast offers the other. */
   const addToList = (recipe, { shownServings } = {}) =>
     act(recipe, () => {
-      const { baseServings, linkOnly } = recipes.mine(recipe) ?? recipe
+      const { id, baseServings, linkOnly } = recipes.mine(recipe) ?? recipe
       if (linkOnly) return { icon: 'link-variant', message: 'This recipe has no ingredients yet', actions: [] }
 
-      const isPlanned = list.coverageOf(recipe) === 'planned'
+      const isPlanned = list.week().isPlanned(id)
       const { undo } = list.addRecipe(recipe)
       const rescale = () => {
         list.addRecipe(recipe, { servings: shownServings })
-        toasts.showDone({ icon: 'cart-check', message: `On your list for ${shownServings}` }, { undo })
+        toasts.showDone({ icon: 'cart-check', message: listedFor(shownServings) }, { undo })
       }
       const offersOther = !isPlanned && shownServings && shownServings !== baseServings
       return {
         icon: 'cart-check',
-        message: isPlanned ? 'Already on your list, from your plan' : `On your list for ${baseServings}`,
+        message: isPlanned ? 'Already on your list, from your plan' : listedFor(baseServings),
         actions: [offersOther && { label: `Make it ${shownServings}`, onPress: rescale }, undoWith(undo)],
       }
     })

@@ -6,6 +6,7 @@ import FeedStore from './FeedStore'
 import FriendStore from './FriendStore'
 import ListStore from './ListStore'
 import PlanStore from './PlanStore'
+import Preferences from './Preferences'
 import RecipeStore from './RecipeStore'
 import Cache from './sync/Cache'
 import ChangeQueue from './sync/ChangeQueue'
@@ -32,6 +33,7 @@ export default class AccountStores {
     this.sync = sync
     this.recipes = recipes
     this.drafts = new KeptDrafts({ userId: user.id, storage })
+    this.preferences = new Preferences({ userId: user.id, storage })
     this.collections = new CollectionStore({ sync, recipes })
     this.plan = new PlanStore({ client, sync, recipes, calendar })
     this.list = new ListStore({ sync, recipes, calendar })
@@ -46,7 +48,7 @@ export default class AccountStores {
   }
 
   async restore() {
-    await Promise.all([this.#cache.restore(), this.#queue.restore(), this.drafts.restore()])
+    await Promise.all([this.#cache.restore(), this.#queue.restore(), this.drafts.restore(), this.preferences.restore()])
   }
 
   start() {
@@ -76,6 +78,6 @@ export default class AccountStores {
   async wipe({ keepUnsent }) {
     if (keepUnsent) return this.#cache.wipe()
     this.#waitingLinks.replace([])
-    await Promise.all([this.#cache.wipe(), this.#queue.wipe(), this.drafts.wipe()])
+    await Promise.all([this.#cache.wipe(), this.#queue.wipe(), this.drafts.wipe(), this.preferences.wipe()])
   }
 }

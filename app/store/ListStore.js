@@ -1,55 +1,34 @@
-import { compareStructural, computed, computedStruct } from 'mobx'
-
-import { LIMITS } from '../../domain/limits'
-import { buildList } from '../../domain/list/buildList'
 import { leftoversOf } from '../../domain/list/leftovers'
 import { isBought, seenOn } from '../../domain/list/tickState'
 import { compareText } from '../../domain/text'
 import { addWeeks } from '../../domain/weeks'
 import newId from '../platform/newId'
 import makeStore from './makeStore'
-import { listInputOf, ownIdOf, weekIn } from './sync/changes/edits'
+import { ownIdOf } from './sync/changes/edits'
+import WeekList from './WeekList'
 
-/** A week's rows, each of which keeps its identity until it changes. So a tick redraws one row. */
-function liveRows(build) {
-  let known = new Map()
-  return computed(
-    () => {
-      const rows = build().map(row => (compareStructural(known.get(row.id), row) ? known.get(row.id) : row))
-      known = new Map(rows.map(row => [row.id, row]))
-      return rows
-    },
-    { equals: compareStructural },
-  )
-}
-
+/** The shopping lists, a WeekList for each week, and the changes to them. Each change returns `{undo}`. */
 export default class ListStore {
-  hidesChecked = false
-
   #sync
   #recipes
   #calendar
-  #rowsByWeek = new Map()
+  #weeks = new Map()
 
   constructor({ sync, recipes, calendar }) {
     this.#sync = sync
     this.#recipes = recipes
     this.#calendar = calendar
-    makeStore(this, { coverage: computedStruct })
+    makeStore(this)
   }
 
-  rowsOf(weekStart) {
-    if (!this.#rowsByWeek.has(weekStart)) {
-      this.#rowsByWeek.set(
-        weekStart,
-        liveRows(() => buildList(listInputOf(this.#sync.state, weekStart))),
-      )
-    }
-    return this.#rowsByWeek.get(weekStart).get()
+  week(weekStart = this.#calendar.thisWeek) {
+    if (!this.#weeks.has(weekStart)) this.#weeks.set(weekStart, new WeekList({ sync: this.#sync, weekStart }))
+    return this.#weeks.get(weekStart)
   }
 
-  boughtRowsOf(weekStart) {
-    return this.rowsOf(weekStart).filter(isBought)
+  /** What last week left unticked, ready for addItems. */
+  get leftovers() {
+    return leftoversOf(this.week(addWeeks(this.#calendar.thisWeek, -1)).input, this.week().manualItems)
   }
 
   sourcesOf(row) {
@@ -58,41 +37,9 @@ export default class ListStore {
       .sort((a, b) => compareText(a.title, b.title))
   }
 
-  /** The parameters that open a recipe at the servings for which the week's list has it. */
-  linkTo({ id }, weekStart) {
-    const { entries, list } = weekIn(this.#sync.state, weekStart)
-    const meal = [...entries, ...list.additions].find(({ recipeId }) => recipeId === id)
-    return { id, servings: meal && String(meal.servings) }
-  }
-
-  isPlannedIn(weekStart, recipeId) {
-    return weekIn(this.#sync.state, weekStart).entries.some(entry => entry.recipeId === recipeId)
-  }
-
-  /** How many more manual items the week can take. */
-  roomIn(weekStart) {
-    return LIMITS.manualItemsPerWeek - weekIn(this.#sync.state, weekStart).list.manualItems.length
-  }
-
-  /** The recipes added to the week directly, as `{recipeId, servings}`. */
-  additionsOf(weekStart) {
-    return weekIn(this.#sync.state, weekStart).list.additions
-  }
-
-  get coverage() {
-    const { entries, list } = weekIn(this.#sync.state, this.#calendar.thisWeek)
-    return Object.fromEntries([
-      ...list.additions.map(({ recipeId }) => [recipeId, 'added']),
-      ...entries.map(({ recipeId }) => [recipeId, 'planned']),
-    ])
-  }
-
-  /** Whether this week's list covers the recipe: 'planned', 'added', or null. */
-  coverageOf(recipe) {
-    return this.coverage[this.#recipes.mine(recipe)?.id] ?? null
-  }
-
-  addRecipe(recipe, { servings, weekStart = this.#calendar.thisWeek } = {}) {
+  /** Puts the recipe on this week's list. */
+  addRecipe(recipe, { servings } = {}) {
+    const weekStart = this.#calendar.thisWeek
     const target = this.#recipes.targetOf(recipe)
     const chosen = servings ?? (this.#recipes.mine(recipe) ?? recipe).baseServings
     this.#sync.change('listRecipe', { weekStart, target, servings: chosen })
@@ -105,7 +52,7 @@ export default class ListStore {
   }
 
   removeRecipe(recipeId, weekStart = this.#calendar.thisWeek) {
-    const { servings } = this.additionsOf(weekStart).find(addition => addition.recipeId === recipeId)
+    const { servings } = this.week(weekStart).additionOf(recipeId)
     this.#sync.change('unlistRecipe', { weekStart, recipeId })
     return { undo: () => this.#sync.change('listRecipe', { weekStart, target: { recipeId }, servings }) }
   }
@@ -119,8 +66,8 @@ export default class ListStore {
 
   /** Takes away the row's manual share. */
   removeItems({ weekStart, manualItemIds }) {
-    const items = weekIn(this.#sync.state, weekStart)
-      .list.manualItems.filter(item => manualItemIds.includes(item.id))
+    const items = this.week(weekStart)
+      .manualItems.filter(item => manualItemIds.includes(item.id))
       .map(({ name, quantity, unit, carriedFrom }) => ({ name, quantity, unit, carriedFrom }))
     for (const id of manualItemIds) this.#sync.change('removeItem', { weekStart, id })
     return { undo: () => this.addItems(weekStart, items) }
@@ -128,12 +75,11 @@ export default class ListStore {
 
   /** On a ticked row with more to buy, this ticks the rest. */
   toggle(row) {
-    const { id, key, weekStart } = row
-    this.#sync.change('tick', { weekStart, row: { id, key }, seen: seenOn(row), checked: !isBought(row) })
-  }
-
-  toggleHidingChecked() {
-    this.hidesChecked = !this.hidesChecked
+    const { id, key, weekStart, checked } = row
+    const tick = state => this.#sync.change('tick', { weekStart, row: { id, key }, ...state })
+    const { quantity, sourceIds } = checked ? this.week(weekStart).input.list.marks[key] : seenOn(row)
+    tick({ checked: !isBought(row), seen: seenOn(row) })
+    return { undo: () => tick({ checked, seen: { quantity, sourceIds } }) }
   }
 
   clearChecked(weekStart) {
@@ -144,11 +90,5 @@ export default class ListStore {
   moveToAisle({ name, foldedName, category: before }, category) {
     this.#sync.change('chooseAisle', { name, foldedName, category })
     return { undo: () => this.#sync.change('chooseAisle', { name, foldedName, category: before }) }
-  }
-
-  /** What the week before left unticked, ready for addItems. */
-  leftoversFor(weekStart) {
-    const { state } = this.#sync
-    return leftoversOf(listInputOf(state, addWeeks(weekStart, -1)), weekIn(state, weekStart).list)
   }
 }

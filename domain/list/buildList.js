@@ -2,8 +2,8 @@ import { aisleOf } from '../aisles/aisleOf.js'
 import { foldName, nameForCount } from '../ingredients/names.js'
 import { compareText } from '../text.js'
 import { CATEGORIES } from '../vocabulary.js'
-import { groupBy, needsOf, totalOf, unplannedAdditions } from './needs.js'
-import { rowIdOf, rowKeyOf } from './rowIdentity.js'
+import { groupByRow, needsOf, totalOf, unplannedAdditions } from './needs.js'
+import { rowIdOf } from './rowIdentity.js'
 import { tickStateOf } from './tickState.js'
 
 // Of several spellings, every device must pick the same. The last in order is in lower case if any is.
@@ -52,17 +52,23 @@ function inShopOrder(a, b) {
   )
 }
 
-/**
- * Every row of a week, cleared ones too. `week` is `{userId, weekStart, entries, list, recipes, aisleChoices}`:
- * `recipes` maps an id to `{baseServings, ingredients}`, and `aisleChoices` is an object from folded name to category.
- */
-export function buildAllRows(week) {
-  const { entries, list, recipes } = week
-  const needs = [...needsOf([...entries, ...unplannedAdditions(entries, list)], recipes), ...list.manualItems]
-  return [...groupBy(needs, rowKeyOf)].map(([key, rowNeeds]) => buildRow(week, key, rowNeeds)).sort(inShopOrder)
+function needsByRow({ entries, list, recipes }) {
+  return groupByRow([...needsOf([...entries, ...unplannedAdditions(entries, list)], recipes), ...list.manualItems])
 }
 
-/** The shopping list as the user sees it. */
+/**
+ * The shopping list as the user sees it. `week` is `{userId, weekStart, entries, list, recipes, aisleChoices}`:
+ * `recipes` maps an id to `{baseServings, ingredients}`, and `aisleChoices` is an object from folded name to category.
+ */
 export function buildList(week) {
-  return buildAllRows(week).filter(row => !row.cleared)
+  return [...needsByRow(week)]
+    .map(([key, needs]) => buildRow(week, key, needs))
+    .filter(row => !row.cleared)
+    .sort(inShopOrder)
+}
+
+/** One row of the week, even if it is cleared, or null. */
+export function findRow(week, rowId) {
+  const found = [...needsByRow(week)].find(([key]) => rowIdOf(week.userId, week.weekStart, key) === rowId)
+  return found ? buildRow(week, ...found) : null
 }

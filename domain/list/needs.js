@@ -1,6 +1,7 @@
 import { isTapWater } from '../ingredients/names.js'
 import { purchasesOf } from '../ingredients/purchases.js'
 import { scaleQuantity } from '../ingredients/scaling.js'
+import { rowKeyOf } from './rowIdentity.js'
 
 /** The direct additions that count: while a recipe is also planned, only the plan does. */
 export function unplannedAdditions(entries, list) {
@@ -43,12 +44,13 @@ export function totalOf(needs) {
   )
 }
 
-export function groupBy(items, keyOf) {
-  const groups = new Map()
-  for (const item of items) {
-    const key = keyOf(item)
-    if (groups.has(key)) groups.get(key).push(item)
-    else groups.set(key, [item])
+/** The needs by the key of the row that they share. */
+export function groupByRow(needs) {
+  const rows = new Map()
+  for (const need of needs) {
+    const key = rowKeyOf(need)
+    if (rows.has(key)) rows.get(key).push(need)
+    else rows.set(key, [need])
   }
-  return groups
+  return rows
 }

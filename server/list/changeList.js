@@ -1,8 +1,9 @@
 import { LIMITS } from '../../domain/limits.js'
-import { buildAllRows, buildList } from '../../domain/list/buildList.js'
+import { buildList, findRow } from '../../domain/list/buildList.js'
 import * as changes from '../../domain/list/changes.js'
-import { rowKeyOf } from '../../domain/list/rowIdentity.js'
+import { rowIdOf, rowKeyOf } from '../../domain/list/rowIdentity.js'
 import { seenOn } from '../../domain/list/tickState.js'
+import { LIST_IS_FULL } from '../../domain/schemas/list.js'
 import { createOnce } from '../db/createOnce.js'
 import { notFound, overLimit } from '../http/errors.js'
 import { ownMemberOf } from '../recipes/writeRecipes.js'
@@ -27,15 +28,13 @@ export async function addManualItem(write, { id: clientId, weekStart, changedAt,
   const week = await loadWeek(write.db, write.userId, weekStart)
   const rowOfItem = (list, id) => {
     const added = list.manualItems.find(manualItem => manualItem.id === id)
-    return added && rowWithKey({ ...week, list }, rowKeyOf(added))
+    return added && findRow({ ...week, list }, rowIdOf(write.userId, weekStart, rowKeyOf(added)))
   }
 
   return createOnce(write, clientId, {
     find: id => rowOfItem(week.list, id),
     async create(id) {
-      if (week.list.manualItems.length >= LIMITS.manualItemsPerWeek) {
-        throw overLimit(`A week's list can hold ${LIMITS.manualItemsPerWeek} added items at most`)
-      }
+      if (week.list.manualItems.length >= LIMITS.manualItemsPerWeek) throw overLimit(LIST_IS_FULL)
 
       const list = changes.addManualItem(week.list, { ...item, id, changedAt: momentOf(write, changedAt) })
       await saveListState(write, weekStart, list)
@@ -50,7 +49,7 @@ export function removeManualItem(write, weekStart, id) {
 
 export async function tickItem(write, rowId, { weekStart, checked, changedAt, ...seen }) {
   const week = await loadWeek(write.db, write.userId, weekStart)
-  const row = buildAllRows(week).find(({ id }) => id === rowId)
+  const row = findRow(week, rowId)
   if (!row) throw notFound("That item is not on this week's list")
 
   const list = changes.tickRow(week.list, {
@@ -61,7 +60,7 @@ export async function tickItem(write, rowId, { weekStart, checked, changedAt, ..
     changedAt: momentOf(write, changedAt),
   })
   await saveListState(write, weekStart, list)
-  return rowWithKey({ ...week, list }, row.key)
+  return findRow({ ...week, list }, rowId)
 }
 
 export async function clearList(write, { weekStart, changedAt }) {
@@ -84,8 +83,6 @@ export function unclearList(write, { weekStart, changedAt }) {
 async function changeState(write, weekStart, change) {
   await saveListState(write, weekStart, change(await loadListState(write.db, write.userId, weekStart)))
 }
-
-const rowWithKey = (week, key) => buildAllRows(week).find(row => row.key === key)
 
 /** When the tap was made. A clock that runs ahead must not let it beat later taps. */
 const momentOf = ({ now }, changedAt) => (changedAt && changedAt < now ? changedAt : now)

@@ -92,6 +92,29 @@ test('Hide checked and Clear checked spare a row with more to buy, and Undo brin
   await expectChecked(page, 'flour 300 g')
 })
 
+test('Hide checked outlasts a restart, and a row that it takes out of sight can be undone', async t => {
+  const { page } = await startShopping(t)
+  await page.getByRole('switch', { name: 'Hide checked' }).click()
+
+  await item(page, '2 eggs').click()
+  await expectText(toast(page), 'Checked eggs')
+  await button(toast(page), 'Undo').click()
+  await expectRows(page, PANCAKE_ROWS)
+  await page.reload()
+
+  await page.getByRole('switch', { name: 'Hide checked', checked: true }).waitFor()
+})
+
+test('a list that was bought and cleared says so, and does not ask for a plan', async t => {
+  const { page } = await startShopping(t)
+
+  for (const row of PANCAKE_ROWS) await item(page, row).click()
+  await button(page, 'Clear checked').click()
+  await buildList(page)
+
+  await expectText(page, 'That’s everything')
+})
+
 test('a pasted list is added whole, and an item can be removed again', async t => {
   const { ada, openAs } = await startWithAda(t)
   const page = await openAs('list')
@@ -153,6 +176,7 @@ test("Add to list offers the stepper's servings, never doubles the plan, and can
 
   await button(page, 'More servings').click()
   await button(page, 'Add to list').click()
+  await expectText(toast(page), 'On your list for 4 servings')
   await expectOnServer(ada, ['200 g flour'])
   await button(toast(page), 'Make it 5').click()
   await expectOnServer(ada, ['250 g flour'])
@@ -166,6 +190,19 @@ test("Add to list offers the stepper's servings, never doubles the plan, and can
   await ada.delete(`/plan/${entry.id}`)
   await button(page, 'Take Pancakes off the list').click()
   await expectRows(page, [])
+})
+
+test('a recipe that is added and then planned still shows as added, and its plan outlives taking it off', async t => {
+  const { ada, openAs } = await startWithAda(t)
+  const pancakes = await addRecipe(ada)
+  await ada.post('/list/recipes', { weekStart: MONDAY, recipeId: pancakes.id, servings: 8 })
+  const page = await openAs(`recipes/${pancakes.id}`)
+
+  await button(page, 'Add to plan · Mon').click()
+  await button(page, 'On your list').click()
+
+  await expectText(toast(page), 'Still on your list, from your plan')
+  await expectOnServer(ada, ['200 g flour'])
 })
 
 test("last week's unticked items come over in one tap, without its planned meals", async t => {

@@ -1,6 +1,6 @@
 import { formatAmount } from '../../domain/ingredients/amounts.js'
 import { parseIngredientLine } from '../../domain/ingredients/parseLine.js'
-import { buildAllRows, buildList } from '../../domain/list/buildList.js'
+import { buildList, findRow } from '../../domain/list/buildList.js'
 import { addManualItem, addRecipe, clearChecked, tickRow } from '../../domain/list/changes.js'
 import { EMPTY_LIST } from '../../domain/list/listState.js'
 import { seenOn } from '../../domain/list/tickState.js'
@@ -23,6 +23,7 @@ export function shoppingWeek() {
     recipes: new Map(),
     aisleChoices: {},
   }
+  const tappedIds = new Map()
   let lastMinute = 0
 
   function recipeOf(lines) {
@@ -32,7 +33,9 @@ export function shoppingWeek() {
   }
 
   function tick(name, checked, minute = ++lastMinute) {
-    const row = [...buildList(week), ...buildAllRows(week)].find(listed => listed.name === name)
+    // A row that was cleared can still be tapped on a device that has not heard of that.
+    const row = buildList(week).find(listed => listed.name === name) ?? findRow(week, tappedIds.get(name))
+    tappedIds.set(name, row.id)
     week.list = tickRow(week.list, { key: row.key, ...seenOn(row), checked, changedAt: atMinute(minute) })
   }
 

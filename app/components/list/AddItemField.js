@@ -1,18 +1,20 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
-import { LIMITS } from '../../../domain/limits'
 import { readTypedItems } from '../../../domain/list/typedItems'
-import { manualItemInput } from '../../../domain/schemas/list'
+import { LIST_IS_FULL, manualItemInput } from '../../../domain/schemas/list'
 import { useAccount } from '../../context/AccountContext'
 import useListActions from '../../hooks/useListActions'
 import { theme } from '../../style/theme'
 import Field from '../core/Field'
 import IconButton from '../core/IconButton'
 
+// Beyond this the example no longer fits the field.
+const LARGE_TEXT = 1.2
+
 function faultIn(items, room) {
   if (items.length === 0) return 'Enter an item, such as “foil” or “2 l milk”'
-  if (items.length > room) return `A week's list can hold ${LIMITS.manualItemsPerWeek} added items at most`
+  if (items.length > room) return LIST_IS_FULL
   return items.map(item => manualItemInput.safeParse(item).error?.issues[0].message).find(Boolean)
 }
 
@@ -20,12 +22,13 @@ function faultIn(items, room) {
 export default function AddItemField({ weekStart }) {
   const { list } = useAccount()
   const { addItems } = useListActions()
+  const { fontScale } = useWindowDimensions()
   const [text, setText] = useState('')
   const [error, setError] = useState()
 
   function add(typed) {
     const items = readTypedItems(typed)
-    const fault = faultIn(items, list.roomIn(weekStart))
+    const fault = faultIn(items, list.week(weekStart).roomForItems)
     setError(fault)
     setText(fault ? typed : '')
     if (!fault) addItems(weekStart, items)
@@ -44,7 +47,7 @@ export default function AddItemField({ weekStart }) {
     <Field
       label='Add an item'
       hideLabel
-      placeholder='Add an item, such as 2 l milk'
+      placeholder={fontScale > LARGE_TEXT ? 'Add an item' : 'Add an item, such as 2 l milk'}
       multiline
       rows={text.includes('\n') ? 4 : 1}
       submitBehavior='submit'

@@ -2,7 +2,6 @@ import { computed } from 'mobx'
 import { observer } from 'mobx-react-lite'
 
 import { useAccount } from '../../context/AccountContext'
-import useDoubleTapGuard from '../../hooks/useDoubleTapGuard'
 import useListActions from '../../hooks/useListActions'
 import useRecipeActions from '../../hooks/useRecipeActions'
 import QuickButton from '../recipe/QuickButton'
@@ -12,19 +11,16 @@ export default observer(function AddToListButton({ recipe, shownServings, ...pro
   const { list, recipes } = useAccount()
   const { addToList } = useRecipeActions()
   const { removeRecipe } = useListActions()
-  const guard = useDoubleTapGuard()
-  const isAdded = computed(() => list.coverageOf(recipe) === 'added')
-
-  const press = () =>
-    isAdded.get()
-      ? guard.second(() => removeRecipe(recipes.mine(recipe).id))
-      : guard.first(() => addToList(recipe, { shownServings }))
+  const addition = () => list.week().additionOf(recipes.mine(recipe)?.id)
+  const isAdded = computed(() => addition() !== null).get()
+  const press = () => (addition() ? removeRecipe(addition().recipeId) : addToList(recipe, { shownServings }))
 
   return (
     <QuickButton
-      title={isAdded.get() ? 'On your list' : 'Add to list'}
-      icon={isAdded.get() ? 'cart-check' : 'cart-plus'}
-      isDone={isAdded.get()}
+      title={isAdded ? 'On your list' : 'Add to list'}
+      icon={isAdded ? 'cart-check' : 'cart-plus'}
+      isDone={isAdded}
+      changesWhenTapped
       onPress={press}
       {...props}
     />

@@ -15,22 +15,21 @@ export default observer(function AddedRecipes({ weekStart }) {
   const { list, recipes } = useAccount()
   const { removeRecipe } = useListActions()
   const navigation = useNavigation()
-  const additions = list.additionsOf(weekStart).filter(({ recipeId }) => recipes.byId.has(recipeId))
+  const week = list.week(weekStart)
+  const additions = week.additions.filter(({ recipeId }) => recipes.byId.has(recipeId))
   if (additions.length === 0) return null
 
   return (
     <View style={styles.recipes}>
       <SectionTitle>Added recipes</SectionTitle>
-      {additions.map(({ recipeId, servings }) => {
+      {additions.map(({ recipeId, servings, isPlanned }) => {
         const recipe = recipes.byId.get(recipeId)
         return (
           <RecipeLink
             key={recipeId}
             recipe={recipe}
-            detail={
-              list.isPlannedIn(weekStart, recipeId) ? 'Also planned, so counted once' : countOf(servings, 'serving')
-            }
-            onPress={() => navigation.navigate('Recipe', list.linkTo(recipe, weekStart))}
+            detail={isPlanned ? 'Also planned, so counted once' : countOf(servings, 'serving')}
+            onPress={() => navigation.navigate('Recipe', week.linkTo(recipe))}
           >
             <IconButton
               icon='close'

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { compareStructural, computed } from 'mobx'
 import { observer } from 'mobx-react-lite'
 import { useCallback, useMemo, useState } from 'react'
@@ -9,13 +8,12 @@ import { capitalised } from '../../../domain/text'
 import { CATEGORIES } from '../../../domain/vocabulary'
 import { useAccount } from '../../context/AccountContext'
 import { theme } from '../../style/theme'
-import Button from '../core/Button'
-import EmptyState from '../core/EmptyState'
 import Icon from '../core/Icon'
 import LongList from '../core/LongList'
 import Text from '../core/Text'
 import AddedRecipes from './AddedRecipes'
 import { AISLE_ICONS } from './aisleIcons'
+import EmptyList from './EmptyList'
 import ListRow from './ListRow'
 import RowSheet from './RowSheet'
 
@@ -28,20 +26,14 @@ const withHeadings = rows =>
     category === rows[index - 1]?.category ? [{ id }] : [HEADINGS[category], { id }],
   )
 
-function outlineOf(list, weekStart) {
-  const rows = list.rowsOf(weekStart)
-  return {
-    items: withHeadings(list.hidesChecked ? rows.filter(row => !isBought(row)) : rows),
-    hasRows: rows.length > 0,
-  }
+function outlineOf(week, { hidesChecked }) {
+  return withHeadings(hidesChecked ? week.rows.filter(row => !isBought(row)) : week.rows)
 }
 
-const rowOf = (list, weekStart, id) => list.rowsOf(weekStart).find(row => row.id === id)
-
 const LiveRow = observer(function LiveRow({ weekStart, id, onOpen }) {
-  const { list } = useAccount()
-  const row = computed(() => rowOf(list, weekStart, id)).get()
-  return row ? <ListRow row={row} onOpen={() => onOpen(id)} /> : null
+  const week = useAccount().list.week(weekStart)
+  const row = computed(() => week.findRow(id)).get()
+  return row && <ListRow row={row} onOpen={onOpen} />
 })
 
 function AisleHeading({ aisle }) {
@@ -55,33 +47,17 @@ function AisleHeading({ aisle }) {
   )
 }
 
-function NothingToBuy({ weekStart }) {
-  const navigation = useNavigation()
-
-  return (
-    <EmptyState icon='cart-outline' title='Nothing to buy yet' message='Plan a meal, and its ingredients appear here.'>
-      <Button
-        title='Plan a meal'
-        icon='calendar-plus'
-        onPress={() => navigation.navigate('Plan', { week: weekStart })}
-      />
-    </EmptyState>
-  )
-}
-
-const ALL_BOUGHT = <EmptyState icon='check' title='That’s everything' message='Every item on this list is checked.' />
-
 /** A week's rows, aisle by aisle, below `header`. */
 export default observer(function Aisles({ weekStart, header }) {
-  const { list, sync } = useAccount()
+  const { list, preferences, sync } = useAccount()
+  const week = list.week(weekStart)
   const [openId, setOpenId] = useState(null)
-  const openRow = openId && rowOf(list, weekStart, openId)
+  const openRow = openId && week.findRow(openId)
   // The list is given only the rows' order, so that a tick draws one row and the list measures none.
   const outline = useMemo(
-    () => computed(() => outlineOf(list, weekStart), { equals: compareStructural }),
-    [list, weekStart],
+    () => computed(() => outlineOf(week, preferences), { equals: compareStructural }),
+    [week, preferences],
   )
-  const { items, hasRows } = outline.get()
 
   const renderItem = useCallback(
     ({ item }) =>
@@ -96,11 +72,11 @@ export default observer(function Aisles({ weekStart, header }) {
   return (
     <>
       <LongList
-        data={items}
+        data={outline.get()}
         renderItem={renderItem}
         getItemType={typeOf}
         ListHeaderComponent={header}
-        ListEmptyComponent={hasRows ? ALL_BOUGHT : <NothingToBuy weekStart={weekStart} />}
+        ListEmptyComponent={<EmptyList weekStart={weekStart} />}
         ListFooterComponent={<AddedRecipes weekStart={weekStart} />}
         onRefresh={sync.refresh}
       />

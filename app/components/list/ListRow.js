@@ -1,29 +1,25 @@
-import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { isBought } from '../../../domain/list/tickState'
 import { useAccount } from '../../context/AccountContext'
+import useListActions from '../../hooks/useListActions'
 import { theme } from '../../style/theme'
 import Icon from '../core/Icon'
-import IconButton from '../core/IconButton'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
-import RecipePicture from '../recipe/RecipePicture'
+import RowLinks from './RowLinks'
 import wordingOf from './wordingOf'
 
-/** Nearly all of the row ticks it. The picture opens its recipe or, where it has several, the choice of them. */
+/** Nearly all of the row ticks it. `onOpen(id)` opens its sheet. */
 export default observer(function ListRow({ row, onOpen }) {
   const { list } = useAccount()
-  const navigation = useNavigation()
+  const { toggle } = useListActions()
   const sources = list.sourcesOf(row)
   const { before, after, line, shortfall } = wordingOf(row)
   const isDone = isBought(row)
   const color = isDone ? 'olive' : 'ink'
   const titles = sources.map(recipe => recipe.title).join(', ')
-
-  const openSources = () =>
-    sources.length === 1 ? navigation.navigate('Recipe', list.linkTo(sources[0], row.weekStart)) : onOpen()
 
   return (
     <View testID={`${row.category}-row`} style={styles.row}>
@@ -31,7 +27,7 @@ export default observer(function ListRow({ row, onOpen }) {
         role='checkbox'
         aria-checked={row.checked}
         aria-label={shortfall ? `${line}, ${shortfall}` : line}
-        onPress={() => list.toggle(row)}
+        onPress={() => toggle(row)}
         style={styles.tick}
       >
         <Icon
@@ -61,25 +57,14 @@ export default observer(function ListRow({ row, onOpen }) {
           )}
         </View>
       </Touchable>
-      {sources.length > 0 && (
-        <Touchable role='link' aria-label={`Open ${titles}`} onPress={openSources} style={styles.sources}>
-          {sources.slice(0, 2).map((recipe, index) => (
-            <RecipePicture
-              key={index}
-              recipe={recipe}
-              size={30}
-              style={[styles.picture, index > 0 && styles.overlapping]}
-            />
-          ))}
-        </Touchable>
-      )}
-      <IconButton
-        icon='dots-vertical'
-        label={`More for ${row.name}`}
-        color='olive'
-        size={20}
-        onPress={onOpen}
-        style={styles.more}
+      <RowLinks
+        id={row.id}
+        name={row.name}
+        weekStart={row.weekStart}
+        first={sources[0]}
+        second={sources[1]}
+        titles={titles}
+        onOpen={onOpen}
       />
     </View>
   )
@@ -94,8 +79,4 @@ const styles = StyleSheet.create({
   tick: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.md, minHeight: 52, paddingVertical: 6 },
   words: { flex: 1 },
   bought: { textDecorationLine: 'line-through' },
-  sources: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', marginLeft: theme.space.xs },
-  more: { marginRight: -theme.space.md },
-  picture: { borderRadius: theme.radius.round, borderWidth: 1, borderColor: theme.colors.page },
-  overlapping: { marginLeft: -theme.space.gutter },
 })

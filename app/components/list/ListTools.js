@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useAccount } from '../../context/AccountContext'
@@ -9,41 +10,53 @@ import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
+const HideChecked = observer(function HideChecked() {
+  const { hidesChecked, toggleHidingChecked } = useAccount().preferences
+
+  return (
+    <Touchable role='switch' aria-checked={hidesChecked} onPress={toggleHidingChecked} style={styles.switch}>
+      <Icon
+        name={hidesChecked ? 'toggle-switch' : 'toggle-switch-off-outline'}
+        color={hidesChecked ? 'brick' : 'olive'}
+        size={28}
+      />
+      <Text variant='label' color='olive'>
+        Hide checked
+      </Text>
+    </Touchable>
+  )
+})
+
+const ClearChecked = memo(function ClearChecked({ weekStart, disabled }) {
+  const { clearChecked } = useListActions()
+
+  return (
+    <Button
+      title='Clear checked'
+      kind='plain'
+      disabled={disabled}
+      onPress={() => clearChecked(weekStart)}
+      style={styles.clear}
+    />
+  )
+})
+
 /** How far the shop has got, Hide checked and Clear checked. It keeps its height, so that no tick moves the rows. */
 export default observer(function ListTools({ weekStart }) {
-  const { list } = useAccount()
-  const { clearChecked } = useListActions()
-  const { hidesChecked } = list
-  const total = list.rowsOf(weekStart).length
-  const bought = list.boughtRowsOf(weekStart).length
-  if (total === 0) return null
+  const { rows, boughtRows } = useAccount().list.week(weekStart)
+  if (rows.length === 0) return null
 
   return (
     <View style={styles.tools}>
       <View style={styles.row}>
         <Text variant='small' color='olive' style={styles.count}>
-          {bought} of {total}
+          {boughtRows.length} of {rows.length}
         </Text>
-        <Touchable role='switch' aria-checked={hidesChecked} onPress={list.toggleHidingChecked} style={styles.switch}>
-          <Icon
-            name={hidesChecked ? 'toggle-switch' : 'toggle-switch-off-outline'}
-            color={hidesChecked ? 'brick' : 'olive'}
-            size={28}
-          />
-          <Text variant='label' color='olive'>
-            Hide checked
-          </Text>
-        </Touchable>
-        <Button
-          title='Clear checked'
-          kind='plain'
-          disabled={bought === 0}
-          onPress={() => clearChecked(weekStart)}
-          style={styles.clear}
-        />
+        <HideChecked />
+        <ClearChecked weekStart={weekStart} disabled={boughtRows.length === 0} />
       </View>
       <View style={styles.track}>
-        <View style={[styles.progress, { width: `${(100 * bought) / total}%` }]} />
+        <View style={[styles.progress, { width: `${(100 * boughtRows.length) / rows.length}%` }]} />
       </View>
     </View>
   )

@@ -1,48 +1,63 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { isBought } from '../../../domain/list/tickState'
 import { countOf } from '../../../domain/text'
 import { addWeeks } from '../../../domain/weeks'
 import { useAccount } from '../../context/AccountContext'
 import useListActions from '../../hooks/useListActions'
 import { theme } from '../../style/theme'
-import Notice from '../core/Notice'
+import Button from '../core/Button'
+import Text from '../core/Text'
 
-const NAMED_LEFTOVERS = 4
+function Hint({ title, detail, label, onPress }) {
+  return (
+    <View style={styles.hint}>
+      <View style={styles.words}>
+        <Text variant='label'>{title}</Text>
+        {detail && (
+          <Text variant='small' color='olive' numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Button title={label} kind='plain' onPress={onPress} style={styles.action} />
+    </View>
+  )
+}
 
 /** Above this week's list: what last week left unticked, and what next week already needs. */
 export default observer(function OtherWeeks({ weekStart, onShowWeek }) {
   const { list } = useAccount()
   const { addItems } = useListActions()
+  const { leftovers } = list
   const nextWeek = addWeeks(weekStart, 1)
-  const leftovers = list.leftoversFor(weekStart)
-  const names = leftovers.slice(0, NAMED_LEFTOVERS).map(item => item.name)
-  const comingCount = list.rowsOf(nextWeek).filter(row => !isBought(row)).length
+  const { countToBuy } = list.week(nextWeek)
+  if (leftovers.length === 0 && countToBuy === 0) return null
 
   return (
-    <>
+    <View style={styles.hints}>
       {leftovers.length > 0 && (
-        <Notice
-          icon='history'
+        <Hint
           title={`${countOf(leftovers.length, 'item')} left from last week`}
-          message={names.join(', ') + (leftovers.length > names.length ? ' and more' : '')}
-          action={{ label: 'Bring over', onPress: () => addItems(weekStart, list.leftoversFor(weekStart)) }}
-          style={styles.notice}
+          detail={leftovers.map(item => item.name).join(', ')}
+          label='Bring over'
+          onPress={() => addItems(weekStart, list.leftovers)}
         />
       )}
-      {comingCount > 0 && (
-        <Notice
-          icon='calendar-arrow-right'
-          title={`Next week has ${countOf(comingCount, 'item')}`}
-          action={{ label: 'Show', onPress: () => onShowWeek(nextWeek) }}
-          style={styles.notice}
+      {countToBuy > 0 && (
+        <Hint
+          title={`Next week has ${countOf(countToBuy, 'item')}`}
+          label='Show'
+          onPress={() => onShowWeek(nextWeek)}
         />
       )}
-    </>
+    </View>
   )
 })
 
 const styles = StyleSheet.create({
-  notice: { marginTop: theme.space.sm },
+  hints: { gap: 2, marginTop: theme.space.sm, borderRadius: theme.radius.surface, overflow: 'hidden' },
+  hint: { flexDirection: 'row', alignItems: 'center', backgroundColor: theme.colors.cream },
+  words: { flex: 1, paddingVertical: theme.space.sm, paddingLeft: theme.space.md },
+  action: { maxWidth: '35%' },
 })

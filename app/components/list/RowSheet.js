@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
-import { CATEGORIES } from '../../../domain/vocabulary'
 import { useAccount } from '../../context/AccountContext'
 import useListActions from '../../hooks/useListActions'
-import Choices from '../core/Choices'
 import MenuRow from '../core/MenuRow'
 import SectionTitle from '../core/SectionTitle'
 import Sheet from '../core/Sheet'
-import { AISLE_ICONS } from './aisleIcons'
+import AisleChoice from './AisleChoice'
 import RecipeLink from './RecipeLink'
 import wordingOf from './wordingOf'
 
@@ -34,16 +32,13 @@ export default observer(function RowSheet({ row, onClose }) {
             <RecipeLink
               key={recipe.id}
               recipe={recipe}
-              onPress={() => finish(() => navigation.navigate('Recipe', list.linkTo(recipe, row.weekStart)))}
+              onPress={() => finish(() => navigation.navigate('Recipe', list.week(row.weekStart).linkTo(recipe)))}
             />
           ))}
         </View>
       )}
       <SectionTitle level={3}>Aisle, from now on</SectionTitle>
-      <Choices
-        label='Aisle'
-        words={CATEGORIES}
-        icons={AISLE_ICONS}
+      <AisleChoice
         chosen={row.category}
         onChange={category => finish(() => category === row.category || moveToAisle(row, category))}
       />

@@ -37,13 +37,13 @@ export default class Cache {
 
   async restore() {
     const pairs = await this.#storage.read(this.#prefix)
-    const valuesUnder = folder => pairs.filter(([key]) => key.startsWith(this.#prefix + folder)).map(pair => pair[1])
-    const [account] = valuesUnder('account')
+    const valuesUnder = path => pairs.filter(([key]) => key.startsWith(path)).map(pair => pair[1])
+    const [account] = valuesUnder(`${this.#prefix}account`)
     if (!account) return
 
     const { position, ...parts } = account
-    const recipes = new Map(valuesUnder('recipes/').map(recipe => [recipe.id, recipe]))
-    const weeks = new Map(valuesUnder('weeks/').map(week => [week.weekStart, week]))
+    const recipes = new Map(valuesUnder(`${this.#prefix}recipes/`).map(recipe => [recipe.id, recipe]))
+    const weeks = new Map(valuesUnder(`${this.#prefix}weeks/`).map(week => [week.weekStart, week]))
     this.show({ ...parts, recipes, weeks }, position)
   }
 

@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native'
 import { newDevice } from '../support/device'
 import { addRecipe, MONDAY, newUser } from '../support/people'
 
-const namesOn = device => device.account.list.rowsOf(MONDAY).map(row => row.name)
+const namesOn = device => device.account.list.week(MONDAY).rows.map(row => row.name)
 const serverList = user => user.list(`/list?weekStart=${MONDAY}`)
 
 async function cookWithPancakes() {
@@ -36,7 +36,7 @@ test('recipes, plan, list and unsent changes are all there after a cold start in
 test('milk that was cleared offline is still gone after reconnecting', async () => {
   const { ada, phone } = await cookWithPancakes()
   phone.connection = 'offline'
-  phone.account.list.toggle(phone.account.list.rowsOf(MONDAY)[0])
+  phone.account.list.toggle(phone.account.list.week(MONDAY).rows[0])
   phone.account.list.clearChecked(MONDAY)
   await phone.sync()
 
@@ -79,10 +79,24 @@ test('a 401 returns to sign-in and keeps the queue for that account only', async
   expect(await serverList(ben)).toEqual([])
 })
 
+test('undoing the tick of what was left to buy brings back how much that was', async () => {
+  const { list } = (await cookWithPancakes()).phone.account
+  const milk = () => list.week(MONDAY).rows[0]
+  list.toggle(milk())
+  list.addItems(MONDAY, [{ name: 'milk', quantity: 200, unit: 'ml' }])
+
+  const { undo } = list.toggle(milk())
+  expect(milk()).toMatchObject({ checked: true, moreToBuy: null })
+  undo()
+
+  expect(milk()).toMatchObject({ checked: true, quantity: 500, moreToBuy: 200 })
+})
+
 test("signing out wipes the device's copy", async () => {
   const { phone } = await cookWithPancakes()
   phone.connection = 'offline'
   phone.account.list.addItems(MONDAY, [{ name: 'foil' }])
+  phone.account.preferences.toggleHidingChecked()
 
   await phone.stores.session.signOut()
   await phone.restart()

@@ -13,7 +13,7 @@ const RECIPES = {
 const HOUR_MS = 3_600_000
 
 const pick = (items, number) => items[number % items.length]
-const rowsOn = ({ list }) => WEEKS.flatMap(week => list.rowsOf(week))
+const rowsOn = ({ list }) => WEEKS.flatMap(week => list.week(week).rows)
 
 /** What a user can do. `ledger` records what must therefore be on the server in the end. */
 const ACTIONS = {
@@ -30,7 +30,7 @@ const ACTIONS = {
     ledger.entryIds.delete(entry?.id)
   },
   addToList({ list, recipes }, number) {
-    list.addRecipe(pick(recipes.all, number), { weekStart: pick(WEEKS, number) })
+    list.addRecipe(pick(recipes.all, number))
   },
   typeItem({ list }, number, ledger) {
     list.addItems(pick(WEEKS, number), [{ name: pick(['foil', 'eggs', 'Leek'], number), quantity: number % 3 || null }])
@@ -80,7 +80,7 @@ async function expectEqualToServer({ plan, list }, user) {
   for (const week of WEEKS) {
     const [entries, rows] = [await user.list(`/plan?weekStart=${week}`), await user.list(`/list?weekStart=${week}`)]
     expect(fieldsOf(plan.entriesOfWeek(week), ENTRY_FIELDS)).toEqual(fieldsOf(entries, ENTRY_FIELDS))
-    expect(fieldsOf(list.rowsOf(week), ROW_FIELDS)).toEqual(fieldsOf(rows, ROW_FIELDS))
+    expect(fieldsOf(list.week(week).rows, ROW_FIELDS)).toEqual(fieldsOf(rows, ROW_FIELDS))
   }
 }
 
@@ -124,7 +124,7 @@ test('the later tap wins although its device is a day slow and the earlier one a
   const ada = await newUser('Ada')
   await ada.post('/list/items', { weekStart: MONDAY, name: 'foil' })
   const [early, late] = [await newDevice(ada), await newDevice(ada)]
-  const toggleFoil = ({ account }) => account.list.toggle(account.list.rowsOf(MONDAY)[0])
+  const toggleFoil = ({ account }) => account.list.toggle(account.list.week(MONDAY).rows[0])
 
   early.connection = 'offline'
   toggleFoil(early)
@@ -142,5 +142,5 @@ test('the later tap wins although its device is a day slow and the earlier one a
   early.connection = 'online'
   await early.sync()
 
-  expect(early.account.list.rowsOf(MONDAY).map(row => row.checked)).toEqual([true])
+  expect(early.account.list.week(MONDAY).rows.map(row => row.checked)).toEqual([true])
 })

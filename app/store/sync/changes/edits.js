@@ -1,7 +1,9 @@
 import { EMPTY_LIST } from '../../../../domain/list/listState'
 
+const EMPTY_WEEK = { entries: [], list: EMPTY_LIST }
+
 export function weekIn({ weeks }, weekStart) {
-  return weeks.get(weekStart) ?? { weekStart, entries: [], list: EMPTY_LIST }
+  return weeks.get(weekStart) ?? { ...EMPTY_WEEK, weekStart }
 }
 
 /** A week in the form that buildList takes. */

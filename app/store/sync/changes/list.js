@@ -45,7 +45,7 @@ export default {
   },
 
   tick: {
-    failed: "Couldn't tick that item",
+    failed: "Couldn't check that item",
     apply: (state, { weekStart, row, seen, checked, changedAt }) =>
       editList(state, weekStart, list => tickRow(list, { key: row.key, ...seen, checked, changedAt })),
     send: (client, { weekStart, row, seen, checked, changedAt }) =>
