@@ -29,6 +29,9 @@
         /* Brings a focused row out from under the tab bar. */
         scroll-margin-bottom: 120px;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       [data-field] > :is(input, textarea) {
         outline: none;
       }

@@ -21,7 +21,7 @@ function findChromium() {
   return found
 }
 
-export function launchChromium() {
+function launchChromium() {
   // No name but loopback's resolves, so nothing that a page does can leave this machine.
   const args = ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--disable-quic']
   return chromium.launch({ executablePath: findChromium(), args })

@@ -12,12 +12,14 @@ export default function Notice({ icon = 'information-outline', title, message, a
 
   return (
     <View role={isProblem ? 'alert' : undefined} style={[styles.notice, isProblem && styles.problem, style]}>
-      <Icon name={icon} color='brick' />
-      <View style={styles.words}>
-        <Text variant='label'>{title}</Text>
-        {message ? <Text variant='small'>{message}</Text> : null}
+      <View style={styles.statement}>
+        <Icon name={icon} color='brick' />
+        <View style={styles.words}>
+          <Text variant='label'>{title}</Text>
+          {message ? <Text variant='small'>{message}</Text> : null}
+        </View>
       </View>
-      {action && <Button title={action.label} kind='white' onPress={action.onPress} style={styles.action} />}
+      {action && <Button title={action.label} kind='white' onPress={action.onPress} />}
     </View>
   )
 }
@@ -25,8 +27,10 @@ export default function Notice({ icon = 'information-outline', title, message, a
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: theme.space.md,
+    justifyContent: 'flex-end',
+    columnGap: theme.space.md,
     paddingVertical: theme.space.sm,
     paddingLeft: theme.space.md,
     paddingRight: theme.space.sm,
@@ -34,6 +38,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.surface,
   },
   problem: { backgroundColor: theme.colors.blush },
+  // A button that would leave it less goes beneath.
+  statement: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: '60%', gap: theme.space.md },
   words: { flex: 1, gap: 2, paddingVertical: theme.space.xs },
-  action: { maxWidth: '40%' },
 })

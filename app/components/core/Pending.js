@@ -14,7 +14,7 @@ export default function Pending({ failure, onRetry }) {
       icon={failure.isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={failure.message}
       message={
-        failure.isOffline ? 'This needs a connection. It will load when you are back.' : 'Try again in a moment.'
+        failure.isOffline ? 'This needs a connection. It will load when you are back.' : 'Nothing of yours is lost.'
       }
     >
       <Button title='Retry' kind='olive' isBusy={isBusy} onPress={() => attempt(onRetry)} />

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: theme.size.target,
     paddingLeft: 40,
+    paddingRight: theme.space.sm,
     borderRadius: theme.radius.surface,
     fontFamily: theme.fonts.sans,
     fontSize: theme.type.body.fontSize,

@@ -36,12 +36,12 @@ function TabStrip({ navigationState: { routes, index }, jumpTo }) {
 
 /**
  * Swipeable pages. Each of `tabs` is `{key, title, icon?, content}`; a page is built when it is first shown. The
- * route's `tab` parameter names the one to start on, so that it outlives a reload.
+ * route's `tab` parameter names the one to start on, so that it outlives a reload; without it `firstKey` does.
  */
-export default function TopTabs({ tabs }) {
+export default function TopTabs({ tabs, firstKey }) {
   const navigation = useNavigation()
   const { params } = useRoute()
-  const [shownKey, setShownKey] = useState(params?.tab)
+  const [shownKey, setShownKey] = useState(params?.tab ?? firstKey)
   const index = Math.max(
     0,
     tabs.findIndex(tab => tab.key === shownKey),
