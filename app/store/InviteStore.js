@@ -27,6 +27,14 @@ export default class InviteStore {
     this.open.refresh()
   }
 
+  /** Who has accepted an invite. Null while nobody has, and when that cannot be found out. */
+  findGuest(id) {
+    return this.#client.get(`/invites/${id}`).then(
+      invite => invite.usedBy,
+      () => null,
+    )
+  }
+
   hide() {
     this.shown = null
     this.open.refresh()

@@ -3,7 +3,7 @@ import * as z from 'zod'
 import { writeAs } from '../db/writeAs.js'
 import { route } from '../http/route.js'
 import { clientId, idParams, listOf } from '../http/schemas.js'
-import { acceptInvite, createInvite, findInviter, listOpenInvites, revokeInvite } from './invites.js'
+import { acceptInvite, createInvite, findInviter, listOpenInvites, readOwnInvite, revokeInvite } from './invites.js'
 import { connection, invite, person } from './schemas.js'
 
 const tokenParams = z.object({ token: z.string() })
@@ -19,6 +19,13 @@ export function inviteRoutes(app, context) {
   route(app, 'GET /invites', { summary: 'My open invites', returns: listOf(invite) }, async ({ userId }) => ({
     items: await listOpenInvites(context, userId),
   }))
+
+  route(
+    app,
+    'GET /invites/:id',
+    { summary: 'My invite, and who used it', params: idParams, returns: invite.extend({ usedBy: person.nullable() }) },
+    ({ userId, params }) => readOwnInvite(context.db, userId, params.id),
+  )
 
   route(app, 'DELETE /invites/:id', { summary: 'Revoke an invite', params: idParams }, ({ userId, params }) =>
     writeAs(context, userId, write => revokeInvite(write, params.id)),

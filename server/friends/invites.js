@@ -52,13 +52,15 @@ export async function listOpenInvites({ db, now }, userId) {
   return invites.filter(invite => isOpen(invite, now()))
 }
 
+export async function readOwnInvite(db, userId, inviteId) {
+  const invite = requireOwn(await findInvite(db, 'id', inviteId), 'inviterId', userId, 'invite')
+  return { ...invite, usedBy: invite.usedById && (await findPerson(db, invite.usedById)) }
+}
+
 export async function revokeInvite({ db, userId }, inviteId) {
-  const { usedById } = requireOwn(await findInvite(db, 'id', inviteId), 'inviterId', userId, 'invite')
+  const { usedBy } = await readOwnInvite(db, userId, inviteId)
   // Saying that it was revoked would hide that someone has got in by it.
-  if (usedById) {
-    const { displayName } = await findPerson(db, usedById)
-    throw refused('invite_used', `${displayName} has already used this invite`)
-  }
+  if (usedBy) throw refused('invite_used', `${usedBy.displayName} has already used this invite`)
   await db.deleteFrom('invites').where('id', '=', inviteId).execute()
 }
 

@@ -69,6 +69,19 @@ test('an open invite can be shown again, and stops working once revoked', async 
   await expectText(await open({ user: ben, path: url }), /revoked/)
 })
 
+test('the QR code gives way to the new friend once they accept', async t => {
+  const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
+  const page = await open({ user: ada, path: 'friends' })
+  await button(page, 'Invite a friend').click()
+  const url = await sheet(page).getByText(/^http/).innerText()
+
+  await ben.post(`/invites/by-token/${url.split('/').at(-1)}/accept`)
+
+  await expectText(toast(page), 'Ben accepted your invite')
+  await expectText(page, 'Your friends · 1')
+  assert.equal(await sheet(page).count(), 0)
+})
+
 test('revoking an invite that has just been used says who used it', async t => {
   const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
   const { token } = await invite(ada)

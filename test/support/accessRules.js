@@ -66,6 +66,7 @@ export const ACCESS_RULES = {
 
   'GET /images/:id': [({ imageUrl }) => [imageUrl], ANYONE],
   'GET /invites/by-token/:token': [({ invite }) => [`/invites/by-token/${invite.token}`], ANYONE],
+  'GET /invites/:id': [({ invite }) => [`/invites/${invite.id}`], OWNER_ONLY],
   'GET /users/:id': [({ owner }) => [`/users/${owner.id}`], { blocked: 404, others: 'ok' }],
   'GET /users/:id/recipes': [({ owner }) => [`/users/${owner.id}/recipes`], FRIENDS],
   'GET /users/:id/collections': [({ owner }) => [`/users/${owner.id}/collections`], FRIENDS],

@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useAccount } from '../../context/AccountContext'
-import useDoubleTapGuard from '../../hooks/useDoubleTapGuard'
 import useFriendActions from '../../hooks/useFriendActions'
 import { theme } from '../../style/theme'
 import Button from '../core/Button'
@@ -11,22 +10,15 @@ import Button from '../core/Button'
 export default observer(function ConnectionButtons({ person }) {
   const { friends } = useAccount()
   const { isBusy, request, cancel, accept, decline } = useFriendActions(person)
-  const guard = useDoubleTapGuard()
   const standing = friends.standingWith(person)
 
   if (standing === 'stranger') {
     return (
-      <Button
-        title='Add friend'
-        kind='olive'
-        isBusy={isBusy}
-        onPress={() => guard.first(request)}
-        style={styles.lone}
-      />
+      <Button changesWhenTapped title='Add friend' kind='olive' isBusy={isBusy} onPress={request} style={styles.lone} />
     )
   }
   if (standing === 'outgoing') {
-    return <Button title='Cancel request' kind='cream' isBusy={isBusy} onPress={() => guard.second(cancel)} />
+    return <Button changesWhenTapped title='Cancel request' kind='cream' isBusy={isBusy} onPress={cancel} />
   }
   return (
     standing === 'incoming' && (

@@ -5,6 +5,7 @@ import QRCode from 'react-native-qrcode-svg'
 
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
+import useInviteWatch from '../../hooks/useInviteWatch'
 import { copyText } from '../../platform/clipboard'
 import { shareLink } from '../../platform/share'
 import { theme } from '../../style/theme'
@@ -18,6 +19,7 @@ const CODE_SIZE = 200
 export default observer(function InviteSheet() {
   const { friends, me } = useAccount()
   const { toasts } = useApp()
+  useInviteWatch(friends.invites.shown?.id)
   if (!friends.invites.shown) return null
   const { url, expiresAt } = friends.invites.shown
 

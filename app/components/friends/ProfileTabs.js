@@ -34,7 +34,7 @@ export default function ProfileTabs({ person, isPlanVisible }) {
     <SharedRecipes
       personId={person.id}
       filter={{ favourites: true }}
-      searchLabel='Search these favourites'
+      searchLabel='Search favourites'
       empty={NO_FAVOURITES}
     />
   )
