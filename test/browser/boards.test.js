@@ -110,6 +110,23 @@ test('a board whose collection was deleted goes to another, and stopping it can 
   assert.deepEqual(await titlesIn(ada, (await ada.list('/boards/links'))[0]), ['Leek soup'])
 })
 
+test('while Pinterest is down the linked boards stay in view, and Sync now recovers', async t => {
+  const { pinterest, ada, board, openAt } = await start(t)
+  await connect(ada)
+  await linkBoard(ada, board)
+  pinterest.intercept = () => FAULTS.broken
+  await ada.post('/boards/sync')
+  const page = await openAt('boards')
+
+  await expectText(page, 'Pinterest could not be reached. It will be tried again.')
+  await expectText(page, "Couldn't list your other boards")
+  await expectAccessible(page)
+  pinterest.intercept = null
+  await syncNow(page)
+
+  await expectText(page, /Goes to Dinners\s+Synced/)
+})
+
 test('offline, mapping a board says so and leaves no collection behind', async t => {
   const { ada, openAt } = await start(t)
   await connect(ada)

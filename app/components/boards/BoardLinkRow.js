@@ -11,8 +11,8 @@ import Text from '../core/Text'
 
 const ICONS = { active: 'pin-outline', paused: 'pause-circle-outline', error: 'alert-circle-outline' }
 
-function statusOf({ problem, isSyncing, pinsFound, pinsWaiting, lastSyncedAt }) {
-  if (problem) return problem.message
+function statusOf({ status, problem, isSyncing, pinsFound, pinsWaiting, lastSyncedAt }) {
+  if (problem) return status === 'active' ? `${problem.message} It will be tried again.` : problem.message
   if (isSyncing && pinsFound > 0) return `Importing: ${pinsFound - pinsWaiting} of ${countOf(pinsFound, 'pin')}`
   if (isSyncing || !lastSyncedAt) return 'Looking for pins…'
 

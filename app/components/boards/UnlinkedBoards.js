@@ -21,6 +21,11 @@ export default observer(function UnlinkedBoards({ onChoose }) {
     if (isRevoked) boards.load()
   }, [boards, isRevoked])
 
+  // Under linked boards, which still work, this is a remark and not the whole screen's state.
+  if (!data && failure && boards.links.length > 0) {
+    const retry = !failure.isRefusal && { label: 'Retry', onPress: reload }
+    return <Notice title="Couldn't list your other boards" message={failure.message} action={retry} />
+  }
   if (!data) return <Pending failure={failure} onRetry={reload} />
   if (data.items.length === 0) {
     return <Notice title='No boards yet' message='Make a public board on Pinterest, and it will show here.' />
