@@ -19,7 +19,7 @@ export default class Session {
     this.#client = client
     this.#credentials = credentials
     this.#buildAccount = buildAccount
-    makeStore(this, { account: observableRef, typedEmail: false })
+    makeStore(this, { account: observableRef })
   }
 
   async restore() {

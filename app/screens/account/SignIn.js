@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { useEffect } from 'react'
 
 import { signInInput } from '../../../domain/schemas/account'
 import EmailField from '../../components/account/EmailField'
@@ -13,12 +14,16 @@ import useNextField from '../../hooks/useNextField'
 
 export default observer(function SignIn({ navigation }) {
   const { session } = useApp()
+  const { typedEmail } = session
   const form = useForm({
-    initial: { email: session.typedEmail, password: '' },
+    initial: { email: typedEmail, password: '' },
     schema: signInInput,
     onSubmit: session.signIn,
   })
   const [toPassword, password] = useNextField()
+  const { setValues } = form
+  // This screen stays beneath Sign up, which may hand back another address.
+  useEffect(() => setValues(values => ({ ...values, email: typedEmail })), [setValues, typedEmail])
 
   function goOnTo(screen) {
     session.keepTypedEmail(form.values.email)

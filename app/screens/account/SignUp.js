@@ -19,6 +19,11 @@ export default function SignUp({ navigation }) {
   const [toEmail, email] = useNextField()
   const [toPassword, password] = useNextField()
 
+  function goToSignIn() {
+    session.keepTypedEmail(form.values.email)
+    navigation.popTo('SignIn')
+  }
+
   return (
     <WelcomeFrame title='Create an account'>
       <DisplayNameField {...toEmail} {...form.field('displayName')} />
@@ -26,7 +31,7 @@ export default function SignUp({ navigation }) {
       <PasswordField isNew {...password} {...form.field('password')} onSubmitEditing={form.submit} />
       <FailureNotice failure={form.failure} onRetry={form.submit} />
       <Button title='Sign up' isBusy={form.isBusy} onPress={form.submit} />
-      <Button title='I already have an account' kind='plain' onPress={() => navigation.popTo('SignIn')} />
+      <Button title='I already have an account' kind='plain' onPress={goToSignIn} />
     </WelcomeFrame>
   )
 }
