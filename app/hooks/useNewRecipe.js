@@ -8,14 +8,14 @@ import useRecipeForm from './useRecipeForm'
 
 /**
  * The form of a recipe that is not saved yet. Submit it with `{plans}` to plan it too. If its source turns out to be
- * saved, edits are kept and `twin` is set: submit again with `{replaces: twin}` or `{dropsSource: true}`.
+ * saved, edits are kept and that recipe is `alreadySaved`: submit again with `{replaces: it}` or `{dropsSource: true}`.
  */
 export default function useNewRecipe({ makeDraft, sourceKind }) {
   const { recipes, plan } = useAccount()
   const { toasts } = useApp()
   const navigation = useNavigation()
   const [id] = useState(newId)
-  const [twin, setTwin] = useState(null)
+  const [alreadySaved, setAlreadySaved] = useState(null)
   const wasSent = useRef(false)
   const form = useRecipeForm({ makeDraft, onSubmit })
 
@@ -31,7 +31,7 @@ export default function useNewRecipe({ makeDraft, sourceKind }) {
     const recipe = replaces
       ? await recipes.update(replaces.id, { ...input, imageUrl: input.imageUrl ?? undefined })
       : await create(dropsSource ? { ...input, sourceUrl: null } : input)
-    if (recipe.alreadySaved && (form.isEdited || sourceKind === 'manual')) return setTwin(recipe)
+    if (recipe.alreadySaved && (form.isEdited || sourceKind === 'manual')) return setAlreadySaved(recipe)
 
     toasts.show(plans ? planToast(recipe) : saveToast(recipe))
     form.unsaved.release()
@@ -60,5 +60,5 @@ export default function useNewRecipe({ makeDraft, sourceKind }) {
     }
   }
 
-  return { form, twin, forgetTwin: () => setTwin(null) }
+  return { form, alreadySaved, forgetAlreadySaved: () => setAlreadySaved(null) }
 }

@@ -6,10 +6,12 @@ import useRemote from './useRemote'
  * recommends it and who it came from. A friend's comes from the server alone.
  */
 export default function useRecipe(id) {
-  const { recipes, me } = useAccount()
-  const { data: fetched, failure, reload } = useRemote(`/recipes/${encodeURIComponent(id)}`)
+  const { recipes, sync, me } = useAccount()
   const cached = recipes.byId.get(id)
-  const recipe = cached ? { ...fetched, ...cached } : fetched
+  const { data: fetched, failure, reload } = useRemote(cached?.isPartial ? null : `/recipes/${encodeURIComponent(id)}`)
+  // Shown now, it would seem to have no ingredients, and editing it would erase them.
+  if (cached?.isPartial) return { recipe: null, isCached: true, failure: sync.failure, reload: sync.refresh }
 
+  const recipe = cached ? { ...fetched, ...cached } : fetched
   return { recipe, isMine: recipe?.ownerId === me.id, isCached: Boolean(cached), failure, reload }
 }

@@ -10,7 +10,7 @@ import useUnsavedWork from './useUnsavedWork'
 /**
  * useForm over a recipe's draft. `submissions` counts the taps on Save, `intent` is the last one's, and `unsaved` guards
  * the ways out. `onSubmit(input, intent)` calls `unsaved.release` before it leaves. Edits are kept on the device until
- * then, and `initial` is the draft that they were made to.
+ * then, and `initial` is the draft that they were made to. Saving must wait while the photo `isUploading`.
  */
 export default function useRecipeForm({ makeDraft, onSubmit }) {
   const { drafts } = useAccount()
@@ -19,6 +19,7 @@ export default function useRecipeForm({ makeDraft, onSubmit }) {
   const [kept] = useState(() => drafts.find(route))
   const [initial] = useState(kept?.initial ?? makeDraft)
   const [tap, setTap] = useState({ submissions: 0 })
+  const [isUploading, setIsUploading] = useState(false)
   const form = useForm({ initial: kept?.values ?? initial, schema: recipeInput, toInput: inputOf, onSubmit })
   const [initialInput] = useState(() => JSON.stringify(inputOf(initial)))
   const isEdited = form.values !== initial && JSON.stringify(inputOf(form.values)) !== initialInput
@@ -41,5 +42,16 @@ export default function useRecipeForm({ makeDraft, onSubmit }) {
     for (const [name, value] of Object.entries(withRecipeText(form.values, text))) form.set(name, value)
   }
 
-  return { ...form, ...tap, initial, isEdited, isResumed: Boolean(kept) && isEdited, unsaved, submit, fillFrom }
+  return {
+    ...form,
+    ...tap,
+    initial,
+    isEdited,
+    isResumed: Boolean(kept) && isEdited,
+    isUploading,
+    setIsUploading,
+    unsaved,
+    submit,
+    fillFrom,
+  }
 }

@@ -1,6 +1,6 @@
 import { sourceKey } from '../../domain/links'
 import { searchTextOf, searchWordsOf } from '../../domain/recipeSearch'
-import { compareText } from '../../domain/text'
+import { compareText, foldText } from '../../domain/text'
 import loadPage from '../platform/loadPage'
 import newId from '../platform/newId'
 import makeStore from './makeStore'
@@ -9,12 +9,12 @@ import { ownIdOf } from './sync/changes/edits'
 // Sites say these things to servers that they would not say to a phone.
 const WORTH_A_TRY_FROM_HERE = ['refused', 'rate_limited']
 
-// A recipe object is replaced when it changes, so its search text can hang from it.
+// A recipe object is replaced when it changes, so what search reads of it can hang from it.
 const searchTexts = new WeakMap()
 
-function matches(recipe, words) {
-  if (!searchTexts.has(recipe)) searchTexts.set(recipe, searchTextOf(recipe))
-  return words.every(word => searchTexts.get(recipe).includes(word))
+function searchTextsOf(recipe) {
+  if (!searchTexts.has(recipe)) searchTexts.set(recipe, { title: foldText(recipe.title), whole: searchTextOf(recipe) })
+  return searchTexts.get(recipe)
 }
 
 /** The user's own recipes. Methods that take a recipe accept a friend's too, and act on the user's copy. */
@@ -45,9 +45,19 @@ export default class RecipeStore {
     return this.all.filter(recipe => recipe.favourite)
   }
 
+  /** Matches by title come before matches by ingredient. */
   search(query, among = this.all) {
     const words = searchWordsOf(query)
-    return words.length === 0 ? among : among.filter(recipe => matches(recipe, words))
+    if (words.length === 0) return among
+
+    const holdsAll = text => words.every(word => text.includes(word))
+    const [byTitle, byIngredient] = [[], []]
+    for (const recipe of among) {
+      const { title, whole } = searchTextsOf(recipe)
+      if (holdsAll(title)) byTitle.push(recipe)
+      else if (holdsAll(whole)) byIngredient.push(recipe)
+    }
+    return [...byTitle, ...byIngredient]
   }
 
   /** The user's member of the recipe's family, if they hold one. */
@@ -123,6 +133,8 @@ export default class RecipeStore {
       ...recipe,
       id: newId(),
       ownerId: this.#sync.me.id,
+      // A card holds only a summary. The rest of the copy comes from the server.
+      isPartial: !recipe.ingredients,
       favourite: false,
       collectionIds: [],
       createdAt: new Date().toISOString(),

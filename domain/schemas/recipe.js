@@ -10,14 +10,14 @@ const LONG_LINK = `Keep the address to ${LIMITS.url} characters or fewer`
 const LONG_LINE = `Keep an ingredient line to ${LIMITS.ingredientLineLength} characters or fewer`
 
 /** Takes a link as people paste it: inside other text, or without its scheme. */
-export const webAddress = z
+const webAddress = z
   .string(NOT_A_LINK)
   .max(LIMITS.stepLength, { error: LONG_LINK, abort: true })
   .refine(text => findLink(text) !== null, { error: NOT_A_LINK, abort: true })
   .overwrite(findLink)
   .max(LIMITS.url, LONG_LINK)
 
-export const ingredientInput = z
+const ingredientInput = z
   .object({
     rawText: z.string('Enter the ingredient as text').max(LIMITS.ingredientLineLength, LONG_LINE).nullish(),
     quantity: quantity.nullish(),

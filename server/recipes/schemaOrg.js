@@ -1,3 +1,5 @@
+import { ingredientGroupsOf, stepGroupsOf } from '../../domain/recipeGroups.js'
+
 /** A recipe as other recipe apps read it. What it does not state is left out. */
 export function toSchemaOrg(recipe, publicUrl) {
   const { imageUrl, author, totalMinutes, yieldText, dietTags } = recipe
@@ -21,21 +23,16 @@ export function toSchemaOrg(recipe, publicUrl) {
 }
 
 // schema.org has no ingredient headings. By custom, one is a line that ends in a colon.
-function ingredientLinesOf({ ingredients }) {
-  return ingredients.flatMap(({ section, rawText }, index) =>
-    section && section !== ingredients[index - 1]?.section ? [`${section}:`, rawText] : [rawText],
-  )
+function ingredientLinesOf(recipe) {
+  return ingredientGroupsOf(recipe).flatMap(({ heading, items }) => [
+    ...(heading ? [`${heading}:`] : []),
+    ...items.map(ingredient => ingredient.rawText),
+  ])
 }
 
-function instructionsOf({ steps, stepSections }) {
-  const between = (start, end) => steps.slice(start, end).map(text => ({ '@type': 'HowToStep', text }))
-
-  return [
-    ...between(0, stepSections[0]?.start),
-    ...stepSections.map(({ title, start }, index) => ({
-      '@type': 'HowToSection',
-      name: title,
-      itemListElement: between(start, stepSections[index + 1]?.start),
-    })),
-  ]
+function instructionsOf(recipe) {
+  return stepGroupsOf(recipe).flatMap(({ heading, items }) => {
+    const steps = items.map(text => ({ '@type': 'HowToStep', text }))
+    return heading ? [{ '@type': 'HowToSection', name: heading, itemListElement: steps }] : steps
+  })
 }

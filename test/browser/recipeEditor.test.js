@@ -3,9 +3,7 @@ import { test } from 'node:test'
 
 import { addRecipe, titlesOf } from '../support/actions.js'
 import { button, expectAccessible, expectText, field, link, openTab, sheet, text, toast } from '../support/browser.js'
-import { copy, expectRecipe, openPlusMenu, startWithSite } from '../support/recipeScreens.js'
-
-const onlyRecipe = async user => user.get(`/recipes/${(await user.list('/recipes'))[0].id}`)
+import { copy, expectRecipe, onlyRecipe, openPlusMenu, startWithSite } from '../support/recipeScreens.js'
 
 async function expectInView(locator) {
   await locator.waitFor()
@@ -35,7 +33,7 @@ test('acceptance check 2: manual recipe', async t => {
 test('every field is saved, with lines typed, pasted, split into parts and moved', async t => {
   const { ada, open } = await startWithSite(t)
   const page = await open({ user: ada, path: 'write' })
-  const details = { Title: 'Pie', 'Time in minutes': ' 75 ', Makes: '1 pie', Author: 'Gran', 'Diet tags': 'vegan, ' }
+  const details = { Title: 'Pie', 'Time (min)': ' 75 ', Makes: '1 pie', Author: 'Gran', 'Diet tags': 'vegan, ' }
   for (const [label, value] of Object.entries(details)) await field(page, label).fill(value)
   await field(page, 'Source address').fill('pies.invalid/apple')
 
@@ -149,6 +147,8 @@ test("unsaved work is asked about on Close, on the browser's Back and on leaving
   await field(page, 'New step').fill('Half a thought')
 
   await button(page, 'Close').click()
+  await expectText(page, 'Discard your changes?')
+  await expectAccessible(page)
   await button(sheet(page), 'Cancel').click()
   const asked = page.waitForEvent('dialog')
   await page.evaluate(() => void setTimeout(() => globalThis.location.reload()))
@@ -191,6 +191,8 @@ for (const [choice, titles] of [
     await field(page, 'Title').fill('Better pie')
     await field(page, 'Source address').fill('www.pies.invalid/apple/')
     await button(page, 'Save').click()
+    await expectText(page, 'You already saved this page')
+    await expectAccessible(page)
     await button(sheet(page), choice).click()
 
     await expectRecipe(page, 'Better pie')

@@ -4,7 +4,15 @@ import { test } from 'node:test'
 import { titlesOf } from '../support/actions.js'
 import { button, expectAccessible, expectText, field, link, openTab, toast } from '../support/browser.js'
 import { eventually } from '../support/eventually.js'
-import { copy, expectRecipe, importPath, openPlusMenu, recipePage, startWithSite } from '../support/recipeScreens.js'
+import {
+  copy,
+  expectRecipe,
+  importPath,
+  onlyRecipe,
+  openPlusMenu,
+  recipePage,
+  startWithSite,
+} from '../support/recipeScreens.js'
 import { MONDAY } from '../support/server.js'
 
 test('acceptance check 7: web import', async t => {
@@ -48,7 +56,7 @@ test('acceptance check 8: bad URL', async t => {
   await button(page, 'Save').click()
 
   await expectRecipe(page, 'Dal')
-  const recipe = await ada.get(`/recipes/${(await ada.list('/recipes'))[0].id}`)
+  const recipe = await onlyRecipe(ada)
   assert.deepEqual([recipe.sourceUrl, recipe.baseServings, recipe.steps], [url, 3, ['Boil them.']])
 })
 
@@ -119,7 +127,7 @@ test('the preview points out a guessed serving count and a doubtful line, and sa
   const { ada, open, site } = await startWithSite(t, { '/stew': recipePage(recipe) })
   const page = await open({ user: ada, path: importPath({ url: `${site.url}/stew` }) })
 
-  await expectText(page, 'The servings are a guess. Check the 1 marked ingredient line.')
+  await expectText(page, 'The servings are a guess. 1 ingredient line below may have been misread.')
   assert.equal(await field(page, 'Servings').inputValue(), '4')
   await field(page, 'Servings').fill('6')
   await button(page, /Check this line/).click()
@@ -128,7 +136,7 @@ test('the preview points out a guessed serving count and a doubtful line, and sa
   await button(page, 'Save').click()
 
   await expectRecipe(page, 'Odd stew')
-  const saved = await ada.get(`/recipes/${(await ada.list('/recipes'))[0].id}`)
+  const saved = await onlyRecipe(ada)
   assert.deepEqual([saved.baseServings, saved.ingredients.map(line => line.name)], [6, ['leeks', 'rice']])
 })
 

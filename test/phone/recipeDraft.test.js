@@ -37,6 +37,26 @@ test.each([
   expect(withQuantity(readIngredientRows('1 cup rice')[0], text).parts).toMatchObject({ quantity, quantityMax })
 })
 
+test.each([
+  ['1.5 kg lamb', '1.5'],
+  ['1.5 cups rice', '1½'],
+  ['1,200 g flour', '1200'],
+  ['2-3 leeks', '2–3'],
+  ['salt', ''],
+])('the quantity box of "%s" reads "%s"', (line, text) => {
+  expect(readIngredientRows(line)[0].quantityText).toBe(text)
+})
+
+test('headings come back from the form as they went in, also where a group ends without a new one', () => {
+  const ingredients = [null, 'Sauce', 'Sauce', null].map(section => ({ rawText: 'salt', name: 'salt', section }))
+  const steps = { steps: ['Boil.', 'Stir.', 'Serve.'], stepSections: [{ title: 'Sauce', start: 1 }] }
+
+  const input = inputOf(draftOf({ ingredients, ...steps }))
+
+  expect(input.ingredients.map(line => line.section || null)).toEqual([null, 'Sauce', 'Sauce', null])
+  expect(input).toMatchObject(steps)
+})
+
 test("a recipe's text adds to what was typed, and marks servings that nobody stated as a guess", () => {
   const text = 'Dal\n\n200 g lentils\n1 onion\n\nBoil them until they are soft.'
 

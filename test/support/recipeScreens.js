@@ -1,3 +1,4 @@
+import { befriend } from './actions.js'
 import { button, startApp } from './browser.js'
 import { startSite } from './site.js'
 
@@ -8,6 +9,16 @@ export async function startWithSite(t, routes) {
   const { server, open } = await startApp(t, { env: { IMPORT_HOSTS: site.host } })
   return { server, open, site, ada: await server.signUp('Ada'), soupUrl: `${site.url}/lentil-soup.html` }
 }
+
+/** As `startWithSite`, and Ada has a friend called Ben. */
+export async function startWithFriend(t) {
+  const app = await startWithSite(t)
+  const ben = await app.server.signUp('Ben')
+  await befriend(app.ada, ben)
+  return { ...app, ben }
+}
+
+export const onlyRecipe = async user => user.get(`/recipes/${(await user.list('/recipes'))[0].id}`)
 
 export function recipePage(fields) {
   const recipe = { '@type': 'Recipe', recipeInstructions: ['Cook everything together until soft.'], ...fields }
@@ -23,4 +34,9 @@ export const expectRecipe = (page, name) => page.getByRole('heading', { name, ex
 export async function openPlusMenu(page, choice) {
   await button(page, 'Add a recipe').click()
   await button(page.getByRole('dialog'), choice).click()
+}
+
+export async function choosePhoto(page, buffer, mimeType = 'image/jpeg') {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, /(Add|Change) photo/).click()])
+  await chooser.setFiles({ name: 'photo', mimeType, buffer })
 }

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useAccount } from '../../context/AccountContext'
+import useRefreshRecipes from '../../hooks/useRefreshRecipes'
 import { theme } from '../../style/theme'
 import Button from '../core/Button'
 import EmptyState from '../core/EmptyState'
@@ -13,7 +14,8 @@ import CollectionNameSheet from './CollectionNameSheet'
 import useCollectionCards, { CARD_MARGIN } from './useCollectionCards'
 
 export default observer(function CollectionGrid({ query }) {
-  const { collections, sync, boards } = useAccount()
+  const { collections } = useAccount()
+  const refresh = useRefreshRecipes()
   const navigation = useNavigation()
   const cards = useCollectionCards(id => navigation.navigate('Collection', { id }))
   const [isNaming, setIsNaming] = useState(false)
@@ -39,7 +41,7 @@ export default observer(function CollectionGrid({ query }) {
         {...cards}
         ListHeaderComponent={hasAny ? <Button {...newCollection} kind='cream' style={styles.create} /> : null}
         ListEmptyComponent={empty}
-        onRefresh={() => Promise.all([boards.sync(), sync.refresh()])}
+        onRefresh={refresh}
       />
       {isNaming && <CollectionNameSheet onNamed={collections.create} onClose={() => setIsNaming(false)} />}
     </>

@@ -28,7 +28,15 @@ export default function EditRecipe({ recipe }) {
     <Screen
       title='Edit recipe'
       wayOut='close'
-      footer={<Button title='Save' isBusy={form.isBusy} onPress={form.submit} style={styles.save} />}
+      footer={
+        <Button
+          title='Save'
+          isBusy={form.isBusy}
+          disabled={form.isUploading}
+          onPress={form.submit}
+          style={styles.save}
+        />
+      }
     >
       <RecipeForm form={form} />
     </Screen>

@@ -4,23 +4,26 @@ import { StyleSheet, View } from 'react-native'
 import { isDoubtful } from '../../../domain/ingredients/parseLine'
 import {
   ingredientEntriesOf,
+  ingredientIn,
   readIngredientRows,
   withLine,
   withParts,
   withQuantity,
 } from '../../store/draft/ingredientRows'
+import { onOneLine } from '../../store/draft/rows'
 import { theme } from '../../style/theme'
 import Field from '../core/Field'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
 import IngredientText from '../recipe/IngredientText'
 import EditableRows from './EditableRows'
+import FieldPair from './FieldPair'
 import GrowingField from './GrowingField'
 import NewRowsField from './NewRowsField'
 
 // Memoised, or every key typed anywhere in the form would read every line again.
 const IngredientSummary = memo(function IngredientSummary({ row }) {
-  const ingredient = { rawText: row.text, ...row.parts }
+  const ingredient = ingredientIn(row)
   if (!row.text.trim())
     return <Text color='olive'>{`${row.quantityText} ${row.parts.unit ?? ''} (no name)`.trim()}</Text>
 
@@ -30,7 +33,7 @@ const IngredientSummary = memo(function IngredientSummary({ row }) {
       {isDoubtful(ingredient) && (
         <View style={styles.doubt}>
           <Icon name='alert-circle-outline' color='brick' size={14} />
-          <Text variant='small' color='brick' style={styles.wide}>
+          <Text variant='small' color='brick' style={styles.doubtWords}>
             Check this line: it may not scale or shop as it should
           </Text>
         </View>
@@ -44,7 +47,7 @@ function IngredientFields({ row, errors, onChange }) {
     value: row.parts[name] ?? '',
     error: errors[name],
     autoCapitalize: 'none',
-    onChangeText: text => onChange(withParts(row, { [name]: text })),
+    onChangeText: text => onChange(withParts(row, { [name]: onOneLine(text) })),
   })
 
   return (
@@ -54,23 +57,20 @@ function IngredientFields({ row, errors, onChange }) {
         autoCapitalize='none'
         value={row.text}
         error={errors.rawText}
-        onChangeText={text => onChange(withLine(row, text.replace(/\n/g, ' ')))}
+        onChangeText={text => onChange(withLine(row, onOneLine(text)))}
       />
-      <View style={styles.pair}>
+      <FieldPair>
         <Field
           label='Quantity'
           keyboardType='numbers-and-punctuation'
           value={row.quantityText}
           error={errors.quantity ?? errors.quantityMax}
           onChangeText={text => onChange(withQuantity(row, text))}
-          style={styles.wide}
         />
-        <Field label='Unit' {...part('unit')} style={styles.wide} />
-      </View>
-      <View style={styles.pair}>
-        <Field label='Name' {...part('name')} style={styles.wide} />
-        <Field label='Note' {...part('note')} style={styles.wide} />
-      </View>
+        <Field label='Unit' {...part('unit')} />
+      </FieldPair>
+      <GrowingField label='Name' {...part('name')} />
+      <GrowingField label='Note' placeholder='e.g. chopped' {...part('note')} />
     </>
   )
 }
@@ -103,6 +103,5 @@ export default function IngredientRows({ form, faultRef }) {
 
 const styles = StyleSheet.create({
   doubt: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs },
-  pair: { flexDirection: 'row', gap: theme.space.sm },
-  wide: { flex: 1 },
+  doubtWords: { flex: 1 },
 })

@@ -6,19 +6,19 @@ import { useApp } from '../../context/AppContext'
 import useNewRecipe from '../../hooks/useNewRecipe'
 import Button from '../core/Button'
 import Screen from '../core/Screen'
+import AlreadySavedSheet from './AlreadySavedSheet'
 import RecipeForm from './RecipeForm'
-import TwinSheet from './TwinSheet'
 
 /** A recipe that is not saved yet, written or read from a page. `renderLead(form)` draws what stands above it. */
 export default observer(function NewRecipe({ title, makeDraft, sourceKind, renderLead }) {
   const { plan } = useAccount()
   const { calendar } = useApp()
-  const { form, twin, forgetTwin } = useNewRecipe({ makeDraft, sourceKind })
+  const { form, alreadySaved, forgetAlreadySaved } = useNewRecipe({ makeDraft, sourceKind })
 
   const saving = plans => ({
     isBusy: form.isBusy && form.intent.plans === plans,
+    disabled: form.isUploading,
     onPress: () => form.submit({ plans }),
-    style: styles.button,
   })
 
   return (
@@ -27,22 +27,23 @@ export default observer(function NewRecipe({ title, makeDraft, sourceKind, rende
       wayOut='close'
       footer={
         <>
-          <Button title='Save' icon='bookmark-outline' {...saving(false)} />
+          <Button title='Save' icon='bookmark-outline' {...saving(false)} style={styles.save} />
           <Button
             title={`Save and plan · ${calendar.nameDay(plan.nextEmptyDinner)}`}
             icon='calendar-plus'
             kind='olive'
             {...saving(true)}
+            style={styles.saveAndPlan}
           />
         </>
       }
     >
       <RecipeForm form={form}>{renderLead?.(form)}</RecipeForm>
-      {twin && (
-        <TwinSheet
-          twin={twin}
+      {alreadySaved && (
+        <AlreadySavedSheet
+          saved={alreadySaved}
           onSubmit={choice => form.submit({ plans: form.intent.plans, ...choice })}
-          onClose={forgetTwin}
+          onClose={forgetAlreadySaved}
         />
       )}
     </Screen>
@@ -50,5 +51,6 @@ export default observer(function NewRecipe({ title, makeDraft, sourceKind, rende
 })
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1 },
+  save: { flexGrow: 1 },
+  saveAndPlan: { flexGrow: 1, flexShrink: 1 },
 })

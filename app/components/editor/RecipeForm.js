@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import useScrollToFault from '../../hooks/useScrollToFault'
+import { onOneLine } from '../../store/draft/rows'
 import { theme } from '../../style/theme'
 import FailureNotice from '../core/FailureNotice'
 import Field from '../core/Field'
@@ -10,6 +11,7 @@ import Text from '../core/Text'
 import PhotoField from '../photo/PhotoField'
 import RecipeBanner from '../recipe/RecipeBanner'
 import DiscardSheet from './DiscardSheet'
+import FieldPair from './FieldPair'
 import GrowingField from './GrowingField'
 import IngredientRows from './IngredientRows'
 import RecipeTextField from './RecipeTextField'
@@ -39,7 +41,7 @@ export default function RecipeForm({ form, children }) {
   function changeTitle(text) {
     const isRecipe = draft.title === '' && text.trim().split('\n').length > 2
     if (isRecipe) return form.fillFrom(text)
-    form.set('title', text.replace(/\s*\n\s*/g, ' '))
+    form.set('title', onOneLine(text))
     form.set('isTitleGuessed', false)
   }
 
@@ -50,31 +52,42 @@ export default function RecipeForm({ form, children }) {
 
   return (
     <>
-      <FailureNotice failure={form.failure} onRetry={() => form.submit(form.intent)} style={styles.failure} />
+      <FailureNotice
+        failure={form.failure}
+        message='Not saved yet. What you entered stays on this device.'
+        onRetry={() => form.submit(form.intent)}
+        style={styles.failure}
+      />
       <ScrollBody ref={scroller}>
         {form.isResumed && <Notice icon='history' title='Your unsaved changes are back' />}
         {children}
-        {draft.imageUrl && <RecipeBanner recipe={draft} />}
+        {draft.imageUrl && <RecipeBanner isLow recipe={draft} />}
         {(isEmpty || draft.recipeText !== '') && <RecipeTextField form={form} />}
         <GrowingField label='Title' {...field('title')} onChangeText={changeTitle} inputStyle={styles.title} />
-        <View style={styles.pair}>
+        <FieldPair>
           <Field
             label='Servings'
             inputMode='numeric'
             hint={draft.areServingsGuessed && 'A guess: the recipe does not say'}
             {...field('baseServings')}
             onChangeText={changeServings}
-            style={styles.half}
+
             inputStyle={draft.areServingsGuessed && styles.guess}
           />
-          <Field label='Time in minutes' inputMode='numeric' {...field('totalMinutes')} style={styles.half} />
-        </View>
+          <Field label='Time (min)' inputMode='numeric' {...field('totalMinutes')} />
+        </FieldPair>
         <IngredientRows form={form} faultRef={refOf('ingredients')} />
         <StepRows form={form} faultRef={refOf('steps')} />
         <Text variant='title' level={2}>
           Details
         </Text>
-        <PhotoField label='Photo' url={draft.imageUrl} seed={draft.title} onChange={url => form.set('imageUrl', url)} />
+        <PhotoField
+          label='Photo'
+          url={draft.imageUrl}
+          seed={draft.title}
+          onChange={url => form.set('imageUrl', url)}
+          onUploading={form.setIsUploading}
+        />
         <Field
           label='Source address'
           inputMode='url'
@@ -82,16 +95,11 @@ export default function RecipeForm({ form, children }) {
           autoCorrect={false}
           {...field('sourceUrl')}
         />
-        <View style={styles.pair}>
-          <Field label='Makes' placeholder='e.g. 1 loaf' {...field('yieldText')} style={styles.half} />
-          <Field label='Author' autoCapitalize='words' {...field('author')} style={styles.half} />
-        </View>
-        <Field
-          label='Diet tags'
-          placeholder='e.g. vegetarian, gluten-free'
-          autoCapitalize='none'
-          {...field('dietTags')}
-        />
+        <FieldPair>
+          <Field label='Makes' placeholder='e.g. 1 loaf' {...field('yieldText')} />
+          <Field label='Author' autoCapitalize='words' {...field('author')} />
+        </FieldPair>
+        <Field label='Diet tags' placeholder='e.g. vegan, halal' autoCapitalize='none' {...field('dietTags')} />
       </ScrollBody>
       {form.unsaved.isAsking && <DiscardSheet onDiscard={form.unsaved.discard} onClose={form.unsaved.stay} />}
     </>
@@ -101,7 +109,5 @@ export default function RecipeForm({ form, children }) {
 const styles = StyleSheet.create({
   failure: { marginHorizontal: theme.space.gutter, marginVertical: theme.space.sm },
   title: { ...theme.type.title, paddingVertical: theme.space.sm },
-  pair: { flexDirection: 'row', gap: theme.space.md },
-  half: { flex: 1 },
   guess: { backgroundColor: theme.colors.blush },
 })

@@ -51,7 +51,7 @@ export default function LinkForm({ handedOver = '' }) {
         <View style={styles.card}>
           <Field
             label='Recipe link'
-            placeholder='example.com/lentil-soup'
+            placeholder='example.com/dal'
             inputMode='url'
             enterKeyHint='go'
             autoCapitalize='none'

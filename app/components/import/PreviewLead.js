@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { isDoubtful } from '../../../domain/ingredients/parseLine'
 import { countOf } from '../../../domain/text'
+import { ingredientIn } from '../../store/draft/ingredientRows'
 import { theme } from '../../style/theme'
 import Notice from '../core/Notice'
 import Text from '../core/Text'
@@ -10,11 +11,11 @@ import SourceLink from '../recipe/SourceLink'
 /** Where a preview came from, and what in it deserves a look before saving. */
 export default function PreviewLead({ sourceUrl, draft: { ingredients, steps, areServingsGuessed } }) {
   const lines = ingredients.filter(row => !row.isHeading && row.text.trim())
-  const doubtful = lines.filter(row => isDoubtful({ rawText: row.text, ...row.parts }))
+  const doubtful = lines.filter(row => isDoubtful(ingredientIn(row)))
   const stepCount = steps.filter(row => !row.isHeading).length
   const doubts = [
     areServingsGuessed && 'The servings are a guess.',
-    doubtful.length > 0 && `Check the ${countOf(doubtful.length, 'marked ingredient line')}.`,
+    doubtful.length > 0 && `${countOf(doubtful.length, 'ingredient line')} below may have been misread.`,
     lines.length === 0 && 'No ingredients were found.',
     stepCount === 0 && 'No steps were found.',
   ].filter(Boolean)

@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { Linking, StyleSheet, View } from 'react-native'
 
 import usePhotoUpload from '../../hooks/usePhotoUpload'
@@ -11,10 +12,17 @@ import Text from '../core/Text'
 
 const SIDE = 88
 
-/** A picture from the photo library. `onChange` gets its address once it is uploaded, or null when it is removed. */
-export default function PhotoField({ label, url, onChange, seed, isRound }) {
-  const { choose, retry, isUploading, isDenied, failure } = usePhotoUpload(onChange)
+/**
+ * A picture from the photo library. `onChange` gets its address once it is uploaded, or null when it is removed.
+ * `onUploading` hears whether one is on its way.
+ */
+export default function PhotoField({ label, url, onChange, onUploading, seed, isRound }) {
+  const { choose, retry, isUploading = false, isDenied, failure } = usePhotoUpload(onChange)
   const invitation = url ? 'Change photo' : 'Add photo'
+
+  useEffect(() => {
+    onUploading?.(isUploading)
+  }, [isUploading, onUploading])
 
   return (
     <View role='group' aria-label={label} style={styles.field}>

@@ -22,12 +22,14 @@ const NO_RECIPES = (
 export default observer(function AllRecipes({ query, pausedQuery }) {
   const { recipes } = useAccount()
   const friends = useRemote(pausedQuery ? '/friends/recipes' : null, { q: pausedQuery })
-  const isAsking = query !== pausedQuery || friends.isLoading
+  const isTyping = query !== pausedQuery
+  const isAsking = isTyping || friends.isLoading
   const noMatches = isAsking ? <Spinner /> : <NoMatches query={query} />
 
   return (
     <RecipeList
       query={query}
+      isTyping={isTyping}
       recipes={recipes.search(query)}
       friendsRecipes={isAsking ? undefined : friends.data?.items.filter(recipe => !recipes.mine(recipe))}
       empty={query ? noMatches : NO_RECIPES}

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 
-import { countOf } from '../../../domain/text'
+import { capitalised, countOf } from '../../../domain/text'
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import ConfirmSheet from '../core/ConfirmSheet'
@@ -35,7 +35,7 @@ export default observer(function DeleteRecipeSheet({ recipe, onClose }) {
         <Notice
           icon='calendar-remove'
           title={`${countOf(total, 'planned meal')} will go with it`}
-          message={meals.filter(Boolean).join(', ')}
+          message={capitalised(meals.filter(Boolean).join(', '))}
         />
       )}
     </ConfirmSheet>

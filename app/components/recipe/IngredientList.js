@@ -1,6 +1,7 @@
 import { Fragment } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { ingredientGroupsOf } from '../../../domain/recipeGroups'
 import { theme } from '../../style/theme'
 import ServingsStepper from '../core/ServingsStepper'
 import Text from '../core/Text'
@@ -23,25 +24,24 @@ export default function IngredientList({ recipe, servings, onServings, isLarge }
         </Text>
       )}
       {ingredients.length === 0 && <Text color='olive'>No ingredients are listed.</Text>}
-      {ingredients.map((ingredient, index) => {
-        const startsGroup = (ingredient.section ?? null) !== (ingredients[index - 1]?.section ?? null)
-        return (
-          <Fragment key={index}>
-            {startsGroup &&
-              (ingredient.section ? (
-                <GroupHeading title={ingredient.section} isLarge={isLarge} />
-              ) : (
-                <View style={styles.endOfGroup} />
-              ))}
+      {ingredientGroupsOf(recipe).map(({ heading, items }, place) => (
+        <Fragment key={place}>
+          {heading ? (
+            <GroupHeading title={heading} isLarge={isLarge} />
+          ) : (
+            place > 0 && <View style={styles.endOfGroup} />
+          )}
+          {items.map((ingredient, index) => (
             <IngredientText
+              key={index}
               ingredient={ingredient}
               factor={servings / baseServings}
               variant={isLarge ? 'large' : 'body'}
               style={styles.line}
             />
-          </Fragment>
-        )
-      })}
+          ))}
+        </Fragment>
+      ))}
     </View>
   )
 }

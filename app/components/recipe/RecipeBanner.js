@@ -6,10 +6,10 @@ import RecipePicture from './RecipePicture'
 const TALLEST = 340
 const WITHOUT_PICTURE = 128
 
-/** The picture across the top of a recipe. It takes no more than a third of the screen. */
-export default function RecipeBanner({ recipe }) {
+/** The picture across the top of a recipe. It takes a third of the screen at most, or a fifth where `isLow`. */
+export default function RecipeBanner({ recipe, isLow }) {
   const { width, height } = useWindowDimensions()
-  const size = recipe.imageUrl ? Math.min(width * 0.6, height / 3, TALLEST) : WITHOUT_PICTURE
+  const size = recipe.imageUrl ? Math.min(width * 0.6, height / (isLow ? 5 : 3), TALLEST) : WITHOUT_PICTURE
 
   return <RecipePicture recipe={recipe} size={size} style={styles.banner} />
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { useAccount } from '../../context/AccountContext'
+import useRefreshRecipes from '../../hooks/useRefreshRecipes'
 import { theme } from '../../style/theme'
 import LongList from '../core/LongList'
 import SectionTitle from '../core/SectionTitle'
@@ -9,6 +9,9 @@ import RecipeRow from './RecipeRow'
 
 const FRIENDS_HEADING = { id: 'friends', isHeading: true }
 const NONE = []
+
+// Drawing rows is most of what a key costs, and those out of sight can wait for a pause.
+const IN_SIGHT_ONLY = { drawDistance: 0 }
 
 const typeOf = item => (item.isHeading ? 'heading' : 'recipe')
 
@@ -18,8 +21,8 @@ function renderItem({ item }) {
 }
 
 /** The user's recipes with any `friendsRecipes` beneath. A new `query` starts again at the top. */
-export default function RecipeList({ recipes, friendsRecipes = NONE, query, empty, ...props }) {
-  const { sync, boards } = useAccount()
+export default function RecipeList({ recipes, friendsRecipes = NONE, query, isTyping, empty, ...props }) {
+  const refresh = useRefreshRecipes()
   const list = useRef(null)
 
   useEffect(() => {
@@ -33,7 +36,8 @@ export default function RecipeList({ recipes, friendsRecipes = NONE, query, empt
       renderItem={renderItem}
       getItemType={typeOf}
       ListEmptyComponent={empty}
-      onRefresh={() => Promise.all([boards.sync(), sync.refresh()])}
+      onRefresh={refresh}
+      {...(isTyping && IN_SIGHT_ONLY)}
       {...props}
     />
   )

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { countOf } from '../../../domain/text'
+import { countOf, joinWithAnd } from '../../../domain/text'
 import { useAccount } from '../../context/AccountContext'
 import { theme } from '../../style/theme'
 import AvatarGroup from '../core/AvatarGroup'
@@ -13,8 +13,7 @@ const MOST_NAMED = 3
 function sentenceOf(names, count) {
   const others = count - names.length
   if (names.length === 0) return countOf(count, 'cook')
-  const parts = others > 0 ? [...names, countOf(others, 'other')] : names
-  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ')
+  return joinWithAnd(others > 0 ? [...names, countOf(others, 'other')] : names)
 }
 
 /** Who favours the recipe. The server names only friends; the user's own heart is read here, so it shows at once. */

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 
 import { useAccount } from '../../context/AccountContext'
-import useDoubleTapGuard from '../../hooks/useDoubleTapGuard'
 import useRecipeActions from '../../hooks/useRecipeActions'
 import QuickButton from './QuickButton'
 
@@ -11,18 +10,16 @@ export default observer(function SaveButton({ recipe, ...props }) {
   const { recipes } = useAccount()
   const { save } = useRecipeActions()
   const navigation = useNavigation()
-  const guard = useDoubleTapGuard()
   const mine = recipes.mine(recipe)
 
-  return mine ? (
+  return (
     <QuickButton
-      isDone
-      title='Saved'
-      icon='bookmark'
-      onPress={() => guard.second(() => navigation.navigate('Recipe', { id: mine.id }))}
+      changesWhenTapped
+      isDone={Boolean(mine)}
+      title={mine ? 'Saved' : 'Save'}
+      icon={mine ? 'bookmark' : 'bookmark-outline'}
+      onPress={() => (mine ? navigation.navigate('Recipe', { id: mine.id }) : save(recipe))}
       {...props}
     />
-  ) : (
-    <QuickButton title='Save' icon='bookmark-outline' onPress={() => guard.first(() => save(recipe))} {...props} />
   )
 })

@@ -9,7 +9,7 @@ export default function StepText({ number, text, isLarge, style }) {
 
   return (
     <View style={[styles.step, style]}>
-      <Text variant={isLarge ? 'title' : 'name'} color='brick' style={{ lineHeight, minWidth: lineHeight }}>
+      <Text variant={isLarge ? 'title' : 'name'} color='brick' style={{ lineHeight, minWidth: lineHeight * 0.8 }}>
         {number}
       </Text>
       <Text variant={variant} style={styles.words}>
@@ -20,6 +20,6 @@ export default function StepText({ number, text, isLarge, style }) {
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', gap: theme.space.xs },
+  step: { flexDirection: 'row', gap: theme.space.sm },
   words: { flex: 1 },
 })

@@ -1,14 +1,15 @@
 import { useKeepAwake } from 'expo-keep-awake'
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import Pending from '../../components/core/Pending'
 import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
 import IngredientList from '../../components/recipe/IngredientList'
+import PendingRecipe from '../../components/recipe/PendingRecipe'
 import StepList from '../../components/recipe/StepList'
 import useChosenServings from '../../hooks/useChosenServings'
 import useRecipe from '../../hooks/useRecipe'
+import useWidthForText from '../../hooks/useWidthForText'
 import { theme } from '../../style/theme'
 
 const NARROWEST_FOR_TWO_PANES = 600
@@ -16,16 +17,10 @@ const NARROWEST_FOR_TWO_PANES = 600
 export default observer(function Cooking({ route: { params } }) {
   const { recipe, failure, reload } = useRecipe(params.id)
   const [chosenServings, chooseServings] = useChosenServings(params.servings)
-  const hasTwoPanes = useWindowDimensions().width >= NARROWEST_FOR_TWO_PANES
+  const hasTwoPanes = useWidthForText() >= NARROWEST_FOR_TWO_PANES
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
 
-  if (!recipe) {
-    return (
-      <Screen wayOut='close'>
-        <Pending failure={failure} onRetry={reload} />
-      </Screen>
-    )
-  }
+  if (!recipe) return <PendingRecipe wayOut='close' failure={failure} onRetry={reload} />
 
   const servings = chosenServings ?? recipe.baseServings
   const ingredients = <IngredientList isLarge recipe={recipe} servings={servings} onServings={chooseServings} />

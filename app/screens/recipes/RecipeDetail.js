@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native'
 
 import AddToCollectionSheet from '../../components/collection/AddToCollectionSheet'
 import Button from '../../components/core/Button'
-import Pending from '../../components/core/Pending'
 import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
 import Text from '../../components/core/Text'
@@ -14,6 +13,7 @@ import AddToPlanButton from '../../components/plan/AddToPlanButton'
 import DeleteRecipeSheet from '../../components/recipe/DeleteRecipeSheet'
 import IngredientList from '../../components/recipe/IngredientList'
 import LinkOnlyNotice from '../../components/recipe/LinkOnlyNotice'
+import PendingRecipe from '../../components/recipe/PendingRecipe'
 import RecipeBanner from '../../components/recipe/RecipeBanner'
 import RecipeIntro from '../../components/recipe/RecipeIntro'
 import RecipeTools from '../../components/recipe/RecipeTools'
@@ -34,13 +34,7 @@ export default observer(function RecipeDetail({ navigation, route: { params } })
   const isOpen = useDeferredValue(true, false)
   useLeaveWhenGone(isCached)
 
-  if (!recipe) {
-    return (
-      <Screen wayOut='back'>
-        <Pending failure={failure} onRetry={reload} />
-      </Screen>
-    )
-  }
+  if (!recipe) return <PendingRecipe wayOut='back' failure={failure} onRetry={reload} />
 
   const servings = chosenServings ?? recipe.baseServings
   const collectedIn = collections.holding(recipe).map(collection => collection.name)

@@ -1,10 +1,12 @@
-import { formatAmount, parseQuantity } from '../../../domain/ingredients/amounts'
+import { formatQuantity, parseQuantity } from '../../../domain/ingredients/amounts'
 import { toIngredient } from '../../../domain/ingredients/ingredient'
 import { parseIngredientLine } from '../../../domain/ingredients/parseLine'
+import { spellingOf } from '../../../domain/ingredients/units'
+import { ingredientGroupsOf } from '../../../domain/recipeGroups'
 import { hasAmount, headingText, headsGroup, isSubheading, wordCount } from '../../../domain/recipeText/lineKinds'
 import { linesOf } from '../../../domain/recipeText/lines'
 import { locale } from '../../platform/locale'
-import { entriesOf, headingRow, newRow } from './rows'
+import { entriesOf, headingRow, newRow, rowsOf } from './rows'
 
 // An ingredient's row holds its line as `text`, its `parts`, and the quantity as it stands in its box.
 
@@ -12,17 +14,21 @@ function contentOf({ rawText, quantity, quantityMax, unit, name, note, category 
   return {
     text: rawText,
     parts: { quantity, quantityMax, unit, name, note, category },
-    quantityText: formatAmount({ quantity, quantityMax }, locale),
+    quantityText: quantityTextOf({ quantity, quantityMax, unit }),
   }
 }
 
-export function ingredientRowsOf(ingredients) {
-  return ingredients.flatMap((ingredient, index) => {
-    const section = ingredient.section ?? ''
-    const row = newRow(contentOf(ingredient))
-    return section === (ingredients[index - 1]?.section ?? '') ? [row] : [headingRow(section), row]
-  })
+/** Without a separator of thousands, which a deleted digit would turn into a decimal mark. */
+function quantityTextOf({ quantity, quantityMax, unit }) {
+  return [quantity, quantityMax]
+    .filter(Boolean)
+    .map(number => (number < 1000 ? formatQuantity(number, spellingOf(unit)?.unit, locale) : String(number)))
+    .join('–')
 }
+
+export const ingredientRowsOf = recipe => rowsOf(ingredientGroupsOf(recipe), contentOf)
+
+export const ingredientIn = row => ({ rawText: row.text, ...row.parts })
 
 /** Lines as they are typed or pasted, bullets and headings included. */
 export function readIngredientRows(text) {
@@ -64,9 +70,5 @@ const isFilled = ({ text, quantityText, parts }) => [text, quantityText, parts.u
 export const ingredientEntriesOf = rows => entriesOf(rows, isFilled)
 
 export function ingredientsOf(rows) {
-  return ingredientEntriesOf(rows).map(({ row, heading }) => ({
-    rawText: row.text,
-    ...row.parts,
-    section: heading?.text,
-  }))
+  return ingredientEntriesOf(rows).map(({ row, heading }) => ({ ...ingredientIn(row), section: heading?.text }))
 }

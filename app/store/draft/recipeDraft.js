@@ -28,7 +28,7 @@ export function draftOf(known = {}) {
     sourceUrl: recipe.sourceUrl ?? '',
     imageUrl: recipe.imageUrl ?? null,
     dietTags: recipe.dietTags.join(', '),
-    ingredients: ingredientRowsOf(recipe.ingredients),
+    ingredients: ingredientRowsOf(recipe),
     steps: stepRowsOf(recipe),
     recipeText: '',
     newIngredients: '',

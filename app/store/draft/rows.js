@@ -3,9 +3,19 @@ import newId from '../../platform/newId'
 // The editor shows ingredients and steps as flat lists of rows, `{key, text, isHeading}`, so that a heading can be moved
 // like any other row.
 
+export const onOneLine = text => text.replace(/\s*\n\s*/g, ' ')
+
 export const newRow = fields => ({ key: newId(), text: '', isHeading: false, ...fields })
 
 export const headingRow = (text = '') => newRow({ text, isHeading: true })
+
+/** `contentOf` gives an item's row its fields. A later group without a heading gets a blank one, to end the last. */
+export function rowsOf(groups, contentOf) {
+  return groups.flatMap(({ heading, items }, place) => [
+    ...(heading || place > 0 ? [headingRow(heading ?? '')] : []),
+    ...items.map(item => newRow(contentOf(item))),
+  ])
+}
 
 export function moveRow(rows, row, by) {
   const rest = rows.filter(other => other !== row)

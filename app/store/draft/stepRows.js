@@ -1,13 +1,9 @@
+import { stepGroupsOf } from '../../../domain/recipeGroups'
 import { headingText, isSubheading } from '../../../domain/recipeText/lineKinds'
 import { linesOf } from '../../../domain/recipeText/lines'
-import { entriesOf, headingRow, newRow } from './rows'
+import { entriesOf, headingRow, newRow, rowsOf } from './rows'
 
-export function stepRowsOf({ steps, stepSections }) {
-  return steps.flatMap((text, index) => [
-    ...stepSections.filter(section => section.start === index).map(section => headingRow(section.title)),
-    newRow({ text }),
-  ])
-}
+export const stepRowsOf = recipe => rowsOf(stepGroupsOf(recipe), text => ({ text }))
 
 /** A step for each line that is typed or pasted, without its number. */
 export function readStepRows(text) {

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native'
 
 import MenuSheet from '../core/MenuSheet'
 
-/** The recipe being saved has the same source as `twin`. None of the choices drops what was typed. */
-export default function TwinSheet({ twin, onSubmit, onClose }) {
+/** The recipe being saved has the same source as one that is `saved`. None of the choices drops what was typed. */
+export default function AlreadySavedSheet({ saved, onSubmit, onClose }) {
   const navigation = useNavigation()
   const choices = [
     {
       icon: 'book-open-page-variant-outline',
       label: 'Look at the saved recipe',
-      detail: twin.title,
-      onPress: () => navigation.navigate('Recipe', { id: twin.id }),
+      detail: saved.title,
+      onPress: () => navigation.navigate('Recipe', { id: saved.id }),
     },
     {
       icon: 'content-copy',
@@ -22,7 +22,7 @@ export default function TwinSheet({ twin, onSubmit, onClose }) {
       icon: 'swap-horizontal',
       label: 'Replace it with this one',
       detail: 'Its planned meals and collections stay',
-      onPress: () => onSubmit({ replaces: twin }),
+      onPress: () => onSubmit({ replaces: saved }),
     },
   ]
 
