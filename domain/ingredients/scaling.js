@@ -23,7 +23,9 @@ export function scaleLine(ingredient, factor, locale) {
   const cells = cellsOf(line, tokens)
   const others = otherAmounts(parts)
   markAmount(cells, amount)
-  if (factor !== 1) {
+  if (factor === 1) {
+    for (const measure of [amount, ...others]) tidyFigures(cells, measure, locale)
+  } else {
     for (const measure of [amount, ...others]) scaleMeasure(cells, measure, factor, locale)
     keepCountFromSize(cells, tokens, amount)
     inflectName(cells, parts.name, amount, factor)
@@ -63,6 +65,15 @@ function markAmount(cells, { numbers, written, foodAt, foodEnd }) {
   const followsFood = written && written.at >= foodAt && written.at < foodEnd
   const end = written && !followsFood ? written.next : numbers.at(-1).next
   for (const cell of cells.slice(numbers[0].at, end)) cell.isAmount = true
+}
+
+/** Unscaled, "0.3333 cup" shows as ⅓ too. Words stay, and so does a fraction such as "1/16" that has no sign. */
+function tidyFigures(cells, { numbers, written, impliesOne }, locale) {
+  for (const { text, value, at, next } of impliesOne ? [] : numbers) {
+    const figures = formatQuantity(value, written?.unit, locale)
+    const losesFraction = text.includes('/') && /\d$/.test(figures) && !written?.unit.isMetric
+    if (next === at + 1 && !/\p{L}/u.test(text) && !losesFraction) rewrite(cells, at, next, () => figures)
+  }
 }
 
 function scaleMeasure(cells, { numbers, written, impliesOne }, factor, locale) {

@@ -22,7 +22,7 @@ const BARE_COUNT = new RegExp(
   `^(?:(?:${LABELS}|${SERVING_WORDS})[ :]*)*\\d+(?:\\.0+)?(?: ?${SERVING_WORDS})*(?:\\(\\w+\\))?\\.?$`,
 )
 const ONLY_SERVINGS = new RegExp(
-  `^(?=.*${SERVING_WORDS})(?:(?:${LABELS}|${SERVING_WORDS})[ :]*)*\\d+${RANGE_END}(?: ?${SERVING_WORDS})?\\.?$`,
+  `^(?:(?:${LABELS}|${SERVING_WORDS})[ :]*)*\\d+${RANGE_END}(?: ?${SERVING_WORDS})?\\.?$`,
 )
 const YIELD_LABEL = /^(?:yields?|makes)\b[ :]*/i
 
@@ -48,8 +48,8 @@ export function statesYield(text) {
   return COUNT_THEN_WORD.test(words) || WORD_THEN_COUNT.test(words) || (YIELD_LABEL.test(words) && /\d/.test(words))
 }
 
-/** Whether a line says how many it serves and nothing else: "for 3 to 4 servings", but not "4 servings of rice". */
-export const isServings = text => text.length <= LONGEST_YIELD && ONLY_SERVINGS.test(foldText(text))
+/** Whether a line states the yield and nothing else: "for 3 to 4 servings", but not "4 servings of rice". */
+export const isServings = text => statesYield(text) && (YIELD_LABEL.test(text) || ONLY_SERVINGS.test(foldText(text)))
 
 function withDigits(text) {
   return foldText(text).replace(SPELLED_NUMBER, word => NUMBER_WORDS.indexOf(word) + 1)

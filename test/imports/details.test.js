@@ -4,7 +4,7 @@ import fc from 'fast-check'
 import { recipeInput } from '../../domain/schemas/recipe.js'
 import { ImportFailure } from '../../server/imports/ImportFailure.js'
 import { readPage } from '../../server/imports/reader/readPage.js'
-import { jsonLd, PAGE_URL, read, SHOWN_INGREDIENTS, SHOWN_STEPS } from './pages.js'
+import { INGREDIENTS, jsonLd, PAGE_URL, read, SHOWN_INGREDIENTS, SHOWN_STEPS } from './pages.js'
 
 const LISTS = SHOWN_INGREDIENTS + SHOWN_STEPS
 const meta = (name, content) => `<meta property="${name}" content="${content}">`
@@ -23,6 +23,14 @@ describe('details', () => {
     'servings in the heading': [
       LISTS.replace('Ingredients', 'Ingredients for 2 people'),
       { baseServings: 2, yieldText: null },
+    ],
+    'servings at the head of the list': [
+      LISTS.replace('<li>', '<li>3 servings<li>'),
+      { baseServings: 3, lines: INGREDIENTS },
+    ],
+    'a yield at the head of the list': [
+      LISTS.replace('<li>', '<li>Makes 12 pieces<li>'),
+      { yieldText: '12 pieces', lines: INGREDIENTS },
     ],
     'energy is no yield': [`<p>Per serving: 95 kcal</p>${LISTS}`, { baseServings: null }],
     'a total time': [jsonLd({ totalTime: 'PT1H10M', prepTime: 'PT5M' }), { totalMinutes: 70 }],

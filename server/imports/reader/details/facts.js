@@ -5,7 +5,7 @@ import {
   TOTAL_TIME_LABELS,
 } from '../../../../domain/recipeWords/timeLabels.js'
 import { wholeWords } from '../../../../domain/recipeWords/wordList.js'
-import { readYield, statesYield } from '../../../../domain/recipeWords/yield.js'
+import { isServings, readYield, statesYield } from '../../../../domain/recipeWords/yield.js'
 import { foldText } from '../../../../domain/text.js'
 import { metaContent } from '../page/elements.js'
 import { textOfMarkup } from '../page/markupText.js'
@@ -41,7 +41,8 @@ export function findAuthor(page, stated) {
 // The short texts around the ingredients, those above first. A label and its number often stand on two lines.
 function factsAround(page, list) {
   if (!list) return []
-  const above = page.lines.slice(Math.max(0, list.first - LINES_AROUND), list.first).reverse()
+  const listStart = list.first + Number(isServings(page.lines[list.first].text))
+  const above = page.lines.slice(Math.max(0, list.first - LINES_AROUND), listStart).reverse()
   const below = page.lines.slice(list.last + 1, list.last + 1 + LINES_AROUND)
   return [...above, ...below]
     .filter(line => !line.isLink)

@@ -1,4 +1,4 @@
-import { isUnit as isKnownUnit } from '../../../../domain/ingredients/units.js'
+import { foldUnit } from '../../../../domain/ingredients/units.js'
 import { foldText } from '../../../../domain/text.js'
 import { headingRank, NO_HEADING } from '../page/elements.js'
 import { HEADING_NAMES } from '../words/classNames.js'
@@ -16,7 +16,7 @@ const WORD_AFTER_NUMBER = /[\d¼-¾⅐-⅞][ -]?(\p{L}{1,20})/gu
 
 export const hasNumber = text => NUMBER.test(text)
 
-export const isUnit = word => OTHER_UNIT.test(foldText(word)) || isKnownUnit(word)
+export const isUnit = word => OTHER_UNIT.test(foldText(word)) || foldUnit(word) !== null
 
 export const hasLetter = text => /\p{L}/u.test(text)
 

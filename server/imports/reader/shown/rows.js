@@ -1,3 +1,4 @@
+import { isServings } from '../../../../domain/recipeWords/yield.js'
 import { closest, headingRank, lineCount, NO_HEADING, shapeOf } from '../page/elements.js'
 import { AMOUNT_NAMES } from '../words/classNames.js'
 import { hasNumber, isUnit, startsWithAmount } from './lineKinds.js'
@@ -34,7 +35,7 @@ function joined(row, line) {
 }
 
 function continuesRow(row, line, holder) {
-  const awaitsFood = isAmountCell(row)
+  const awaitsFood = isAmountCell(row) && !isServings(row.text)
   if (headingRank(row) < NO_HEADING && !awaitsFood) return false
   const sharesHolder = row.holder === holder && (lineCount(holder) <= MOST_CELLS || !row.isJoined)
   if (!sharesHolder) return awaitsFood && isFoodCell(line) && lineCount(row.holder) !== 2

@@ -41,10 +41,10 @@ export const NUTRIENT = new RegExp(
     kolhydrater, 炭水化物, 脂質, たんぱく質`)}(?: ?[:(\\d]|$)|\\d ?(?:kcals?|kj)(?![a-z])|^kcal`,
 )
 
-/** Units that show a line to be an ingredient, in languages that the ingredient parser leaves whole. */
+/** Further units and counting words that show a line to be an ingredient. */
 export const OTHER_UNIT = new RegExp(
   `^${anyOf(`
-    rkl, kpl, szklanka, szklanki, ks, lžíce, lžička, dkg, ek, tk, ст, ч, κ, φλ, 克, 毫升, 个, 勺, 個, 本, 枚, 개, 큰술, 작은술`)}$`,
+    stk, st, szt, db, adet, шт, rkl, kpl, szklanka, szklanki, ks, lžíce, lžička, dkg, ek, tk, ст, ч, κ, φλ, 克, 毫升, 个, 勺, 個, 本, 枚, 개, 큰술, 작은술`)}$`,
 )
 
 /** Words that nearly every method has, for telling steps without a heading from other prose. */
