@@ -4,11 +4,11 @@ import { EMPTY_LIST } from '../../domain/list/listState.js'
 import { prepared } from '../db/prepared.js'
 import { contains } from '../db/queries.js'
 
-export function listStatesOf(db, userId) {
+function listStatesOf(db, userId) {
   return db.selectFrom('listStates').select(['weekStart', 'state']).where('userId', '=', userId)
 }
 
-export function listOfRow(row) {
+function listOfRow(row) {
   return row ? JSON.parse(row.state) : EMPTY_LIST
 }
 

@@ -8,7 +8,7 @@ import useListActions from '../../hooks/useListActions'
 import { theme } from '../../style/theme'
 import IconButton from '../core/IconButton'
 import SectionTitle from '../core/SectionTitle'
-import RecipeLink from './RecipeLink'
+import RecipeLine from '../plan/RecipeLine'
 
 /** The recipes that were put on the list without being planned, each of which can be taken off again. */
 export default observer(function AddedRecipes({ weekStart }) {
@@ -25,12 +25,13 @@ export default observer(function AddedRecipes({ weekStart }) {
       {additions.map(({ recipeId, servings, isPlanned }) => {
         const recipe = recipes.byId.get(recipeId)
         return (
-          <RecipeLink
-            key={recipeId}
-            recipe={recipe}
-            detail={isPlanned ? 'Also planned, so counted once' : countOf(servings, 'serving')}
-            onPress={() => navigation.navigate('Recipe', week.linkTo(recipe))}
-          >
+          <View key={recipeId} style={styles.row}>
+            <RecipeLine
+              recipe={recipe}
+              detail={isPlanned ? 'Also planned, so counted once' : countOf(servings, 'serving')}
+              onPress={() => navigation.navigate('Recipe', week.linkTo(recipe))}
+              style={styles.link}
+            />
             <IconButton
               icon='close'
               label={`Take ${recipe.title} off the list`}
@@ -38,7 +39,7 @@ export default observer(function AddedRecipes({ weekStart }) {
               onPress={() => removeRecipe(recipeId, weekStart)}
               style={styles.remove}
             />
-          </RecipeLink>
+          </View>
         )
       })}
     </View>
@@ -46,6 +47,8 @@ export default observer(function AddedRecipes({ weekStart }) {
 })
 
 const styles = StyleSheet.create({
-  recipes: { gap: theme.space.xs, paddingTop: theme.space.lg },
+  recipes: { paddingTop: theme.space.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  link: { flex: 1 },
   remove: { marginRight: -theme.space.md },
 })

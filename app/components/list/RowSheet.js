@@ -7,8 +7,8 @@ import useListActions from '../../hooks/useListActions'
 import MenuRow from '../core/MenuRow'
 import SectionTitle from '../core/SectionTitle'
 import Sheet from '../core/Sheet'
+import RecipeLine from '../plan/RecipeLine'
 import AisleChoice from './AisleChoice'
-import RecipeLink from './RecipeLink'
 import wordingOf from './wordingOf'
 
 /** A row's recipes, its aisle, and taking away what the user added to it. */
@@ -29,7 +29,7 @@ export default observer(function RowSheet({ row, onClose }) {
         <View>
           <SectionTitle level={3}>Needed for</SectionTitle>
           {sources.map(recipe => (
-            <RecipeLink
+            <RecipeLine
               key={recipe.id}
               recipe={recipe}
               onPress={() => finish(() => navigation.navigate('Recipe', list.week(row.weekStart).linkTo(recipe)))}

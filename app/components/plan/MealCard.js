@@ -6,10 +6,8 @@ import { capitalised, countOf } from '../../../domain/text'
 import { useAccount } from '../../context/AccountContext'
 import { theme } from '../../style/theme'
 import IconButton from '../core/IconButton'
-import Text from '../core/Text'
-import Touchable from '../core/Touchable'
-import RecipePicture from '../recipe/RecipePicture'
 import DragHandle from './DragHandle'
+import RecipeLine from './RecipeLine'
 
 /** A planned meal. `isInColumn` says that its column already names the meal, and has less room. */
 export default observer(function MealCard({ entry, drag, isInColumn }) {
@@ -25,22 +23,15 @@ export default observer(function MealCard({ entry, drag, isInColumn }) {
   return (
     <View testID='meal' style={[styles.card, isDinner && styles.dinner, drag.entry?.id === entry.id && styles.lifted]}>
       <DragHandle entry={entry} drag={drag} />
-      <Touchable
-        role='link'
+      <RecipeLine
+        recipe={recipe}
+        detail={isInColumn ? servings : facts}
+        pictureSize={isDinner && !isInColumn ? 56 : 40}
+        titleLines={3}
         aria-label={`${recipe.title}, ${facts}`}
         onPress={() => navigation.navigate('Recipe', { id: recipe.id, servings: String(entry.servings) })}
         style={styles.link}
-      >
-        <RecipePicture recipe={recipe} size={isDinner && !isInColumn ? 56 : 40} />
-        <View style={styles.words}>
-          <Text variant='name' numberOfLines={3}>
-            {recipe.title}
-          </Text>
-          <Text variant='small' color='olive'>
-            {isInColumn ? servings : facts}
-          </Text>
-        </View>
-      </Touchable>
+      />
       <IconButton
         icon='dots-horizontal'
         label={`Move or change ${recipe.title}`}
@@ -62,7 +53,6 @@ const styles = StyleSheet.create({
   },
   dinner: { backgroundColor: theme.colors.cream, borderColor: theme.colors.cream },
   lifted: { opacity: theme.opacity.disabled },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.md, paddingVertical: theme.space.sm },
-  words: { flex: 1 },
+  link: { flex: 1 },
   change: { alignSelf: 'stretch' },
 })

@@ -1,14 +1,12 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import { theme } from '../../style/theme'
 import Icon from '../core/Icon'
-import Text from '../core/Text'
-import Touchable from '../core/Touchable'
 import factsOf from '../recipe/factsOf'
-import RecipePicture from '../recipe/RecipePicture'
+import RecipeLine from './RecipeLine'
 
 /** A recipe in the slot picker. A friend's carries its `owner`. */
 export default observer(function PickRow({ recipe, onPick }) {
@@ -21,30 +19,25 @@ export default observer(function PickRow({ recipe, onPick }) {
   ]
 
   return (
-    <Touchable aria-label={`Plan ${recipe.title}`} onPress={() => onPick(recipe)} style={styles.row}>
-      <RecipePicture recipe={recipe} size={50} />
-      <View style={styles.words}>
-        <Text variant='name' numberOfLines={2}>
-          {recipe.title}
-        </Text>
-        <Text variant='small' color='olive' numberOfLines={2}>
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-      </View>
+    <RecipeLine
+      recipe={recipe}
+      detail={facts.filter(Boolean).join(' · ')}
+      pictureSize={50}
+      role='button'
+      aria-label={`Plan ${recipe.title}`}
+      onPress={() => onPick(recipe)}
+      style={styles.row}
+    >
       <Icon name='plus' color='brick' size={22} />
-    </Touchable>
+    </RecipeLine>
   )
 })
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.space.md,
     marginBottom: theme.space.sm,
-    padding: 10,
+    paddingHorizontal: theme.space.sm,
     backgroundColor: theme.colors.cream,
     borderRadius: theme.radius.surface,
   },
-  words: { flex: 1 },
 })
