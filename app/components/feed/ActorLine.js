@@ -38,7 +38,7 @@ export default observer(function ActorLine({ card: { actor, events }, deeds }) {
 
 const styles = StyleSheet.create({
   line: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
-  face: { borderWidth: 1.5, borderColor: theme.colors.white },
+  face: { alignSelf: 'flex-start', marginTop: theme.space.xs, borderWidth: 1.5, borderColor: theme.colors.white },
   // A right-to-left name also stays beside its face.
   name: { flexShrink: 1, textAlign: 'left' },
   byline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space.sm },

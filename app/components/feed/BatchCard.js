@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useRecyclingState } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
@@ -9,46 +8,29 @@ import { useApp } from '../../context/AppContext'
 import { theme } from '../../style/theme'
 import Button from '../core/Button'
 import Text from '../core/Text'
-import Touchable from '../core/Touchable'
 import AddToListButton from '../list/AddToListButton'
 import AddToPlanButton from '../plan/AddToPlanButton'
 import factsOf from '../recipe/factsOf'
 import HeartButton from '../recipe/HeartButton'
-import RecipePicture from '../recipe/RecipePicture'
 import SaveButton from '../recipe/SaveButton'
 import ActorLine from './ActorLine'
+import MealLink from './MealLink'
 
 const FIRST_SHOWN = 3
 const MORE_AT_A_TIME = 10
 
 const BatchRecipe = observer(function BatchRecipe({ event }) {
   const { calendar } = useApp()
-  const navigation = useNavigation()
   const { recipe } = event
 
   return (
     <View testID='batch-recipe' style={styles.recipe}>
-      <Touchable
-        role='link'
-        aria-label={recipe.title}
-        onPress={() => navigation.navigate('Recipe', { id: recipe.id })}
-        style={styles.link}
-      >
-        <RecipePicture recipe={recipe} size={64} />
-        <View style={styles.words}>
-          {event.date && (
-            <Text variant='small' color='brick' bold>
-              {capitalised(nameMeal(event, calendar.today))}
-            </Text>
-          )}
-          <Text variant='name' numberOfLines={2}>
-            {recipe.title}
-          </Text>
-          <Text variant='small' color='olive' numberOfLines={1}>
-            {factsOf(recipe)}
-          </Text>
-        </View>
-      </Touchable>
+      <MealLink
+        recipe={recipe}
+        when={event.date && capitalised(nameMeal(event, calendar.today))}
+        facts={factsOf(recipe)}
+        pictureSize={64}
+      />
       <View style={styles.actions}>
         <AddToPlanButton recipe={recipe} kind='white' />
         <View style={styles.icons}>
@@ -99,8 +81,6 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: -theme.space.sm },
   recipe: { gap: theme.space.sm, paddingTop: theme.space.md, borderTopWidth: 1, borderTopColor: theme.colors.divider },
-  link: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
-  words: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   icons: { flexDirection: 'row', marginRight: -theme.space.sm },
 })

@@ -19,7 +19,7 @@ import ActorLine from './ActorLine'
 const PLATE_HEIGHT = 140
 
 // Any taller, and on a small phone the first card's Add to plan would start out behind the tab bar.
-const photoHeightFor = windowHeight => Math.min(Math.max(PLATE_HEIGHT, windowHeight - 500), 240)
+const photoHeightFor = windowHeight => Math.min(Math.max(PLATE_HEIGHT, windowHeight - 480), 240)
 
 /** One recipe, and what a friend did with it. */
 export default observer(function FeedCard({ card }) {
