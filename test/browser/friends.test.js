@@ -38,8 +38,10 @@ test('acceptance check 9: Friend flow', async t => {
   await button(adas, 'Back').click()
   await feedCard(adas, 'Stew').waitFor({ state: 'detached' })
   await link(feedCard(adas, 'Dal'), /^Ben/).click()
+  await adas.getByRole('tab', { name: 'Favourites', selected: true }).waitFor()
+  await openTab(adas, 'This week')
   await expectText(adas, 'This plan is private')
-  assert.equal(await recipeRow(adas).count(), 0)
+  assert.equal(await recipeRow(adas, 'Stew').count(), 0)
 })
 
 test('search ignores case and accents, and shows mutual friends and how we stand', async t => {

@@ -44,7 +44,11 @@ export default observer(function FriendProfile({ navigation, route }) {
       band={<ProfileBand person={person} detail={standingText(standing, person.mutualFriends)} />}
     >
       {standing === 'friend' ? (
-        <ProfileTabs person={person} isPlanVisible={person.planVisible} />
+        <ProfileTabs
+          person={person}
+          isPlanVisible={person.planVisible}
+          firstKey={person.planVisible ? 'plan' : 'favourites'}
+        />
       ) : (
         <ScrollBody>
           <EmptyState
