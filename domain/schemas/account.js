@@ -20,12 +20,12 @@ export const displayName = z
   .min(LIMITS.displayName.min, NAME_LENGTH)
   .max(LIMITS.displayName.max, NAME_LENGTH)
 
-export const newPassword = z
+const newPassword = z
   .string(SHORT_PASSWORD)
   .min(LIMITS.password.min, SHORT_PASSWORD)
   .max(LIMITS.password.max, LONG_PASSWORD)
 
-export const currentPassword = z
+const currentPassword = z
   .string('Enter your password')
   .min(1, 'Enter your password')
   .max(LIMITS.password.max, LONG_PASSWORD)
