@@ -179,6 +179,20 @@ test('a save whose reply is lost keeps the form, and saving again makes one reci
   assert.deepEqual(titlesOf(await ada.list('/recipes')), ['Bean stew'])
 })
 
+test('edits to a recipe that was deleted elsewhere meanwhile are saved as a new one', async t => {
+  const { ada, open } = await startWithSite(t)
+  const { id } = await addRecipe(ada, 'Stew')
+  const page = await open({ user: ada, path: `recipes/${id}` })
+  await button(page, 'Edit').click()
+  await field(page, 'Title').fill('Bean stew')
+  await ada.delete(`/recipes/${id}`)
+
+  await button(page, 'Save').click()
+
+  await expectRecipe(page, 'Bean stew')
+  assert.equal((await onlyRecipe(ada)).ingredients[0].rawText, '200 g flour')
+})
+
 for (const [choice, titles] of [
   [/^Keep both/, ['Better pie', 'Old pie']],
   [/^Replace it/, ['Better pie']],
