@@ -14,6 +14,12 @@ test('a pasted list loses its title and bullets, and keeps its groups', () => {
   ])
 })
 
+test('a list pasted from a table has each amount joined to its food', () => {
+  const { ingredients } = typed({ newIngredients: '200 g\nflour\n2\neggs\n1 tsp\nsalt' })
+
+  expect(ingredients.map(line => line.rawText)).toEqual(['200 g flour', '2 eggs', '1 tsp salt'])
+})
+
 test('a heading with nothing under it is kept as a line', () => {
   expect(linesOf(typed({ newIngredients: '2 eggs\nFor serving:' }))).toEqual([
     [undefined, '2 eggs'],

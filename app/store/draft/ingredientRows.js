@@ -3,6 +3,7 @@ import { toIngredient } from '../../../domain/ingredients/ingredient'
 import { parseIngredientLine } from '../../../domain/ingredients/parseLine'
 import { spellingOf } from '../../../domain/ingredients/units'
 import { ingredientGroupsOf } from '../../../domain/recipeGroups'
+import { withAmountsJoined } from '../../../domain/recipeText/amountLines'
 import { hasAmount, headingText, headsGroup, isSubheading, wordCount } from '../../../domain/recipeText/lineKinds'
 import { linesOf } from '../../../domain/recipeText/lines'
 import { locale } from '../../platform/locale'
@@ -33,7 +34,7 @@ export const ingredientIn = row => ({ rawText: row.text, ...row.parts })
 /** Lines as they are typed or pasted, bullets and headings included. */
 export function readIngredientRows(text) {
   // "Ingredients" says nothing, but "Ingredients for the dough" names a group.
-  const lines = linesOf(text).filter(line => line.heading !== 'ingredients' || wordCount(line) > 2)
+  const lines = withAmountsJoined(linesOf(text)).filter(line => line.heading !== 'ingredients' || wordCount(line) > 2)
   return lines.map((line, index) =>
     line.heading === 'ingredients' || headsGroup(line, lines[index + 1]) || (isSubheading(line) && !hasAmount(line))
       ? headingRow(headingText(line))
