@@ -29,6 +29,6 @@ export default function CollectionCard({ collection: { name, coverUrl, recipeCou
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', backgroundColor: theme.colors.cream, borderRadius: theme.radius.card },
-  cover: { aspectRatio: 4 / 3 },
+  cover: { height: 130 },
   words: { padding: theme.space.md },
 })

@@ -68,7 +68,7 @@ export default function RecipeForm({ form, children }) {
           <Field
             label='Servings'
             inputMode='numeric'
-            hint={draft.areServingsGuessed && 'A guess: the recipe does not say'}
+            hint={draft.areServingsGuessed && 'A guess. Is it right?'}
             {...field('baseServings')}
             onChangeText={changeServings}
 

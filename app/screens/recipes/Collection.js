@@ -23,7 +23,7 @@ export default observer(function Collection({ route: { params } }) {
 
   if (!collection) {
     return (
-      <Screen wayOut='back'>
+      <Screen title='Collection' wayOut='back'>
         <WhenLoaded>
           <EmptyState icon='bookshelf' title='No such collection' message='It may have been deleted.' />
         </WhenLoaded>
