@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { readTypedItems } from '../../../domain/list/typedItems'
 import { LIST_IS_FULL, manualItemInput } from '../../../domain/schemas/list'
@@ -8,9 +8,6 @@ import useListActions from '../../hooks/useListActions'
 import { theme } from '../../style/theme'
 import Field from '../core/Field'
 import IconButton from '../core/IconButton'
-
-// Beyond this the example no longer fits the field.
-const LARGE_TEXT = 1.2
 
 function faultIn(items, room) {
   if (items.length === 0) return 'Enter an item, such as “foil” or “2 l milk”'
@@ -22,7 +19,6 @@ function faultIn(items, room) {
 export default function AddItemField({ weekStart }) {
   const { list } = useAccount()
   const { addItems } = useListActions()
-  const { fontScale } = useWindowDimensions()
   const [text, setText] = useState('')
   const [error, setError] = useState()
 
@@ -47,7 +43,7 @@ export default function AddItemField({ weekStart }) {
     <Field
       label='Add an item'
       hideLabel
-      placeholder={fontScale > LARGE_TEXT ? 'Add an item' : 'Add an item, such as 2 l milk'}
+      placeholder='Add an item'
       multiline
       rows={text.includes('\n') ? 4 : 1}
       submitBehavior='submit'

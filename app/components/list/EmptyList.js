@@ -13,13 +13,17 @@ export default observer(function EmptyList({ weekStart }) {
   const navigation = useNavigation()
 
   if (list.week(weekStart).isStarted) {
-    return <EmptyState icon='check' title='That’s everything' message='All on this list is checked off.' />
+    return <EmptyState icon='check' title='That’s everything' message='Every item on this list is checked.' />
   }
   if (weekStart < calendar.thisWeek) {
     return <EmptyState icon='cart-outline' title='Nothing to buy' message='That week’s list was empty.' />
   }
   return (
-    <EmptyState icon='cart-outline' title='Nothing to buy yet' message='Plan a meal, or type an item above.'>
+    <EmptyState
+      icon='cart-outline'
+      title='Nothing to buy yet'
+      message='Plan a meal, or type an item such as “2 l milk”.'
+    >
       <Button
         title='Plan a meal'
         icon='calendar-plus'
