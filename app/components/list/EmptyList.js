@@ -22,7 +22,7 @@ export default observer(function EmptyList({ weekStart }) {
     <EmptyState
       icon='cart-outline'
       title='Nothing to buy yet'
-      message='Plan a meal, or type an item such as “2 l milk”.'
+      message={'Plan a meal, or type an item such as “2\u00a0l\u00a0milk”.'}
     >
       <Button
         title='Plan a meal'

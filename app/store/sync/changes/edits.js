@@ -2,7 +2,7 @@ import { EMPTY_LIST } from '../../../../domain/list/listState'
 
 const EMPTY_WEEK = { entries: [], list: EMPTY_LIST }
 
-export function weekIn({ weeks }, weekStart) {
+function weekIn({ weeks }, weekStart) {
   return weeks.get(weekStart) ?? { ...EMPTY_WEEK, weekStart }
 }
 
