@@ -6,15 +6,16 @@ import { requireOwn } from '../friends/visibility.js'
 import { imagePath } from '../images/images.js'
 import { findMemberId } from '../recipes/families.js'
 import { requireVisibleSummary } from '../recipes/readRecipes.js'
+import { RECOMMEND_COUNT } from '../recipes/recipeRow.js'
 import { ownMemberOf } from '../recipes/writeRecipes.js'
 
 const RECIPE_COUNT = sql`(select count(*) from "collectionRecipes" where "collectionId" = collections.id)`
 
-// The picture of the recipe that was added last, of those that have one.
+// The first picture in the collection's own order, as on its owner's device.
 const COVER_ID = sql`(
   select "imageId" from "collectionRecipes" join recipes on recipes.id = "recipeId"
   where "collectionId" = collections.id and "imageId" is not null
-  order by "addedAt" desc, "recipeId" desc limit 1
+  order by ${RECOMMEND_COUNT} desc, recipes."createdAt" desc, "recipeId" desc limit 1
 )`
 
 export function collectionsOf(db, ownerId) {

@@ -48,3 +48,16 @@ test('a collection shows its count and a cover, and lists the most recommended f
   await ada.delete(`/collections/${id}/recipes/${once.id}`)
   assert.deepEqual(await shelf(), [[2, null]])
 })
+
+test("a collection's cover is the picture of its most recommended recipe", async t => {
+  const { ada } = await startWith(t, ['Ada'])
+  const { id } = await ada.post('/collections', { name: 'Dinners' })
+  const covers = [await uploadPicture(ada), await uploadPicture(ada)]
+  const loved = await ada.post('/recipes', { title: 'Loved', baseServings: 2, imageUrl: covers[0] })
+  const later = await ada.post('/recipes', { title: 'Later', baseServings: 2, imageUrl: covers[1] })
+  for (const recipe of [loved, later]) await ada.put(`/collections/${id}/recipes/${recipe.id}`)
+  await ada.put(`/recipes/${loved.id}/favourite`)
+
+  assert.notEqual(loved.imageUrl, later.imageUrl)
+  assert.equal((await ada.list('/collections'))[0].coverUrl, loved.imageUrl)
+})
