@@ -55,10 +55,10 @@ test("a sheet's input keeps its own text, and hands it to the form", async () =>
   await waitFor(async () => expect(await ada.list('/collections')).toMatchObject([{ name: 'Soups' }]))
 })
 
-test('a toast stands above the keyboard', async () => {
+test("a toast stands above the keyboard, and above a footer in the preset's double-size text", async () => {
   await launchApp()
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300, screenY: 500 } }))
-  expect(screen.getByTestId('toast')).toHaveStyle({ bottom: 376 })
+  expect(screen.getByTestId('toast')).toHaveStyle({ bottom: 300 + 2 * 76 })
 })
 
 test('a link that arrives under an open sheet closes it', async () => {

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useDeferredValue, useEffect, useState } from 'react'
-import { Animated, StyleSheet, View } from 'react-native'
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -70,12 +70,13 @@ export default observer(function Toast({ isOverSheet = false }) {
   const { toasts } = useApp()
   const { top, bottom } = useSafeAreaInsets()
   const keyboardHeight = useKeyboardHeight()
+  const aboveFooter = ABOVE_FOOTER * useWindowDimensions().fontScale
   const { current: toast } = toasts
   // The tapped control answers first, and its toast a frame later.
   const isDue = useDeferredValue(toast) === toast
   if (isOverSheet !== toasts.isSheetOpen) return null
 
-  const lift = keyboardHeight > 0 ? keyboardHeight + ABOVE_FOOTER : ABOVE_TAB_BAR
+  const lift = keyboardHeight > 0 ? keyboardHeight + aboveFooter : Math.max(ABOVE_TAB_BAR, aboveFooter)
   const edge = isOverSheet ? { top: top + theme.space.gutter } : { bottom: bottom + lift }
 
   return (
