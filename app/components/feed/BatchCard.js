@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.card,
   },
   title: { marginTop: -theme.space.sm },
-  recipe: { gap: theme.space.sm, paddingTop: theme.space.md, borderTopWidth: 1, borderTopColor: theme.colors.divider },
+  recipe: { paddingTop: theme.space.xs, borderTopWidth: 1, borderTopColor: theme.colors.divider },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   icons: { flexDirection: 'row', marginRight: -theme.space.sm },
 })

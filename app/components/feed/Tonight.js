@@ -35,7 +35,7 @@ export default observer(function Tonight() {
 
 const styles = StyleSheet.create({
   dinner: {
-    padding: theme.space.sm,
+    paddingHorizontal: theme.space.sm,
     backgroundColor: theme.colors.white,
     borderWidth: 1,
     borderColor: theme.colors.divider,
