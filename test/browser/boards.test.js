@@ -211,7 +211,11 @@ test('saying no on Pinterest, and a refused kind of account, are each explained'
   assert.equal(await text(page, "Couldn't connect").count(), 0)
 })
 
-test('a server without Pinterest credentials says so', async t => {
+test('a server without Pinterest credentials says so, and leads to pasting a link', async t => {
   const { server, open } = await startApp(t)
-  await expectText(await open({ user: await server.signUp('Ada'), path: 'boards' }), 'Pin boards are not set up here')
+  const page = await open({ user: await server.signUp('Ada'), path: 'boards' })
+
+  await expectText(page, 'Pin boards are not set up here')
+  await button(page, 'Paste a link').click()
+  await page.waitForURL('**/import')
 })

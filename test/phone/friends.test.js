@@ -120,5 +120,7 @@ test('a waiting request shows on Home, and accepting it opens their profile to m
   await screen.findByText(/^You and Ben now see each other's recipes/)
   await press(/Ben/, 'link')
 
+  await screen.findByRole('tab', { name: 'Favourites', selected: true })
+  await press('This week', 'tab')
   expect(await screen.findByText('This plan is private')).toBeOnTheScreen()
 })
