@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite'
-import { useWindowDimensions } from 'react-native'
 
 import Screen from '../../components/core/Screen'
 import WhenLoaded from '../../components/core/WhenLoaded'
@@ -7,6 +6,7 @@ import WeekActions from '../../components/plan/WeekActions'
 import WeekControls from '../../components/plan/WeekControls'
 import WeekGrid from '../../components/plan/WeekGrid'
 import useShownWeek from '../../hooks/useShownWeek'
+import useWidthForText from '../../hooks/useWidthForText'
 import WhileFocused from '../../platform/WhileFocused'
 
 // From this width, three meals' titles read side by side.
@@ -14,8 +14,7 @@ const WIDE = 1024
 
 export default observer(function MealPlan() {
   const [weekStart, showWeek] = useShownWeek()
-  const { width, fontScale } = useWindowDimensions()
-  const isWide = width >= WIDE * fontScale
+  const isWide = useWidthForText() >= WIDE
 
   return (
     <Screen title='Meal plan' isWide={isWide} actions={<WeekControls weekStart={weekStart} onChange={showWeek} />}>
