@@ -1,38 +1,37 @@
 import { toIngredient } from '../../domain/ingredients/ingredient.js'
-import { invalidField } from '../http/errors.js'
 
-const MAIN_FIELDS = ['quantity', 'unit', 'name']
-const FIELDS = [...MAIN_FIELDS, 'quantityMax', 'note']
-
-const agree = (one, other, fields = FIELDS) => fields.every(field => one[field] === other[field])
+const FIELDS = ['quantity', 'quantityMax', 'unit', 'name', 'note']
 
 const fromFields = given => toIngredient({ ...given, rawText: null })
 
+/** A test for ingredients with the fields that were given. One that the client left out makes no difference. */
+function hasFieldsOf(given) {
+  const sent = fromFields(given)
+  return known => FIELDS.every(field => given[field] === undefined || sent[field] === known[field])
+}
+
 /**
- * Whole ingredients from those that a client gave. One may come as both a line and fields, of which the client edited
- * only one: the recipe's `stored` ingredients tell which, and the other then follows it.
+ * Whole ingredients from those that a client gave. One may come as both a line and fields. If the recipe's `stored`
+ * ingredients show that only one of the two was edited, the other follows it. Otherwise both are kept as given.
  */
 export function readGivenIngredients(ingredients, stored = []) {
-  return (ingredients ?? []).map((given, index) => {
-    if (!given.rawText?.trim() || !given.name) return toIngredient(given)
+  return (ingredients ?? []).map(given => {
+    const { rawText, name, section } = given
+    if (!rawText?.trim() || !name) return toIngredient(given)
 
-    const withThatLine = stored.filter(({ rawText }) => rawText === given.rawText)
+    const withThatLine = stored.filter(known => known.rawText === rawText)
     if (withThatLine.length > 0) return withLineAsStored(given, withThatLine)
 
-    const read = toIngredient(given)
-    if ([read, ...stored].some(known => agree(known, fromFields(given), MAIN_FIELDS))) return read
-    throw invalidField(
-      `ingredients.${index}.rawText`,
-      `“${given.rawText}” disagrees with its quantity, unit or name. Send only the line, or only the fields.`,
-    )
+    const isLineEdited = rawText !== fromFields(given).rawText && stored.some(hasFieldsOf(given))
+    return toIngredient(isLineEdited ? { rawText, section } : given)
   })
 }
 
 function withLineAsStored(given, stored) {
-  const isAsIn = known => agree(known, fromFields({ ...known, ...given }))
-  const known = [...stored, toIngredient({ rawText: given.rawText })].find(isAsIn)
-  if (known)
+  const known = [...stored, toIngredient({ rawText: given.rawText })].find(hasFieldsOf(given))
+  if (known) {
     return { ...known, id: undefined, section: given.section ?? null, category: given.category ?? known.category }
+  }
 
   const [before] = stored
   const isOldAisle = given.name !== before.name && given.category === before.category
