@@ -1,6 +1,6 @@
 import { isFood } from '../aisles/aisleOf.js'
 import { listedFoods } from './listedFoods.js'
-import { foldName } from './names.js'
+import { foldName, nameForCount } from './names.js'
 import { parseIngredientLine } from './parseLine.js'
 import { remembered } from './remembered.js'
 import { shopName } from './shopName.js'
@@ -9,7 +9,7 @@ import { sizeOf } from './sizeOf.js'
 const FURTHER_AMOUNT = /^(?:and|plus|\+|&) ?([\d¼-¾⅐-⅞].*?)(?: (?:for|to|more|extra|if|as|of)\b.*)?$/i
 const FOOTNOTE = /^\s*\*+\p{L}/u
 const FEWEST_PROSE_WORDS = 15
-const MOST_FOOD_WORDS = 3
+const MOST_FOOD_WORDS = 8
 const BARE_PART = /^(?:juice|zest|whites?)$/i
 // "1 lb 8 oz" and "1 kg 200 g", with how many of the small unit make the large one.
 const SMALLER_PARTS = new Map([
@@ -57,7 +57,7 @@ function namesNoFood({ rawText, quantity, name }) {
 function furtherIngredient(words, { name, unit, category }) {
   const alone = parseIngredientLine(words)
   // The "½ cup juice" after "lemon zest", and the "1 white" after "2 eggs".
-  const whole = name.replace(/ (?:juice|zest|yolks?)$|s$/i, '')
+  const whole = nameForCount(name.replace(/ (?:juice|zest|yolks?)$/i, ''), 1)
   if (BARE_PART.test(alone.name)) return { ...alone, name: `${whole} ${alone.name}`, category }
   if (alone.quantity !== null) return alone
   const more = parseIngredientLine(`${words} ${name}`)
@@ -70,7 +70,7 @@ function purchaseOf(ingredient) {
   const most = quantityMax ?? quantity
   if (unit === 'dozen') return { name, quantity: (most ?? 1) * 12, unit: null, size: null, category }
   const [smallerPart, inOne] = SMALLER_PARTS.get(unit) ?? []
-  const smaller = most !== null && smallerPart?.exec(rawText)?.[1]
+  const smaller = most === parseInt(rawText) && smallerPart?.exec(rawText)?.[1]
 
   return {
     name,

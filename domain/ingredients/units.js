@@ -12,7 +12,6 @@ import {
 } from './words/units.js'
 
 const SMALL_METRIC_UNITS = ['mg', 'g', 'ml']
-const MOST_FRENCH_SPOONS = 9
 
 const spellings = new Phrases()
 const ownSpellings = new Map()
@@ -53,8 +52,11 @@ function otherMeaningAt(tokens, at) {
   const { text, key } = tokens[at]
   if (key === 't' && text[0] === 'T') return spellingOf('tbsp')
   if (/^pièce/i.test(text)) return spellingOf('stück')
-  return key === 'cc' && tokens[at - 1]?.value <= MOST_FRENCH_SPOONS ? spellingOf('tsp') : null
+  return key === 'cc' && countsSpoons(tokens[at - 1]?.value) ? spellingOf('tsp') : null
 }
+
+// A teaspoon holds 5 cc, so 5 and 2.5 are millilitres.
+const countsSpoons = count => count < 5 && count !== 2.5
 
 /** The one name of a unit however it is spelled ("Grams" gives "g"), or null if the text is no unit. */
 export const foldUnit = text => unitSpelled(text ?? '')?.name ?? null

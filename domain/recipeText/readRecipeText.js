@@ -11,12 +11,15 @@ import { readSteps } from './steps.js'
 // "Ingredients for the dough" also names a group.
 const NAMES_GROUP = / (?:for|für|voor|pour|para|per) \D+$/i
 const YIELD_IN_TITLE = /^(\s{0,9}.{1,120}) (?=\((?:serves|makes) [^)]+\)\s)/i
-// An address, a trail of breadcrumbs, or hashtags.
-const LINKS = /^https?:\S+$|^home [»>›/] |^#?\p{L}+(?: #\S+)+$/iu
+// An address, or a trail of breadcrumbs.
+const LINKS = /^https?:\S+$|^home [»>›/] /i
+// One alone on its line is a heading in Markdown.
+const CLOSING_HASHTAGS = /(?:^#\p{L}\S*)?(?: #\p{L}\S*){1,50} *$/gmu
 
 /** Reads a pasted recipe, or a bare list of ingredients. What the text does not state is null or empty. */
 export function readRecipeText(text) {
-  const { facts, lines } = takeFacts(linesOf(text.replace(YIELD_IN_TITLE, '$1\n')).filter(isOfRecipe))
+  const tidied = text.replace(CLOSING_HASHTAGS, '').replace(YIELD_IN_TITLE, '$1\n')
+  const { facts, lines } = takeFacts(linesOf(tidied).filter(isOfRecipe))
   const { title, ingredients, steps } = sortIntoParts(lines)
   return { title, ...facts, ingredients: readIngredients(withAmountsJoined(ingredients)), ...readSteps(steps) }
 }

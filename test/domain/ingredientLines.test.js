@@ -56,6 +56,8 @@ const LINES = {
     ['3 garlic cloves, crushed', 3, 'clove', 'garlic', 'crushed'],
     ['8 spears asparagus', 8, 'spear', 'asparagus'],
     ['2 St Louis racks', 2, null, 'St Louis racks'],
+    ['5 cc vanilla extract', 5, 'ml', 'vanilla extract'],
+    ['2.5 cc salt', 2.5, 'ml', 'salt'],
     ['200cc milk', 200, 'ml', 'milk'],
     ['4 cloves', 4, null, 'cloves'],
     ['2 rib eye steaks', 2, null, 'rib eye steaks'],

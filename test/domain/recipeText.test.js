@@ -99,6 +99,11 @@ test('a title may exclaim or say how', () => {
   }
 })
 
+test('a number after # is no hashtag, and a title outlives its hashtags', () => {
+  const { title, items } = outline(['Lentil soup #2 #easy #vegan', ...ITEMS, 'spaghetti #5', ...STEPS])
+  assert.deepEqual([title, items.at(-1)], ['Lentil soup #2', 'spaghetti #5'])
+})
+
 test('servings in the title are taken out', () => {
   const { title, baseServings, yieldText } = readRecipeText(plain.replace('soup', 'soup (serves 6)'))
   assert.deepEqual([title, baseServings, yieldText], ['Lentil soup', 6, null])
