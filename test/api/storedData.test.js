@@ -1,9 +1,11 @@
 // test/stored/005 is a database as migrations 001 to 005 left it, with what its users held: tokens, links and a cursor.
 // It stands for data that is out there, so it is never edited.
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 
+import { toIngredient } from '../../domain/ingredients/ingredient.js'
 import { findTokens } from '../../server/boards/access.js'
 import { openDatabase } from '../../server/db/openDatabase.js'
 import { readSettings } from '../../server/settings.js'
@@ -22,8 +24,8 @@ const storedRows = (await readStored('rows.jsonl'))
   .split('\n')
   .map(line => JSON.parse(line, withBytes))
 
-/** Today's server, started on that database. */
-async function startOnStoredData(t) {
+/** Today's server, started on that database. `addMore(db)` writes to it first. */
+async function startOnStoredData(t, addMore) {
   const database = await createDatabase()
   const env = {
     ...(await startOutsideWorld(t)).env,
@@ -35,7 +37,9 @@ async function startOnStoredData(t) {
   const db = await openDatabase(readSettings(env), { lastMigration: 5 })
   await db.deleteFrom('instance').execute()
   for (const [table, row] of storedRows) await db.insertInto(table).values(row).execute()
-  const { migrations, ...tables } = await dumpTables(db).finally(() => db.destroy())
+  const { migrations, ...tables } = await dumpTables(db)
+  await addMore?.(db)
+  await db.destroy()
 
   assert.equal(migrations.length, 5)
   for (const [table, rows] of Object.entries(tables)) {
@@ -119,4 +123,42 @@ test('a database from the first five migrations opens whole', async t => {
     const { user } = await guest.post('/auth/reset/confirm', { token: held.resetToken, password: 'a newer password' })
     assert.equal(user.displayName, 'Ben')
   })
+})
+
+test('ticks and aisle choices follow an ingredient that the list now calls otherwise', async t => {
+  const [, { id: recipeId, ownerId: userId }] = storedRows.find(([, row]) => row.title === 'Pancakes')
+  const lines = [
+    '1 tsp ground black pepper',
+    '2 tsp black pepper',
+    '2 ribs celery',
+    '3 fresh eggs',
+    '2 peppers',
+    'pepper',
+  ]
+  const ticked = { 'ground black pepper|tsp': 1, 'black pepper|tsp': 2, 'celery|rib': 2, 'pepper|': 2 }
+  const tick = { checked: true, sourceIds: [recipeId], changedAt: held.writtenAt, clearedAt: null }
+  const marks = Object.fromEntries(Object.entries(ticked).map(([key, quantity]) => [key, { ...tick, quantity }]))
+
+  const server = await startOnStoredData(t, async db => {
+    const ingredients = JSON.stringify(lines.map(rawText => ({ id: randomUUID(), ...toIngredient({ rawText }) })))
+    const state = JSON.stringify({ additions: [{ recipeId, servings: 4 }], manualItems: [], marks })
+    await db.updateTable('recipes').set({ ingredients }).where('id', '=', recipeId).execute()
+    await db.updateTable('listStates').set({ state }).execute()
+    await db.insertInto('aisleChoices').values({ userId, foldedName: 'fresh egg', category: 'other' }).execute()
+  })
+  const ada = server.clientWith(held.sessionToken)
+  const rows = (await ada.list(`/list?weekStart=${MONDAY}`)).filter(row => row.sourceRecipeIds.includes(recipeId))
+
+  assert.deepEqual(
+    rows.map(({ name, quantity, category, checked, moreToBuy }) => [name, quantity, category, checked && !moreToBuy]),
+    [
+      ['celery', 2, 'produce', true],
+      ['peppers', 2, 'produce', true],
+      ['black pepper', null, 'pantry', false],
+      ['black pepper', 3, 'pantry', true],
+      ['eggs', 3, 'other', false],
+    ],
+  )
+  const { weeks, aisleChoices } = await ada.get(`/sync?cursor=${held.cursor}`)
+  assert.deepEqual([weeks[0].list.marks['celery|stalk'].checked, aisleChoices.egg], [true, 'other'])
 })
