@@ -76,6 +76,18 @@ test('a posted page is read without a fetch, and kept for nobody else', async t 
   await assertRefused(ben.try.post('/imports/url', { url }), 422, /refused/)
 })
 
+test("a posted page does not stand in for its address, in another user's import or their saved recipe", async t => {
+  const { site, ada, ben } = await startWithSite(t)
+  const url = `${site.url}/lentil-soup.html`
+  const posted = await ada.post('/imports/url', { url, html: pageOf('Toast') })
+  await ada.post('/recipes', { ...posted.preview, baseServings: 1 })
+
+  const { preview } = await ben.post('/imports/url', { url })
+  const saved = await ben.post('/recipes', preview)
+
+  assert.deepEqual([saved.title, saved.ingredients[0].rawText], ['Red lentil soup', '250 g red lentils'])
+})
+
 test('a posted page may have 10 MB and no more', async t => {
   const { site, ada } = await startWithSite(t)
   const post = size => ada.try.post('/imports/url', { url: site.url, html: pageOf('Toast').padEnd(size) })
