@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy.js'
 import { isTapWater } from '../ingredients/names.js'
 import { purchasesOf } from '../ingredients/purchases.js'
 import { scaleQuantity } from '../ingredients/scaling.js'
@@ -45,12 +46,4 @@ export function totalOf(needs) {
 }
 
 /** The needs by the key of the row that they share. */
-export function groupByRow(needs) {
-  const rows = new Map()
-  for (const need of needs) {
-    const key = rowKeyOf(need)
-    if (rows.has(key)) rows.get(key).push(need)
-    else rows.set(key, [need])
-  }
-  return rows
-}
+export const groupByRow = needs => groupBy(needs, rowKeyOf)

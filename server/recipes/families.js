@@ -1,11 +1,11 @@
 import { sql } from 'kysely'
 import { v5 as namedId } from 'uuid'
 
+import { groupBy } from '../../domain/groupBy.js'
 import { sourceKey } from '../../domain/links.js'
 import { batchesOf, rowsWhereIn } from '../db/queries.js'
 import { PERSON_COLUMNS, personOf } from '../friends/people.js'
 import { sharingWith } from '../friends/visibility.js'
-import { groupBy } from './groupBy.js'
 
 /** The same id for every address of one page. It is the family of each recipe first saved from there. */
 export function sourceIdOf(url) {
@@ -77,6 +77,6 @@ export async function loadRecommenders(db, viewerId, familyIds) {
     .orderBy('favouritedAt', 'desc')
     .orderBy('recipes.id', 'desc')
 
-  const byFamily = groupBy(await rowsWhereIn(favourites, 'familyId', familyIds), 'familyId')
+  const byFamily = groupBy(await rowsWhereIn(favourites, 'familyId', familyIds), row => row.familyId)
   return new Map([...byFamily].map(([familyId, rows]) => [familyId, rows.map(personOf)]))
 }

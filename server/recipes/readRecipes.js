@@ -1,10 +1,10 @@
+import { groupBy } from '../../domain/groupBy.js'
 import { prepared } from '../db/prepared.js'
 import { byId, rowsWhereIn } from '../db/queries.js'
 import { findPerson } from '../friends/people.js'
 import { maySee, requireOwn, requireVisible } from '../friends/visibility.js'
 import { notFound } from '../http/errors.js'
 import { findMemberId, loadRecommenders } from './families.js'
-import { groupBy } from './groupBy.js'
 import { recipeOf, recipeRows, summaryOf, summaryRows } from './recipeRow.js'
 
 const findSummary = prepared((db, { recipeId }) => summaryRows(db).where('id', '=', recipeId))
@@ -80,6 +80,6 @@ async function withCollectionIds(db, recipes) {
 /** Resolves to a function from a recipe's id to the ids of its collections. */
 async function loadCollectionIds(db, recipeIds) {
   const links = db.selectFrom('collectionRecipes').select(['recipeId', 'collectionId']).orderBy('collectionId')
-  const byRecipe = groupBy(await rowsWhereIn(links, 'recipeId', recipeIds), 'recipeId')
+  const byRecipe = groupBy(await rowsWhereIn(links, 'recipeId', recipeIds), link => link.recipeId)
   return recipeId => byRecipe.get(recipeId)?.map(link => link.collectionId) ?? []
 }

@@ -71,7 +71,6 @@ export default function RecipeForm({ form, children }) {
             hint={draft.areServingsGuessed && 'A guess. Is it right?'}
             {...field('baseServings')}
             onChangeText={changeServings}
-
             inputStyle={draft.areServingsGuessed && styles.guess}
           />
           <Field label='Time (min)' inputMode='numeric' {...field('totalMinutes')} />

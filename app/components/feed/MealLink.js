@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 
 import Text from '../core/Text'
-import RecipeLine from '../plan/RecipeLine'
+import RecipeLine from '../recipe/RecipeLine'
 
 /** A RecipeLine that says `when` it is to be eaten, then its `facts`. It opens at `servings`, if given. */
 export default function MealLink({ recipe, when, facts, servings, ...props }) {

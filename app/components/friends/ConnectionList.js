@@ -8,11 +8,11 @@ import { theme } from '../../style/theme'
 import EmptyState from '../core/EmptyState'
 import LongList from '../core/LongList'
 import Pending from '../core/Pending'
+import RefreshFailure from '../core/RefreshFailure'
 import SectionTitle from '../core/SectionTitle'
 import Text from '../core/Text'
 import ConnectionRow from './ConnectionRow'
 import InviteCard from './InviteCard'
-import RefreshFailure from './RefreshFailure'
 import { mutualFriendsText } from './standingText'
 
 const HEADINGS = {

@@ -5,8 +5,8 @@ import { theme } from '../../style/theme'
 import FailureNotice from '../core/FailureNotice'
 import LongList from '../core/LongList'
 import Pending from '../core/Pending'
+import RefreshFailure from '../core/RefreshFailure'
 import Spinner from '../core/Spinner'
-import RefreshFailure from './RefreshFailure'
 
 /** A LongList over RemotePages, which fetches on as it is scrolled. `empty` shows when the server has nothing. */
 export default observer(function PagedList({ pages, header, empty, ...props }) {

@@ -17,8 +17,8 @@ const NO_RECIPES = {
   message: 'Saved and written recipes will be here.',
 }
 
-/** All that a friend shares. `firstKey` is TopTabs'. */
-export default function ProfileTabs({ person, isPlanVisible, firstKey }) {
+/** All that a friend shares. */
+export default function ProfileTabs({ person, isPlanVisible }) {
   const plan = isPlanVisible ? (
     <SharedPlan personId={person.id} />
   ) : (
@@ -42,7 +42,7 @@ export default function ProfileTabs({ person, isPlanVisible, firstKey }) {
 
   return (
     <TopTabs
-      firstKey={firstKey}
+      firstKey={isPlanVisible ? 'plan' : 'favourites'}
       tabs={[
         { key: 'plan', title: 'This week', content: plan },
         { key: 'favourites', title: 'Favourites', content: favourites },

@@ -8,7 +8,7 @@ import useListActions from '../../hooks/useListActions'
 import { theme } from '../../style/theme'
 import IconButton from '../core/IconButton'
 import SectionTitle from '../core/SectionTitle'
-import RecipeLine from '../plan/RecipeLine'
+import RecipeLine from '../recipe/RecipeLine'
 
 /** The recipes that were put on the list without being planned, each of which can be taken off again. */
 export default observer(function AddedRecipes({ weekStart }) {

@@ -7,7 +7,7 @@ import useListActions from '../../hooks/useListActions'
 import MenuRow from '../core/MenuRow'
 import SectionTitle from '../core/SectionTitle'
 import Sheet from '../core/Sheet'
-import RecipeLine from '../plan/RecipeLine'
+import RecipeLine from '../recipe/RecipeLine'
 import AisleChoice from './AisleChoice'
 import wordingOf from './wordingOf'
 

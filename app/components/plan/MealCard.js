@@ -6,8 +6,8 @@ import { capitalised, countOf } from '../../../domain/text'
 import { useAccount } from '../../context/AccountContext'
 import { theme } from '../../style/theme'
 import IconButton from '../core/IconButton'
+import RecipeLine from '../recipe/RecipeLine'
 import DragHandle from './DragHandle'
-import RecipeLine from './RecipeLine'
 
 /** A planned meal. `isInColumn` says that its column already names the meal, and has less room. */
 export default observer(function MealCard({ entry, drag, isInColumn }) {

@@ -6,7 +6,7 @@ import { useApp } from '../../context/AppContext'
 import { theme } from '../../style/theme'
 import Icon from '../core/Icon'
 import factsOf from '../recipe/factsOf'
-import RecipeLine from './RecipeLine'
+import RecipeLine from '../recipe/RecipeLine'
 
 /** A recipe in the slot picker. A friend's carries its `owner`. */
 export default observer(function PickRow({ recipe, onPick }) {

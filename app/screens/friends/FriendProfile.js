@@ -44,11 +44,7 @@ export default observer(function FriendProfile({ navigation, route }) {
       band={<ProfileBand person={person} detail={standingText(standing, person.mutualFriends)} />}
     >
       {standing === 'friend' ? (
-        <ProfileTabs
-          person={person}
-          isPlanVisible={person.planVisible}
-          firstKey={person.planVisible ? 'plan' : 'favourites'}
-        />
+        <ProfileTabs person={person} isPlanVisible={person.planVisible} />
       ) : (
         <ScrollBody>
           <EmptyState

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { theme } from '../../style/theme'
-import FailureNotice from '../core/FailureNotice'
+import FailureNotice from './FailureNotice'
 
 /** Why what is shown could not be brought up to date. Being offline is already said under the screen's header. */
 export default function RefreshFailure({ failure, onRetry }) {

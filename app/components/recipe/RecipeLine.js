@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { theme } from '../../style/theme'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
-import RecipePicture from '../recipe/RecipePicture'
+import RecipePicture from './RecipePicture'
 
 /** A recipe's picture, its title and a line of `detail`, as one link unless given a `role`. The children end it. */
 export default function RecipeLine({ recipe, detail, pictureSize = 40, titleLines = 2, style, children, ...props }) {

@@ -1,0 +1,10 @@
+/** A map from each result of `keyOf` to the items that give it, in their order. Hermes has no Map.groupBy. */
+export function groupBy(items, keyOf) {
+  const groups = new Map()
+  for (const item of items) {
+    const key = keyOf(item)
+    if (groups.has(key)) groups.get(key).push(item)
+    else groups.set(key, [item])
+  }
+  return groups
+}
