@@ -111,9 +111,10 @@ test('a board whose collection was deleted goes to another, and stopping it can 
 })
 
 test('while Pinterest is down the linked boards stay in view, and Sync now recovers', async t => {
-  const { pinterest, ada, board, openAt } = await start(t)
+  const { pinterest, server, ada, board, openAt } = await start(t)
   await connect(ada)
   await linkBoard(ada, board)
+  await server.settled()
   pinterest.intercept = () => FAULTS.broken
   await ada.post('/boards/sync')
   const page = await openAt('boards')

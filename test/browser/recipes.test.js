@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { addRecipe } from '../support/actions.js'
 import { button, expectAccessible, expectText, link, openTab } from '../support/browser.js'
+import { eventually } from '../support/eventually.js'
 import { startWithFriend, startWithSite } from '../support/recipeScreens.js'
 import { MONDAY } from '../support/server.js'
 
@@ -42,7 +43,7 @@ test("search finds titles, then ingredients, then friends' recipes, without case
 
   await searchBox(page).fill(' CREME')
   await expectText(page, 'From your friends')
-  assert.deepEqual(await shownTitles(), ['Crème brûlée', 'Leek soup', 'Creme caramel'])
+  await eventually(async () => assert.deepEqual(await shownTitles(), ['Crème brûlée', 'Leek soup', 'Creme caramel']))
   await expectAccessible(page)
 
   await page.context().setOffline(true)
