@@ -1,7 +1,7 @@
 import { compareShallow, compareStructural, computed, computedStruct } from 'mobx'
 
 import { LIMITS } from '../../domain/limits'
-import { buildList } from '../../domain/list/buildList'
+import { buildList, shareOf } from '../../domain/list/buildList'
 import { isBought } from '../../domain/list/tickState'
 import makeStore from './makeStore'
 import { listInputOf } from './sync/changes/edits'
@@ -74,6 +74,10 @@ export default class WeekList {
 
   findRow(id) {
     return this.rows.find(row => row.id === id) ?? null
+  }
+
+  shareOf(row, recipeId) {
+    return shareOf(this.input, row, recipeId)
   }
 
   /** The parameters that open a recipe at the servings for which this list has it. */

@@ -11,6 +11,9 @@ const spellingOf = needs => needs.map(need => need.name).reduce((a, b) => (a > b
 
 const shelvedAs = needs => CATEGORIES.find(category => needs.some(need => need.category === category))
 
+const nameFor = (spelling, quantity, unit) =>
+  unit === null && quantity !== null ? nameForCount(spelling, quantity) : spelling
+
 const distinct = values => [...new Set(values.filter(Boolean))].sort()
 
 function buildRow({ userId, weekStart, list, aisleChoices }, key, needs) {
@@ -28,7 +31,7 @@ function buildRow({ userId, weekStart, list, aisleChoices }, key, needs) {
     foldedName,
     userId,
     weekStart,
-    name: unit === null && quantity !== null ? nameForCount(spelling, quantity) : spelling,
+    name: nameFor(spelling, quantity, unit),
     quantity,
     unit,
     sizes: distinct(open.map(need => need.size)),
@@ -71,4 +74,11 @@ export function buildList(week) {
 export function findRow(week, rowId) {
   const found = [...needsByRow(week)].find(([key]) => rowIdOf(week.userId, week.weekStart, key) === rowId)
   return found ? buildRow(week, ...found) : null
+}
+
+/** The part of a row that one recipe needs, or that the user typed if `recipeId` is left out. */
+export function shareOf(week, { key, name, unit }, recipeId) {
+  const needs = (needsByRow(week).get(key) ?? []).filter(need => need.recipeId === recipeId && !need.clearedAt)
+  const quantity = totalOf(needs)
+  return { name: nameFor(name, quantity, unit), quantity, unit, sizes: distinct(needs.map(need => need.size)) }
 }

@@ -82,6 +82,17 @@ test('the QR code gives way to the new friend once they accept', async t => {
   assert.equal(await sheet(page).count(), 0)
 })
 
+test('Friends, left open after sending a link, shows who accepts it', async t => {
+  const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
+  const page = await open({ user: ada, path: 'friends' })
+  const url = await copyNewInvite(page)
+
+  await ben.post(`/invites/by-token/${url.split('/').at(-1)}/accept`)
+
+  await expectText(page, 'Your friends · 1')
+  await button(page, '1 open invite').waitFor({ state: 'detached' })
+})
+
 test('revoking an invite that has just been used says who used it', async t => {
   const { open, ada, ben } = await startAppWith(t, ['Ada', 'Ben'])
   const { token } = await invite(ada)

@@ -227,3 +227,25 @@ test('a row of cans names their size', async t => {
 
   await expectRows(await openAs('list'), ['tomatoes 2 cans (400 g)'])
 })
+
+test('a list left open takes in what another phone checks', async t => {
+  const { page, openAs } = await startShopping(t)
+  const other = await openAs('list')
+
+  await item(other, '2 eggs').click()
+
+  await expectChecked(page, '2 eggs')
+})
+
+test('a merged row says who needs how much, the user included', async t => {
+  const { page, ada } = await startShopping(t)
+  await planDinner(ada, await addRecipe(ada, 'Mayonnaise', ['1 egg']))
+  await typeItem(page, '6 eggs')
+
+  await expectText(item(page, '9 eggs'), 'Added by you, and Mayonnaise, Pancakes')
+  await button(page, 'More for eggs').click()
+
+  await expectText(link(sheet(page), 'Mayonnaise'), '1 egg')
+  await expectText(link(sheet(page), 'Pancakes'), '2 eggs')
+  await expectText(button(sheet(page), /Remove what I added/), '6 eggs')
+})

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useAccount } from '../../context/AccountContext'
 import { WHAT_FRIENDS_SEE } from '../../hooks/useFriendActions'
+import useLiveRefresh from '../../hooks/useLiveRefresh'
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus'
 import { theme } from '../../style/theme'
 import EmptyState from '../core/EmptyState'
@@ -55,6 +56,7 @@ export default observer(function ConnectionList() {
   const { friends } = useAccount()
   const { connections, failure, invites } = friends
   useRefreshOnFocus(invites.open.refresh)
+  useLiveRefresh(invites.open.refresh)
   if (!connections) return <Pending failure={failure} onRetry={friends.refresh} />
 
   const invite = { type: 'invite', id: 'invite' }

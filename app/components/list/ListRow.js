@@ -51,8 +51,8 @@ export default observer(function ListRow({ row, onOpen }) {
             </Text>
           )}
           {sources.length > 0 && (
-            <Text variant='small' color='olive' numberOfLines={Math.min(sources.length, 2)}>
-              {titles}
+            <Text variant='small' color='olive' numberOfLines={Math.min(sources.length + Number(row.manual), 2)}>
+              {row.manual ? `Added by you, and ${titles}` : titles}
             </Text>
           )}
         </View>

@@ -11,12 +11,15 @@ import RecipeLine from '../recipe/RecipeLine'
 import AisleChoice from './AisleChoice'
 import wordingOf from './wordingOf'
 
-/** A row's recipes, its aisle, and taking away what the user added to it. */
+/** A row's recipes and what each needs, its aisle, and taking away what the user added to it. */
 export default observer(function RowSheet({ row, onClose }) {
   const { list } = useAccount()
   const { moveToAisle, removeItems } = useListActions()
   const navigation = useNavigation()
+  const week = list.week(row.weekStart)
   const sources = list.sourcesOf(row)
+  const isShared = sources.length + Number(row.manual) > 1
+  const shareOf = recipeId => isShared && wordingOf(week.shareOf(row, recipeId)).line
 
   function finish(action) {
     onClose()
@@ -32,7 +35,8 @@ export default observer(function RowSheet({ row, onClose }) {
             <RecipeLine
               key={recipe.id}
               recipe={recipe}
-              onPress={() => finish(() => navigation.navigate('Recipe', list.week(row.weekStart).linkTo(recipe)))}
+              detail={shareOf(recipe.id)}
+              onPress={() => finish(() => navigation.navigate('Recipe', week.linkTo(recipe)))}
             />
           ))}
         </View>
@@ -47,6 +51,7 @@ export default observer(function RowSheet({ row, onClose }) {
           isDanger
           icon='trash-can-outline'
           label={sources.length > 0 ? 'Remove what I added' : 'Remove'}
+          detail={shareOf()}
           onPress={() => finish(() => removeItems(row))}
         />
       )}

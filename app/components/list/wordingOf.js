@@ -2,7 +2,7 @@ import { formatAmount } from '../../../domain/ingredients/amounts'
 import { locale } from '../../platform/locale'
 
 /** How a row reads. A measure follows the name, "flour 200 g", and a count leads it, "3 leeks". Pack sizes end it. */
-export default function wordingOf({ name, quantity, unit, sizes, moreToBuy }) {
+export default function wordingOf({ name, quantity, unit, sizes, moreToBuy = null }) {
   const amount = formatAmount({ quantity, unit }, locale)
   const before = unit === null && amount ? `${amount} ` : ''
   const after = (unit === null ? '' : ` ${amount}`) + (sizes.length > 0 ? ` (${sizes.join(', ')})` : '')

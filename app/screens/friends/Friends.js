@@ -9,6 +9,7 @@ import ConnectionList from '../../components/friends/ConnectionList'
 import InviteSheet from '../../components/friends/InviteSheet'
 import PeopleSearch from '../../components/friends/PeopleSearch'
 import { useAccount } from '../../context/AccountContext'
+import useLiveRefresh from '../../hooks/useLiveRefresh'
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus'
 import useSearchText from '../../hooks/useSearchText'
 import { theme } from '../../style/theme'
@@ -20,6 +21,7 @@ export default observer(function Friends({ navigation }) {
   const { query, box } = useSearchText()
   const isSearching = query.length >= SHORTEST_SEARCH
   useRefreshOnFocus(friends.refresh)
+  useLiveRefresh(friends.refresh)
 
   const seeOwnProfile = () => navigation.navigate('FriendProfile', { id: me.id })
 

@@ -7,13 +7,17 @@ import Aisles from '../../components/list/Aisles'
 import ListTools from '../../components/list/ListTools'
 import OtherWeeks from '../../components/list/OtherWeeks'
 import WeekControls from '../../components/plan/WeekControls'
+import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
+import useLiveRefresh from '../../hooks/useLiveRefresh'
 import useShownWeek from '../../hooks/useShownWeek'
 import WhileFocused from '../../platform/WhileFocused'
 
 export default observer(function ShoppingList() {
   const { calendar } = useApp()
+  const { sync } = useAccount()
   const [weekStart, showWeek] = useShownWeek()
+  useLiveRefresh(sync.refresh)
   const otherWeeks = weekStart === calendar.thisWeek ? <OtherWeeks weekStart={weekStart} onShowWeek={showWeek} /> : null
 
   return (
