@@ -119,6 +119,22 @@ test('Cooking View keeps the chosen servings and the screen awake, in two panes 
   await page.waitForFunction(() => globalThis.wakeLock.released)
 })
 
+test('Cooking View keeps what was crossed off when the phone turns, and says that steps are not scaled', async t => {
+  const { ada, open } = await startWithSite(t)
+  const steps = ['Sift 100 g of the flour.', 'Fry.']
+  const recipe = await addRecipe(ada, 'Pancakes', ['200 g flour', '2 eggs'], { steps })
+  const page = await open({ user: ada, path: `recipes/${recipe.id}/cook` })
+  const crossed = page.getByRole('checkbox', { checked: true })
+
+  for (const name of ['2 eggs', '200 g flour', 'Sift', '2 eggs']) await page.getByRole('checkbox', { name }).click()
+  assert.equal(await text(page, /not scaled/).count(), 0)
+  await button(page, 'More servings').click()
+  await page.setViewportSize({ width: 844, height: 390 })
+
+  await expectText(page, 'The steps are not scaled. Any amounts in them are for 4 servings.')
+  await eventually(async () => assert.deepEqual(await crossed.allTextContents(), ['250 g flour', `1${steps[0]}`]))
+})
+
 test('a link to a deleted recipe says so, and leads on to Recipes', async t => {
   const { ada, open } = await startWithSite(t)
   const { id } = await addRecipe(ada)

@@ -5,12 +5,13 @@ import { ingredientGroupsOf } from '../../../domain/recipeGroups'
 import { theme } from '../../style/theme'
 import ServingsStepper from '../core/ServingsStepper'
 import Text from '../core/Text'
+import Crossable from './Crossable'
 import GroupHeading from './GroupHeading'
 import IngredientText from './IngredientText'
 import PartHeading from './PartHeading'
 
 /** A recipe's ingredients at `servings`, under their headings, with the stepper that changes them. */
-export default function IngredientList({ recipe, servings, onServings, isLarge }) {
+export default function IngredientList({ recipe, servings, onServings, progress, isLarge }) {
   const { ingredients, baseServings, areServingsGuessed } = recipe
 
   return (
@@ -23,6 +24,11 @@ export default function IngredientList({ recipe, servings, onServings, isLarge }
           The page does not say how many this serves, so {baseServings} is a guess.
         </Text>
       )}
+      {progress && (
+        <Text variant='small' color='olive'>
+          Tap an ingredient or a step to cross it off.
+        </Text>
+      )}
       {ingredients.length === 0 && <Text color='olive'>No ingredients are listed.</Text>}
       {ingredientGroupsOf(recipe).map(({ heading, items }, place) => (
         <Fragment key={place}>
@@ -32,13 +38,17 @@ export default function IngredientList({ recipe, servings, onServings, isLarge }
             place > 0 && <View style={styles.endOfGroup} />
           )}
           {items.map((ingredient, index) => (
-            <IngredientText
-              key={index}
-              ingredient={ingredient}
-              factor={servings / baseServings}
-              variant={isLarge ? 'large' : 'body'}
-              style={styles.line}
-            />
+            <Crossable key={index} progress={progress} id={`ingredient ${place} ${index}`}>
+              {({ color, style }) => (
+                <IngredientText
+                  ingredient={ingredient}
+                  factor={servings / baseServings}
+                  variant={isLarge ? 'large' : 'body'}
+                  color={color}
+                  style={[styles.line, style]}
+                />
+              )}
+            </Crossable>
           ))}
         </Fragment>
       ))}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { theme } from '../../style/theme'
 import Text from '../core/Text'
 
-export default function StepText({ number, text, isLarge, style }) {
+export default function StepText({ number, text, isLarge, textProps, style }) {
   const variant = isLarge ? 'large' : 'body'
   const { lineHeight } = theme.type[variant]
 
@@ -12,7 +12,7 @@ export default function StepText({ number, text, isLarge, style }) {
       <Text variant={isLarge ? 'title' : 'name'} color='brick' style={{ lineHeight, minWidth: lineHeight * 0.8 }}>
         {number}
       </Text>
-      <Text variant={variant} style={styles.words}>
+      <Text variant={variant} {...textProps} style={[styles.words, textProps?.style]}>
         {text}
       </Text>
     </View>

@@ -8,6 +8,7 @@ import IngredientList from '../../components/recipe/IngredientList'
 import PendingRecipe from '../../components/recipe/PendingRecipe'
 import StepList from '../../components/recipe/StepList'
 import useChosenServings from '../../hooks/useChosenServings'
+import useProgress from '../../hooks/useProgress'
 import useRecipe from '../../hooks/useRecipe'
 import useWidthForText from '../../hooks/useWidthForText'
 import { theme } from '../../style/theme'
@@ -17,14 +18,16 @@ const NARROWEST_FOR_TWO_PANES = 600
 export default observer(function Cooking({ route: { params } }) {
   const { recipe, failure, reload } = useRecipe(params.id)
   const [chosenServings, chooseServings] = useChosenServings(params.servings)
+  const progress = useProgress()
   const hasTwoPanes = useWidthForText() >= NARROWEST_FOR_TWO_PANES
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
 
   if (!recipe) return <PendingRecipe wayOut='close' failure={failure} onRetry={reload} />
 
   const servings = chosenServings ?? recipe.baseServings
-  const ingredients = <IngredientList isLarge recipe={recipe} servings={servings} onServings={chooseServings} />
-  const steps = <StepList isLarge recipe={recipe} />
+  const shared = { recipe, servings, progress, isLarge: true }
+  const ingredients = <IngredientList {...shared} onServings={chooseServings} />
+  const steps = <StepList {...shared} />
 
   return (
     <Screen isWide title={recipe.title} wayOut='close'>

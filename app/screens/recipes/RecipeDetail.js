@@ -78,7 +78,7 @@ export default observer(function RecipeDetail({ navigation, route: { params } })
         ) : (
           <>
             <IngredientList recipe={recipe} servings={servings} onServings={chooseServings} />
-            {isOpen && <StepList recipe={recipe} />}
+            {isOpen && <StepList recipe={recipe} servings={servings} />}
           </>
         )}
         {isMine ? (
