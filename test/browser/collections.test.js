@@ -55,6 +55,28 @@ test('a recipe is added to a new collection, removed, and brought back by Undo',
   await expectCollections(ada, [['Brunch', 1]])
 })
 
+test('a collection is filled from inside, several recipes at a time', async t => {
+  const { ada, open } = await startWithSite(t)
+  const { id } = await ada.post('/collections', { name: 'Baking' })
+  for (const title of ['Scones', 'Dal', 'Rye bread']) await addRecipe(ada, title)
+  const page = await open({ user: ada, path: `collections/${id}` })
+  const choice = (name, checked) => page.getByRole('checkbox', { name, checked })
+
+  await button(page, 'Add recipes').click()
+  await choice('Dal', false).click()
+  await choice('Scones', false).click()
+  await choice('Dal', true).click()
+  await expectAccessible(page)
+  await page.getByRole('searchbox').fill('rye')
+  await choice('Scones', true).waitFor({ state: 'detached' })
+  await choice('Rye bread', false).click()
+  await button(page, 'Done').click()
+
+  await link(page, 'Scones').waitFor()
+  await link(page, 'Rye bread').waitFor()
+  await expectCollections(ada, [['Baking', 2]])
+})
+
 test('a collection shows the most recommended first, is renamed, and leaves its recipes when deleted', async t => {
   const { ada, open } = await startWithSite(t)
   const { id } = await ada.post('/collections', { name: 'Dinners' })

@@ -6,10 +6,10 @@ import { countOf } from '../../../domain/text'
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import useRecipeActions from '../../hooks/useRecipeActions'
-import Icon from '../core/Icon'
 import MenuRow from '../core/MenuRow'
 import Sheet from '../core/Sheet'
 import CollectionNameSheet from './CollectionNameSheet'
+import MemberMark from './MemberMark'
 
 /** One tap puts the recipe in a collection, or takes it out of one that holds it. */
 export default observer(function AddToCollectionSheet({ recipe, onClose }) {
@@ -45,11 +45,7 @@ export default observer(function AddToCollectionSheet({ recipe, onClose }) {
             detail={countOf(collection.recipeCount, 'recipe')}
             onPress={() => toggle(collection)}
           >
-            <Icon
-              name={holds(collection) ? 'checkbox-marked' : 'checkbox-blank-outline'}
-              color={holds(collection) ? 'brick' : 'olive'}
-              size={24}
-            />
+            <MemberMark isMember={holds(collection)} />
           </MenuRow>
         ))}
         <MenuRow icon='plus' label='New collection' onPress={() => setIsNaming(true)} />

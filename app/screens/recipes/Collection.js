@@ -1,9 +1,11 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { countOf } from '../../../domain/text'
 import CollectionNameSheet from '../../components/collection/CollectionNameSheet'
+import NoSuchCollection from '../../components/collection/NoSuchCollection'
+import Button from '../../components/core/Button'
 import ConfirmSheet from '../../components/core/ConfirmSheet'
 import EmptyState from '../../components/core/EmptyState'
 import IconButton from '../../components/core/IconButton'
@@ -15,24 +17,27 @@ import { useAccount } from '../../context/AccountContext'
 import useLeaveWhenGone from '../../hooks/useLeaveWhenGone'
 import { theme } from '../../style/theme'
 
-export default observer(function Collection({ route: { params } }) {
+export default observer(function Collection({ navigation, route: { params } }) {
   const { collections } = useAccount()
   const collection = collections.find(params.id)
   const [openSheet, setOpenSheet] = useState(null)
   useLeaveWhenGone(collection !== null)
 
-  if (!collection) {
-    return (
-      <Screen title='Collection' wayOut='back'>
-        <WhenLoaded>
-          <EmptyState icon='bookshelf' title='No such collection' message='It may have been deleted.' />
-        </WhenLoaded>
-      </Screen>
-    )
-  }
+  if (!collection) return <NoSuchCollection />
 
   const { id, name, recipes } = collection
   const closeSheet = () => setOpenSheet(null)
+  const addRecipes = {
+    title: 'Add recipes',
+    icon: 'plus',
+    onPress: () => navigation.navigate('CollectionPicker', { id }),
+  }
+  const header = (
+    <View style={styles.header}>
+      <Button {...addRecipes} kind='cream' />
+      {recipes.length > 1 && <SectionTitle>{countOf(recipes.length, 'recipe')}, most recommended first</SectionTitle>}
+    </View>
+  )
 
   return (
     <Screen
@@ -48,19 +53,15 @@ export default observer(function Collection({ route: { params } }) {
       <WhenLoaded>
         <RecipeList
           recipes={recipes}
-          ListHeaderComponent={
-            recipes.length > 1 ? (
-              <SectionTitle style={styles.count}>
-                {countOf(recipes.length, 'recipe')}, most recommended first
-              </SectionTitle>
-            ) : null
-          }
+          ListHeaderComponent={recipes.length > 0 ? header : null}
           empty={
             <EmptyState
               icon='bookshelf'
               title='Nothing here yet'
-              message='Open any recipe and tap Add to collection.'
-            />
+              message='Pick from your recipes, or tap Add to collection on any recipe.'
+            >
+              <Button {...addRecipes} />
+            </EmptyState>
           }
         />
       </WhenLoaded>
@@ -81,5 +82,5 @@ export default observer(function Collection({ route: { params } }) {
 })
 
 const styles = StyleSheet.create({
-  count: { paddingTop: theme.space.gutter },
+  header: { gap: theme.space.gutter, paddingTop: theme.space.md },
 })

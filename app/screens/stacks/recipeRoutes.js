@@ -1,5 +1,6 @@
 import { readShared } from '../../store/draft/readShared'
 import Collection from '../recipes/Collection'
+import CollectionPicker from '../recipes/CollectionPicker'
 import Cooking from '../recipes/Cooking'
 import Import from '../recipes/Import'
 import RecipeDetail from '../recipes/RecipeDetail'
@@ -22,4 +23,11 @@ export const recipeRoutes = [
     identify: byLink,
   },
   { name: 'Collection', component: Collection, title: 'Collection', path: 'collections/:id' },
+  {
+    name: 'CollectionPicker',
+    component: CollectionPicker,
+    title: 'Add recipes',
+    path: 'collections/:id/add',
+    rises: true,
+  },
 ]
