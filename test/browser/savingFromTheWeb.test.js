@@ -38,6 +38,19 @@ test('acceptance check 7: web import', async t => {
   await eventually(async () => assert.match((await ada.get(`/recipes/${recipe.id}`)).imageUrl, /^\/images\//))
 })
 
+test("the last recipe's Saved does not hang over the next preview", async t => {
+  const { ada, open, soupUrl } = await startWithSite(t)
+  const page = await open({ user: ada, path: importPath({ url: soupUrl }) })
+  await button(page, 'Save').click()
+  await expectText(toast(page), 'Saved to your recipes')
+  await button(page, 'Back').click()
+
+  await openPlusMenu(page, 'Paste a link')
+
+  await field(page, 'Recipe link').waitFor()
+  assert.equal(await toast(page).innerText(), '')
+})
+
 test('acceptance check 8: bad URL', async t => {
   const { ada, open, site } = await startWithSite(t)
   const page = await open({ user: ada, path: 'import' })

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react'
 import { Animated, Pressable, StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
+import { useApp } from '../../context/AppContext'
 import { canAnimateNatively } from '../../platform/motion'
 import Overlay from '../../platform/Overlay'
 import { theme } from '../../style/theme'
@@ -73,7 +74,14 @@ function OpenMenu({ bottom, onClose }) {
 
 /** The plus in the middle of the tab bar, and the ways of adding a recipe that spring from it. */
 export default function PlusMenu({ barBottom }) {
+  const { toasts } = useApp()
   const [isOpen, setIsOpen] = useState(false)
+
+  // "Saved", left over from the last recipe, would seem to be about the next one.
+  function open() {
+    toasts.dismiss()
+    setIsOpen(true)
+  }
 
   return (
     <>
@@ -82,7 +90,7 @@ export default function PlusMenu({ barBottom }) {
         label={TITLE}
         color='white'
         size={28}
-        onPress={() => setIsOpen(true)}
+        onPress={open}
         style={[styles.circle, styles.plus, styles.onBar]}
       />
       {isOpen && <OpenMenu bottom={barBottom + PLUS_RISE} onClose={() => setIsOpen(false)} />}
