@@ -45,11 +45,11 @@ let aislesByFood
 export function aisleOf(name, { quantity, unit, note } = {}) {
   const words = wordsOfName(name.replace(/\b([dl])['’]/gi, '$1 '))
   const aisle = aisleOfPepper(words, name, quantity, unit) ?? aisleOfWords(words) ?? aisleOfFirstPart(words) ?? 'other'
-  // The freezing in "butter, frozen" is the cook's work.
+  // The freezing in "butter, frozen", and in "frozen butter", is the cook's work.
   const said = ['dairy', 'pantry'].includes(aisle) ? words : [...words, ...statesIn(note)]
   const says = states => said.some(word => states.has(word))
   if (words[0] === 'refrigerated') return 'dairy'
-  if (says(frozenWords)) return 'frozen'
+  if (says(frozenWords) && words.at(-1) !== 'butter') return 'frozen'
   if (PRESERVING_UNITS.includes(unit) || says(preservedWords)) return 'pantry'
   if (SPICE_UNITS.includes(unit) && !note && SPOONED_SPICES.includes(words.join(' '))) return 'pantry'
   if (unit === 'g' && quantity % 400 === 0 && TINNED.test(`${note} ${name}`)) return 'pantry'

@@ -76,4 +76,6 @@ export const PANTRY_ENDING = /[a-z]{4}ol$/
 export const NOT_FOOD = `
   foil, paper, parchment, cling film, plastic wrap, twine, skewer, toothpick, cheesecloth, towel, toilet roll,
   kitchen roll, soap, detergent, shampoo, toothpaste, washing powder, sun cream, hand cream, shaving cream, cleaner,
-  wood chip, cat food, dog food, bin bag, trash bag, battery`
+  wood chip, cat food, dog food, bin bag, trash bag, battery, loo roll, küchenrolle, keukenrol, dog biscuit,
+  dog treat, cat treat, fish food, bird seed, face cream, nappy cream, body butter, baby oil, cough syrup, tea light,
+  laundry powder, dishwasher salt, coffee filter, egg cup`
