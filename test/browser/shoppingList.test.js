@@ -242,7 +242,7 @@ test('a merged row says who needs how much, the user included', async t => {
   await planDinner(ada, await addRecipe(ada, 'Mayonnaise', ['1 egg']))
   await typeItem(page, '6 eggs')
 
-  await expectText(item(page, '9 eggs'), 'Added by you, and Mayonnaise, Pancakes')
+  await expectText(item(page, '9 eggs'), 'Added by you · Mayonnaise, Pancakes')
   await button(page, 'More for eggs').click()
 
   await expectText(link(sheet(page), 'Mayonnaise'), '1 egg')

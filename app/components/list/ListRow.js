@@ -52,7 +52,7 @@ export default observer(function ListRow({ row, onOpen }) {
           )}
           {sources.length > 0 && (
             <Text variant='small' color='olive' numberOfLines={Math.min(sources.length + Number(row.manual), 2)}>
-              {row.manual ? `Added by you, and ${titles}` : titles}
+              {row.manual ? `Added by you · ${titles}` : titles}
             </Text>
           )}
         </View>
