@@ -9,6 +9,9 @@ import { theme } from '../../style/theme'
 // The library's own on phones. In a browser it would draw twice as far ahead, and every tap would pay for those rows.
 const DRAW_DISTANCE = 250
 
+// Left alone, the list draws and measures its first screen two rows at a time.
+const WHOLE_FIRST_SCREEN = { initialDrawBatchSize: 16 }
+
 const idOf = item => item.id
 
 /**
@@ -33,6 +36,7 @@ export default function LongList({ ref, onRefresh, ...props }) {
         ref={list}
         keyExtractor={idOf}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={WHOLE_FIRST_SCREEN}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'
         // Left on, a new first item would be added out of sight, above the top.
