@@ -124,7 +124,7 @@ function endsName(words, at) {
   if (startsSentence(words, at) || isClosingSize(words, at)) return true
   if (key === 'from') return !PARTS_OF_FOOD.has(words, at - 1)
   if (key === '-') return words[at].text === '—' || words[at - 1].end < start || words[at + 1]?.start > end
-  if (isWord) return JOINING_WORDS.has(words, at) && startsAmount(words, at + 1)
+  if (isWord) return JOINING_WORDS.has(words, at) && startsAmount(words, PARTS_OF_FOOD.skip(words, at + 1))
   return Boolean(measureAt(words, at)?.unit)
 }
 

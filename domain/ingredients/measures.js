@@ -12,6 +12,8 @@ import {
 } from './words/amounts.js'
 
 const MOST_UNIT_ADJECTIVES = 4
+// No range of weights ends at this many times its start.
+const TOO_WIDE = { oz: 3, lb: 3, g: 10 }
 
 /**
  * A measure is a number or a range with its unit, if it has one: "2", "1½ cups", "200-250 g", "14-ounce".
@@ -81,7 +83,13 @@ function rangeFrom(tokens, single) {
   const range = withUnit(tokens, [single.numbers[0], high])
   const [least, most] = range.numbers.map(number => number.value)
   if (most <= least || (single.unit && single.unit !== range.unit)) return null
-  // "2-14 oz cans" is a count and a size.
-  const isCountOfPacks = !single.unit && most > 2 * least && unitAt(tokens, range.next)?.unit.kind === 'pack'
-  return isCountOfPacks ? null : range
+  return !single.unit && isCountAndSize(tokens, range) ? null : range
+}
+
+/** Too wide for a range: "2-14 oz cans", "2 - 8 oz cream cheese". */
+function isCountAndSize(tokens, { numbers: [least, most], unit, next }) {
+  const width = most.value / least.value
+  if (unitAt(tokens, next)?.unit.kind === 'pack') return width > 2
+  const opensWithCount = least.at === 0 && Number.isInteger(least.value) && tokens[least.next].key === '-'
+  return opensWithCount && width >= TOO_WIDE[unit?.name]
 }

@@ -3,10 +3,12 @@ const FRACTION_SIGNS = '½⅓⅔¼¾⅕⅖⅗⅘⅙⅚⅛⅜⅝⅞'
 const FRACTION = `(?:[${FRACTION_SIGNS}]|(?:\\d{1,2} ?[/⁄] ?[2-9]|\\d ?[/⁄] ?1[026])(?!\\d))`
 // What follows a whole number is less than one: "2-21/2" is a range, and "90/10" no number at all.
 const MIXED = `\\d{1,3}(?:(?:\\s{0,2}(?:and|&|e|et|y)\\s{1,2}| ?[-–] ?|\\s{1,2})(?!\\d\\d)${FRACTION}|[${FRACTION_SIGNS}])`
+// Nothing is cut over three inches thick, so "4 1/2-inch-thick slices" are four.
+const COUNT_BEFORE_THICKNESS = `(?:[3-9]|\\d\\d)(?= ${FRACTION}[ -]inch[ -]thick)`
 const SPACED_THOUSANDS = '\\d{1,3}(?:\\s000|\\u202f\\d{3})(?!\\d)'
 
 /** A number in figures, as the source of a regular expression. */
-export const NUMERAL = `${FRACTION}|${MIXED}|${SPACED_THOUSANDS}|\\d+(?:[.,]\\d+)*|(?:\\.|^,)\\d+`
+export const NUMERAL = `${FRACTION}|${COUNT_BEFORE_THICKNESS}|${MIXED}|${SPACED_THOUSANDS}|\\d+(?:[.,]\\d+)*|(?:\\.|^,)\\d+`
 
 const MIXED_NUMBER = /^(?:(\d+)\D+)?(\d+) ?[/⁄] ?(\d+)$/
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}(?:(?:[,\s]\d{3})+|\.000)$/

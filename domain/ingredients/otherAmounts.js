@@ -5,7 +5,9 @@ import {
   AFTER_SIZES,
   BEFORE_COUNTS,
   BEFORE_SIZES,
+  OF,
   OTHER_FOOD_LINKS,
+  PARTS_OF_FOOD,
   ROUGHLY,
 } from './words/amounts.js'
 
@@ -46,7 +48,9 @@ function growingPart(tokens, statement, amount) {
   if (!first.unit) {
     // ", about 3" and "1 onion, 2 parsnips"
     const isListed = tokens[before]?.key === ',' && (before < first.at - 1 || tokens[next]?.isWord)
-    const isAnnounced = BEFORE_COUNTS.has(tokens, before) || isListed
+    // "and the zest of 2"
+    const givesPart = OF.has(tokens, before) && PARTS_OF_FOOD.has(tokens, before - 1)
+    const isAnnounced = BEFORE_COUNTS.has(tokens, before) || isListed || givesPart
     return isAnnounced && isCount(tokens, first, amount) ? statement : []
   }
 

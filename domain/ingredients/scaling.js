@@ -88,10 +88,12 @@ function scaleMeasure(cells, { numbers, written, impliesOne }, factor, locale) {
   }
 }
 
-/** "2 14 oz cans" would read as one number. */
-function keepCountFromSize(cells, tokens, { numbers, impliesOne }) {
+/** "2 14 oz cans" would read as one number, and "4 - 8 oz steaks" as a range. */
+function keepCountFromSize(cells, tokens, { numbers, impliesOne, sizeEnd }) {
   const { at, next } = numbers.at(-1)
-  if (!impliesOne && tokens[next]?.value > 0) cells[at].text += ' ×'
+  if (impliesOne) return
+  if (tokens[next]?.value > 0) cells[at].text += ' ×'
+  if (tokens[next]?.key === '-' && tokens[next + 1]?.value > 0 && sizeEnd > next + 2) cells[next].text = '×'
 }
 
 /** The name that a further count is of: "and 1 egg white", "(from 1 lime)". */

@@ -12,6 +12,7 @@ import {
 } from './words/units.js'
 
 const SMALL_METRIC_UNITS = ['mg', 'g', 'ml']
+const SPOONS = ['teaspoon', 'tablespoon']
 
 const spellings = new Phrases()
 const ownSpellings = new Map()
@@ -42,10 +43,22 @@ spellings.addAll(NOT_UNITS, null)
 /** The unit written at a token: `{unit, one, many}` (its singular and plural as spelled there), `at` and `next`. */
 export function unitAt(tokens, at) {
   const found = spellings.find(tokens, at)
-  if (!found?.meaning) return null
+  if (!found) return mistypedSpoonAt(tokens, at)
+  if (!found.meaning) return null
   const { unit, one, many } = otherMeaningAt(tokens, at) ?? found.meaning
   return { unit, one, many, at, next: found.next }
 }
+
+/** A spoon with one letter missing, added or wrong: "teasoon". */
+function mistypedSpoonAt(tokens, at) {
+  const key = tokens[at]?.key ?? ''
+  if (!/^t[ae][a-z]{5,10}$/.test(key)) return null
+  const typed = lessOneLetter(key.replace(/s$/, ''))
+  const spoon = SPOONS.find(word => lessOneLetter(word).some(form => typed.includes(form)))
+  return spoon ? { ...unitAt(tokenize(spoon), 0), at, next: at + 1 } : null
+}
+
+const lessOneLetter = word => [word, ...[...word].map((_, at) => word.slice(0, at) + word.slice(at + 1))]
 
 // "T" is a tablespoon and "t" a teaspoon. French counts in "pièces", and its "1 cc" is a "cuillère à café".
 function otherMeaningAt(tokens, at) {

@@ -29,6 +29,8 @@ const SCALED_LINES = [
   ['1 can (14 oz/398 ml) tomatoes', 2, '2 cans (14 oz/398 ml) tomatoes'],
   ['1 can chickpeas (400 g)', 2, '2 cans chickpeas (400 g)'],
   ['1 14 oz can tomatoes', 2, '2 × 14 oz cans tomatoes'],
+  ['2 - 8 oz steaks', 2, '4 × 8 oz steaks'],
+  ['juice of 1 lime and zest of 2 oranges', 2, 'juice of 2 limes and zest of 4 oranges'],
   ['400g tin tomatoes', 2, '2 × 400g tins tomatoes'],
   ['2 steaks (200 g each)', 2, '4 steaks (200 g each)'],
   ['1 cup water (110°F), left for 10 minutes', 2, '2 cups water (110°F), left for 10 minutes'],

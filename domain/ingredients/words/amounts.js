@@ -68,7 +68,7 @@ export const SIZES = Phrases.of(`
 // What may stand between a number and its unit, besides a size: "2 heaped tbsp".
 export const UNIT_ADJECTIVES = Phrases.of(`
   heaped, heaping, level, rounded, scant, generous, good, full, thin, thick, fat, packed, slightly, very, whole, long,
-  gehäufter, gehäufte, geh, gestrichener, gestrichene, gestr, volle, bonne, belle,
+  gehäufter, gehäufte, geh, gestrichener, gestrichene, gestr, volle, ruime, afgestreken, bonne, belle,
   belles`)
 
 // Between an amount and another that adds to it or stands in for it.

@@ -5,6 +5,7 @@
 export const METRIC_MEASURES = [
   'mg, milligram|milligrams',
   'g, gr, grs, gm, gms, gram|grams, gramme|grammes, gramm, gramo|gramos, grama|gramas, grammo|grammi, г, гр, γρ',
+  'dag, dkg, deka',
   `kg, kgs, kilo|kilos, kilogram|kilograms, kilogramme|kilogrammes, kilogramm, kilogramo|kilogramos, quilo|quilos,
    chilo, кг`,
   'ml, mls, cc, millilitre|millilitres, milliliter|milliliters, mililitro|mililitros, millilitro|millilitri, мл',
@@ -25,7 +26,7 @@ export const OTHER_MEASURES = [
    cuil. à soupe, cuill. à soupe, c. à table, cuillère à soupe|cuillères à soupe,
    cuillerée à soupe|cuillerées à soupe, cucharada|cucharadas, cucharada sopera|cucharadas soperas, cda, cdas,
    colher de sopa|colheres de sopa, colher (sopa)|colheres (sopa), colher (de sopa)|colheres (de sopa), c. sopa,
-   c. de sopa, cucchiaio|cucchiai, msk, spsk, ss, łyżka|łyżki, łyżek, evőkanál, yemek kaşığı, κ.σ., ст. л.`,
+   c. de sopa, cucchiaio|cucchiai, msk, spsk, ss, łyżka|łyżki, łyżek, evőkanál, ek, yemek kaşığı, κ.σ., ст. л.`,
   `dessertspoon|dessertspoons, dsp, dessert spoon|dessert spoons, colher de sobremesa|colheres de sobremesa,
    colher (sobremesa)|colheres (sobremesa)`,
   `cup|cups, c, cupful|cupfuls, tasse|tassen, tasses, kopje|kopjes, kop, taza|tazas, xícara|xícaras, xíc,
@@ -35,7 +36,7 @@ export const OTHER_MEASURES = [
   'quart|quarts, qt, qts',
   'gallon|gallons, gal',
   'oz, ozs, ounce|ounces, onza|onzas',
-  'lb, lbs, pound|pounds, libra|libras',
+  'lb, lbs, ib, ibs, pound|pounds, libra|libras',
 ]
 
 export const LENGTHS = ['cm, centimetre|centimetres, centimeter|centimeters', 'mm', 'inch|inches, ", ”, ″']
@@ -47,7 +48,7 @@ export const PACKS = [
   'jar|jars, glas|gläser, potje|potjes, bocal|bocaux, bote|botes, tarro|tarros, frasco|frascos, vasetto|vasetti',
   `package|packages, pack|packs, packet|packets, pkg, pkgs, pkt, päckchen, packung|packungen, pck, pckg, pk,
    pak|pakken, pakje|pakjes, paquet|paquets, paquete|paquetes, pacote|pacotes, embalagem|embalagens,
-   confezione|confezioni`,
+   confezione|confezioni, pakke|pakker, paket, förp, opakowanie|opakowania, csomag`,
   `bottle|bottles, flasche|flaschen, fles|flessen, bouteille|bouteilles, botella|botellas, garrafa|garrafas,
    bottiglia|bottiglie`,
   'bag|bags, beutel, tüte|tüten, zak|zakken, bolsa|bolsas',
@@ -105,10 +106,12 @@ export const PIECES = [
   'chunk|chunks',
   'ear|ears',
   'loaf|loaves',
+  'pat|pats',
   'rasher|rashers',
   'rib|ribs',
   'scoop|scoops',
   'sheet|sheets',
+  'shot|shots',
   'spear|spears',
   'strip|strips',
   'thumb|thumbs',
