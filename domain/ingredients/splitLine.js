@@ -3,7 +3,9 @@ import { LIMITS } from '../limits.js'
 import { findAmount } from './findAmount.js'
 import { findFood } from './findFood.js'
 import { tokenize } from './tokens.js'
-import { LABELS } from './words/preparation.js'
+import { LABELS, OPENING_REMARKS, PURPOSES } from './words/preparation.js'
+
+const MOST_PURPOSE_WORDS = 3
 
 /**
  * The parts of a line, by token: its `amount` (see findAmount) and the indexes of the `name`.
@@ -25,7 +27,8 @@ function partsOf(tokens) {
     return { tokens, amount: { ...amount, written: food.written ?? amount.written }, name: food.indexes }
   }
   // With nothing after it, what looked like a unit is the food: "4 cloves".
-  const isUnitAsFood = amount.written?.unit.kind === 'piece' && amount.written.unit.name !== null
+  const unit = amount.written?.unit
+  const isUnitAsFood = Boolean(unit?.name) && (unit.kind === 'piece' || isFood(unit.name))
   return { tokens, amount: { ...amount, written: null }, name: isUnitAsFood ? [amount.written.at] : [], isUnitAsFood }
 }
 
@@ -35,6 +38,15 @@ function contentStart(tokens) {
   if (first === -1) return tokens.length
   if (tokens[first].value > 0 && ['.', ')'].includes(tokens[first + 1]?.key) && tokens[first + 2]?.value > 0)
     return first + 2
-  const colon = LABELS.has(tokens, first) ? tokens.findIndex(token => token.key === ':') : -1
-  return colon > first && colon < tokens.length - 1 ? colon + 1 : first
+  const next = labelEnd(tokens, first)
+  return next < tokens.length ? next : first
+}
+
+function labelEnd(tokens, at) {
+  const colon = LABELS.has(tokens, at) ? tokens.findIndex(token => token.key === ':') : -1
+  if (colon > at) return colon + 1
+  const pause = PURPOSES.has(tokens, at)
+    ? tokens.findIndex((token, index) => index > at && ',-'.includes(token.key))
+    : -1
+  return pause > at && pause <= at + MOST_PURPOSE_WORDS ? pause + 1 : OPENING_REMARKS.skip(tokens, at)
 }

@@ -40,7 +40,7 @@ export const WATER = 'water, vand, vann, vatten, woda, wody, wasser, leitungswas
 // What may be said of water that still comes from the tap.
 export const SAID_OF_TAP_WATER = `
   cold, cool, warm, hot, boiling, boiled, just, lukewarm, luke, tepid, ice, iced, icy, chilled, tap, plain, fresh,
-  filtered, clean, salted, simmering, room, temperature, temp, very, extra, more, pasta, cooking, reserved, starchy,
+  filtered, clean, salted, simmering, room, temperature, temp, very, extra, more, enough, pasta, cooking, reserved, starchy,
   and, or, kaltes, warmes, heißes, kochendes, lauwarmes, eiskaltes, kalt, heiß, lauwarm, koud, heet, kokend, lauw,
   lauwwarm, froide, chaude, tiède, bouillante, du, robinet, fría, caliente, tibia, templada, hirviendo, quente, morna,
   fervente, gelada, filtrada, fredda, calda, tiepida, bollente, koldt, kogende, lunkent, varmt, kallt, kokande, ljummet`

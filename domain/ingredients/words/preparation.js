@@ -21,7 +21,9 @@ export const PREPARATIONS = Phrases.of(`
   fondu, mou, ramolli, battu, battus, coupé, coupée, coupés, coupées, tranché, tranchés, pelé, pelée, épluchées,
   picado, picada, picados, picadas, rallado, rallada, troceado, troceada, cortado, cortada, cortados, cortadas,
   derretida, derretido, batido, batidos, ralado, ralada, amassado, amassados, fatiado, fatiada, tritato, tritata,
-  tritati, tritate, grattugiato, grattugiata, fuso, tagliato, tagliata, tagliati`)
+  tritati, tritate, grattugiato, grattugiata, fuso, tagliato, tagliata, tagliati,
+
+  hakket, hakkede, finthakket, finhakket, revet, smeltet, hackad, finhackad, riven, smält`)
 
 // After one of these a preparation is a remark ("onion sliced into rings"); before a food it is part of the name.
 export const AFTER_PREPARATIONS = Phrases.of(`
@@ -62,7 +64,7 @@ export const DESCRIPTIONS = Phrases.of(`
 // Where a name ends and a remark begins.
 export const REMARK_STARTS = Phrases.of(`
   ;, :, *, =, !, for, to, plus, +, such as, like, as, at, about, approx, approximately, around, preferably, ideally,
-  if, e.g., eg, i.e., see, per, each, weighing, available, made, mixed with, blended, dissolved, combined with,
+  if, e.g., eg, i.e., etc, garnish, overnight, see, per, each, weighing, available, made, mixed with, blended, dissolved, combined with,
   seasoned with, tossed, stirred, reserved, removed, left, plus more, and more, or more, or less, or so, or to, or as,
   or other, or any, or a, or an, or another, or your, or use, or substitute, or similar, of your choice, of choice,
   that, which, you, into, in a, in one, in the, in their, in its, with a, with the, with their, with its,
@@ -70,7 +72,7 @@ export const REMARK_STARTS = Phrases.of(`
   zum, zur, für, nach, aus der, z.b., in würfeln, in stücken, in scheiben, in streifen, in kleinen, circa, om, voor, naar,
   zoals, in blokjes, in plakjes, in stukjes, pour, selon, au goût, en dés, en morceaux, en rondelles, du moulin, para, p/, til,
   al gusto, a gosto, à vontade, en trozos, en cuartos, en dados, en rodajas, em cubos, em pedaços, em rodelas,
-  q.b., qb, a piacere, a cubetti, a fette, a temperatura`)
+  q.b., qb, a piacere, a cubetti, a fette, a temperatura, efter smag, efter smak, etter smak, do smaku, ízlés szerint`)
 
 export const JOINING_WORDS = Phrases.of(
   "and, or, &, and/or, then, but, /, of, de, d', di, und, oder, et, ou, y, o, e, en, with",
@@ -81,6 +83,16 @@ export const SHARED_NOUNS = Phrases.of(`
   stock, broth, oil, vinegar, juice, flour, milk, syrup, jam, sauce, mince, wine, butter, ghee, lard, water, honey, sugar`)
 
 export const ALTERNATIVE_WORDS = Phrases.of('or, and/or')
+
+// Remarks that some sites put in place of the amount: "to taste salt".
+export const OPENING_REMARKS = Phrases.of(`
+  to taste, as per taste, as needed, as required, to serve, to garnish, to decorate, for serving, for garnish,
+  for garnishing, for frying, for deep frying, for dusting, for greasing, for brushing, for topping, nach belieben,
+  nach geschmack, naar smaak, al gusto, a gosto`)
+
+// These open a heading or a remark, and no food's name: "For the sauce".
+export const PURPOSES = Phrases.of('for, to, für, zum, voor, pour, para, per')
+export const ARTICLES = Phrases.of('the, a, den, die, das, de, het, le, la, les, el, il')
 
 // How a label before a colon begins: "For the sauce: 2 tbsp oil".
 export const LABELS = Phrases.of(`
