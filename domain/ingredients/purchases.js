@@ -16,6 +16,10 @@ const SMALLER_PARTS = new Map([
 const USUAL_COUNTS = new Map([
   ['stick celery', { unit: 'stalk' }],
   ['rib celery', { unit: 'stalk' }],
+  ['strip bacon', { unit: 'slice' }],
+  ['stalk green onion', { unit: null }],
+  ['stalk spring onion', { unit: null }],
+  ['stalk scallion', { unit: null }],
   ['stick cinnamon', { unit: null, name: 'cinnamon stick' }],
   ['null knoblauchzehe', { unit: 'clove', name: 'Knoblauch' }],
 ])

@@ -25,8 +25,8 @@ export const COUNTED_FOODS = `
   eggplant, endive, fig, filet, fillet, flatbread, foot, gherkin, grape, grapefruit, habanero, half, head, heart, hen,
   jalapeño, kiwi, leaf, leek, leg, lemon, lettuce, lime, link, loaf, lobster, loin, mandarin, mango, marshmallow,
   meatball, melon, muffin, mushroom, mussel, nectarine, nut, olive, onion, orange, oyster, pancake, papaya, parsnip,
-  patty, peach, pear, pepper, peppercorn, persimmon, pickle, pie, pineapple, pita, pitta, plantain, plum, pod,
-  pomegranate, potato, prawn, prune, pumpkin, quince, radish, rib, roll, sardine, sausage, scallion, scallop, shallot,
+  patty, peach, pear, pepper, peppercorn, persimmon, pickle, pie, pineapple, pita, pitta, plantain, plum, poblano, pod,
+  pomegranate, potato, prawn, prune, pumpkin, quince, radish, rib, roll, sardine, sausage, scallion, scallop, serrano, shallot,
   shank, sheet, shell, skewer, spear, steak, stick, strawberry, strip, taco, tangerine, tenderloin, thigh, tomatillo,
   tomato, tortilla, turnip, walnut, watermelon, wedge, white, wing, wrap, wrapper, yam, yolk`
 
