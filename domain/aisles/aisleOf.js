@@ -25,7 +25,9 @@ const PRESERVING_UNITS = ['can', 'jar']
 const PEPPERS = ['pepper', 'paprika', "paprika's"]
 const SPICE_UNITS = ['tsp', 'pinch', 'dash']
 // By the teaspoon, and with no word of chopping or grating, these come from the spice rack.
-const SPOONED_SPICES = ['ginger', 'coriander', 'thyme', 'rosemary', 'sage', 'chilli']
+const SPOONED_SPICES = splitList(
+  'ginger, coriander, thyme, rosemary, sage, chilli, dill weed, thymian, rosmarin, tijm, thym',
+)
 // Weighed by the 400 g, these come in tins.
 const TINNED = /^(?:chopped|peeled) (?:whole |plum )?tomatoes$/i
 
@@ -43,7 +45,7 @@ let aislesByFood
  * cans are in the pantry, and "peas (frozen)" in the freezer.
  */
 export function aisleOf(name, { quantity, unit, note } = {}) {
-  const words = wordsOfName(name.replace(/\b([dl])['’]/gi, '$1 '))
+  const words = wordsOfName(name.replace(/\b([dl])['’]/gi, '$1 ').replace(/ or water$/i, ''))
   const aisle = aisleOfPepper(words, name, quantity, unit) ?? aisleOfWords(words) ?? aisleOfFirstPart(words) ?? 'other'
   // The freezing in "butter, frozen", and in "frozen butter", is the cook's work.
   const said = ['dairy', 'pantry'].includes(aisle) ? words : [...words, ...statesIn(note)]

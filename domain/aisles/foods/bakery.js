@@ -4,4 +4,4 @@ export const BAKERY = `
   pumpernickel, roll, roti, scone, sourdough, toast, tortilla, wrap, cake,
 
   brot, brötchen, teig, brood, broodje, deeg, pain, pâte brisée, pan de molde, barra de pan, pan blanco, pan duro,
-  pão, pane`
+  pão, pane, brød, bröd, rugbrød, boller, chleb, chleba, kenyér`

@@ -15,7 +15,8 @@ export const PRODUCE = `
   shallot, shoot, sorrel, spinach, sprout, squash, swede, taro, tomatillo, tomato, truffle, turnip, vegetable, veggie,
   veg, yam, yuca, zucchini, fresh turmeric, green bean, french bean, runner bean, string bean, wax bean, long bean,
   broad bean, fava bean, haricot vert, fresh pea, snap pea, snow pea, pea pod, english pea, sugar snap,
-  sugar snap pea, fresh corn kernel, mustard green, mixed green, salad green, baby green, leafy green, dandelion, purslane,
+  sugar snap pea, fresh corn kernel, mustard green, mixed green, salad green, baby green, leafy green, dandelion,
+  purslane,
 
   bell pepper, red pepper, green pepper, yellow pepper, orange pepper, sweet pepper, hot pepper, banana pepper,
   romano pepper, shishito pepper, chilli, chilli pepper, jalapeño,
@@ -51,7 +52,15 @@ export const PRODUCE = `
 
   mela, mele, fragole, arancia, arance, succo di limone, cipolla, aglio, porro, carota, sedano, cavolo, cavolfiore,
   cetriolo, pomodoro, pomodorini, peperone, peperoni, peperoncino, zucchine, zucca, melanzana, melanzane, spinaci,
-  insalata, funghi, finocchio, carciofi, zenzero, prezzemolo, basilico, rosmarino, salvia, timo,
+  insalata, funghi, finocchio, carciofi, zenzero, prezzemolo, basilico, rosmarino, salvia, timo, erba cipollina,
+  patatine novelle,
 
   løg, hvidløg, rødløg, lök, vitlök, rödlök, hvitløk, gulerod, gulerødder, morot, morötter, kartofler, potatis, tomater,
-  gurka, agurk, persille, persilja`
+  gurka, agurk, persille, persilja, løk, rødløk, vårløk, forårsløg, salladslök, purjolök, porrer, purre, gulrot,
+  gulrøtter, potet, poteter, blomkål, hvidkål, vitkål, grønkål, grönkål, spidskål, spenat, sallad, svamp, sopp, ingefær,
+  ingefära, mynte, mynta, dild, timian, timjan, basilika, purløg, gräslök, æble, æbler, äpple, äpplen, eple, epler,
+  sitron, appelsin, apelsin, banan, bananer, jordbær, jordgubbar, hindbær, hallon, blåbær, blåbär, lingon, rabarber,
+
+  cebula, cebule, cebuli, czosnek, czosnku, ziemniaki, ziemniaków, marchew, marchewka, marchewki, pomidor, pomidory,
+  pomidorów, ogórek, ogórki, kapusta, kapusty, pieczarki, pieczarek, pietruszka, pietruszki, koperek, koperku, jabłka,
+  cytryna, cytryny, hagyma, burgonya, krumpli, répa, paradicsom, uborka, káposzta, gomba, petrezselyem, alma, citrom`
