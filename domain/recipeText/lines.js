@@ -1,3 +1,4 @@
+import { isUnit } from '../ingredients/units.js'
 import { headingKind } from '../recipeWords/headings.js'
 import { foldText } from '../text.js'
 
@@ -5,6 +6,10 @@ const BULLET = /^(?:[-–—*+>]\s|[•·▪▫◦‣▢□☐✓✔●○■]\u
 const NUMBERING =
   /^(?:(?:step|schritt|stap|[ée]tape|paso|passo) ?\d{1,3}\b ?[.:)–-]?|\(?\d{1,3}(?:\)|\ufe0f?\u20e3|[.:](?=\s|$|\p{Lu}\p{Ll})))/iu
 const EMPHASIS = /^#{1,6} ?|^(?:\*\*|__)(?=[^*_]+(?:\*\*|__):?$)/
+// What a chat app puts before each copied message: "[08/03, 18:02] Mum: ".
+const CHAT_STAMP = /^\u200e?\[[\d/., ]{0,14}\d:\d\d[\d/.,: apm]{0,20}\] [^:]{1,40}:/i
+const TABLE_ROW = /^\|.*\|$/
+const TABLE_RULE = /^\s*\| ?:?-[ :|-]+$/
 const LABEL_AND_REST = /^([^:]{3,40}): (.+)$/
 
 /**
@@ -15,8 +20,8 @@ export function linesOf(pasted) {
   const lines = []
   let afterGap = false
   let waitingMarker = null
-  for (const written of pasted.split(/\r\n|[\n\r\u2028\u2029]/)) {
-    const { text, marker } = withoutMarker(written.replace(/[\s\p{Cc}\u200b\u2060-\u2064]+/gu, ' ').trim())
+  for (const written of withoutColumnTitles(pasted.split(/\r\n|[\n\r\u2028\u2029]/))) {
+    const { text, marker } = withoutMarker(wordsOn(written))
     if (!/[\p{L}\p{N}]/u.test(text)) {
       // A marker on a line of its own belongs to the next one.
       if (marker) waitingMarker = marker
@@ -32,6 +37,20 @@ export function linesOf(pasted) {
   }
   // Where every line is followed by an empty one, the gaps mean nothing.
   return lines.slice(1).every(line => line.afterGap) ? lines.map(line => ({ ...line, afterGap: false })) : lines
+}
+
+const withoutColumnTitles = lines => lines.filter((_, at) => !TABLE_RULE.test(lines[at + 1] ?? ''))
+
+function wordsOn(written) {
+  const line = written
+    .replace(/[\s\p{Cc}\u200b\u2060-\u2064]+/gu, ' ')
+    .replace(CHAT_STAMP, '')
+    .trim()
+  if (!TABLE_ROW.test(line)) return line
+  const cells = line.split(/ ?\| ?/).filter(Boolean)
+  const amountAt = cells.findIndex(cell => /^[\d¼-¾⅐-⅞]/.test(cell))
+  const amount = amountAt === -1 ? [] : cells.splice(amountAt, isUnit(cells[amountAt + 1] ?? '') ? 2 : 1)
+  return [...amount, cells.join(', ')].join(' ').trim()
 }
 
 function withoutMarker(line) {

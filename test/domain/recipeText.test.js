@@ -250,3 +250,33 @@ test('any text gives named ingredients, and sections that start at a step', () =
   })
   fc.assert(property, { seed: 4, numRuns: 1000 })
 })
+
+const amountsIn = ({ ingredients }) => ingredients.map(({ quantity, unit, name }) => [quantity, unit, name])
+
+test('messages copied from a chat lose their stamps', () => {
+  const recipe = readRecipeText(
+    '[08/03/2027, 18:02] Mum: Fish pie\n[6:02 PM, 3/8/2027] Mum: 400 g cod\n1 kg potatoes\n' +
+      '[08.03.27, 18:03:10] Mum: Poach the cod, top it with mash and bake.',
+  )
+  assert.equal(recipe.title, 'Fish pie')
+  assert.deepEqual(amountsIn(recipe), [
+    [400, 'g', 'cod'],
+    [1, 'kg', 'potatoes'],
+  ])
+  assert.deepEqual(recipe.steps, ['Poach the cod, top it with mash and bake.'])
+})
+
+test('a Markdown table gives a line a row, whichever column holds the amount', () => {
+  const tables = [
+    '| Ingredient | Amount |\n|---|---|\n| Flour | 200 g |\n| Eggs | 2 |',
+    '| Item | Amount | Notes |\n|---|---|---|\n| Flour | 200 g | any kind |\n| Eggs | 2 | |',
+    '| Item | Amount | Unit |\n|---|---|---|\n| Flour | 200 | g |\n| Eggs | 2 | |',
+    '| Qty | Unit | Item |\n| :-- | --- | --- |\n| 200 | g | Flour |\n| 2 | | Eggs |',
+  ]
+  for (const table of tables) {
+    assert.deepEqual(amountsIn(readRecipeText(`## Ingredients\n\n${table}`)), [
+      [200, 'g', 'Flour'],
+      [2, null, 'Eggs'],
+    ])
+  }
+})
