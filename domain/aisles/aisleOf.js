@@ -54,9 +54,12 @@ export function aisleOf(name, { quantity, unit, note } = {}) {
   if (says(frozenWords) && words.at(-1) !== 'butter') return 'frozen'
   if (PRESERVING_UNITS.includes(unit) || says(preservedWords)) return 'pantry'
   if (SPICE_UNITS.includes(unit) && !note && SPOONED_SPICES.includes(words.join(' '))) return 'pantry'
-  if (unit === 'g' && quantity % 400 === 0 && TINNED.test(`${note} ${name}`)) return 'pantry'
+  if (isTinful({ name, quantity, unit, note })) return 'pantry'
   return aisle === 'produce' && says(groundWords) ? 'pantry' : aisle
 }
+
+export const isTinful = ({ name, quantity, unit, note }) =>
+  unit === 'g' && quantity % 400 === 0 && TINNED.test(`${note} ${name}`)
 
 /** Whether some food is known in a name. */
 export const isFood = name => (aisleOfWords(wordsOfName(name)) ?? 'other') !== 'other'

@@ -1,4 +1,4 @@
-import { aisleOf, statesIn } from '../aisles/aisleOf.js'
+import { aisleOf, isTinful, statesIn } from '../aisles/aisleOf.js'
 import { spellingOf } from './units.js'
 
 // Words that do not change what one buys, each beside the foods of which that is true.
@@ -27,6 +27,10 @@ const IDLE_PARTS = [
   /(?<=^garlic) cloves?$/i,
   /(?<=^cayenne) pepper$/i,
 ]
+const REWORDINGS = [
+  [/^fillets (?:of )?(.+)/i, '$1 fillets'],
+  [/^(juice|zest) (?:from|of) (?:fresh )?(lemon|lime|orange)s?$/i, '$2 $1'],
+]
 const CHILLI = /^(jalape[nñ]o|serrano|habanero|poblano)(?: chil\w+)?(?: peppers?)?$/i
 const KEPT_STATES = ['frozen', 'dried', 'canned', 'tinned', 'ground']
 const SPOONS = ['tsp', 'tbsp']
@@ -35,18 +39,20 @@ const SPOONS = ['tsp', 'tbsp']
 export function shopName(ingredient) {
   const { quantity, unit, note, category } = ingredient
   const name = shortName(ingredient)
+  if (/^vanilla$/i.test(name) && SPOONS.includes(unit)) return `${name} extract`
   // Left as they are, these would share a row with "2 peppers", "1 tsp ginger", raw rice and fresh spinach.
   if (/^pepper$/i.test(name) && (quantity === null || category === 'pantry')) return 'black pepper'
   if (/^ginger$/i.test(name) && category === 'produce' && SPOONS.includes(unit) && note) return 'fresh ginger'
   if (isMeasuredCooked(ingredient)) return `cooked ${name}`
-  const state = statesIn(note).find(word => KEPT_STATES.includes(word))
+  const state = statesIn(note).find(word => KEPT_STATES.includes(word)) ?? (isTinful(ingredient) && 'canned')
   return state && !['can', 'jar'].includes(unit) && category !== aisleOf(name) ? `${state} ${name}` : name
 }
 
 function shortName({ name, quantity, unit }) {
   const idle = unit || quantity === null ? [...IDLE_WORDS, ...IDLE_PARTS] : IDLE_WORDS
   const shorter = withoutFresh(idle.reduce((rest, words) => rest.replace(words, ''), name))
-  return shorter.replace(CHILLI, /s$/i.test(shorter) ? '$1s' : '$1')
+  const usual = REWORDINGS.reduce((rest, rewording) => rest.replace(...rewording), shorter)
+  return usual.replace(CHILLI, /s$/i.test(usual) ? '$1s' : '$1')
 }
 
 // Produce is fresh anyway, except for what the spice rack has under the same name.

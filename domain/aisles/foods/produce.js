@@ -3,7 +3,7 @@ export const PRODUCE = `
   clementine, fresh coconut, damson, fig, fruit, grape, grapefruit, guava, honeydew, kiwi, kumquat, lemon, lime,
   lychee, mandarin, mango, melon, nectarine, orange, papaya, peach, pear, persimmon, pineapple, plantain, plum,
   pomegranate, pomegranate seed, pomelo, quince, rhubarb, satsuma, tangerine, yuzu, lemon juice, lime juice,
-  fresh orange juice, fresh grapefruit juice, zest,
+  fresh orange juice, fresh grapefruit juice, juice from, zest,
 
   artichoke, arugula, asparagus, aubergine, beet, beetroot, bok choy, choy, choi, broccoli, broccolini, rabe,
   butternut, cabbage, capsicum, carrot, cassava, cauliflower, cavolo nero, celeriac, celery, chard, chayote, chicory,
