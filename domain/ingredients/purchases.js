@@ -17,9 +17,7 @@ const USUAL_COUNTS = new Map([
   ['stick celery', { unit: 'stalk' }],
   ['rib celery', { unit: 'stalk' }],
   ['strip bacon', { unit: 'slice' }],
-  ['stalk green onion', { unit: null }],
   ['stalk spring onion', { unit: null }],
-  ['stalk scallion', { unit: null }],
   ['stick cinnamon', { unit: null, name: 'cinnamon stick' }],
   ['null knoblauchzehe', { unit: 'clove', name: 'Knoblauch' }],
 ])

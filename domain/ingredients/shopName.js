@@ -12,12 +12,7 @@ const IDLE_WORDS = [
   /^pure (?=vanilla|maple|almond|honey)/i,
   /^fresh (?=eggs?\b)/i,
   /^(?:fresh )?(?:ground )?(?=black pepper$|pepper$)/i,
-  /^ground (?=(?:cinnamon|cumin|nutmeg|turmeric|paprika|allspice|white pepper|cayenne(?: pepper)?)$)/i,
-  /^(?:(?:granulated|white) )+(?=sugar$)/i,
-  /^all.purpose (?=flour$)/i,
   /^extra (?=\S+$)/i,
-  /(?<=^heavy) whipping(?= cream$)/i,
-  /(?<=\b(?:parmesan|cheddar|feta|mozzarella|ricotta|mascarpone|gruy[eè]re|romano)) cheese$/i,
   // Some sites give both numbers: "Zwiebel / Zwiebeln".
   /^(\S+) \/ (?=\1\S{1,2}$)/,
 ]

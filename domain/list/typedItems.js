@@ -1,4 +1,4 @@
-import { aisleOf } from '../aisles/aisleOf.js'
+import { isFood, isListedFood } from '../aisles/aisleOf.js'
 import { parseIngredientLine } from '../ingredients/parseLine.js'
 import { linesOf } from '../recipeText/lines.js'
 
@@ -25,8 +25,12 @@ function splitRun(line) {
     .split(BETWEEN_ITEMS)
     .map(part => part.trim())
     .filter(Boolean)
-  const isFood = part => aisleOf(parseIngredientLine(part).name) !== 'other'
-  return parts.length !== 2 || parts.every(isFood) ? parts : [line]
+  return parts.length !== 2 || parts.every(isSoldInShops) ? parts : [line]
+}
+
+function isSoldInShops(part) {
+  const { name } = parseIngredientLine(part)
+  return isFood(name) || isListedFood(name)
 }
 
 function readItem(line) {

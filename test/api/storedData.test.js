@@ -134,8 +134,9 @@ test('ticks and aisle choices follow an ingredient that the list now calls other
     '3 fresh eggs',
     '2 peppers',
     'pepper',
+    '4 scallions',
   ]
-  const ticked = { 'ground black pepper|tsp': 1, 'black pepper|tsp': 2, 'celery|rib': 2, 'pepper|': 2 }
+  const ticked = { 'ground black pepper|tsp': 1, 'black pepper|tsp': 2, 'celery|rib': 2, 'pepper|': 2, 'scallion|': 4 }
   const tick = { checked: true, sourceIds: [recipeId], changedAt: held.writtenAt, clearedAt: null }
   const marks = Object.fromEntries(Object.entries(ticked).map(([key, quantity]) => [key, { ...tick, quantity }]))
 
@@ -144,7 +145,8 @@ test('ticks and aisle choices follow an ingredient that the list now calls other
     const state = JSON.stringify({ additions: [{ recipeId, servings: 4 }], manualItems: [], marks })
     await db.updateTable('recipes').set({ ingredients }).where('id', '=', recipeId).execute()
     await db.updateTable('listStates').set({ state }).execute()
-    await db.insertInto('aisleChoices').values({ userId, foldedName: 'fresh egg', category: 'other' }).execute()
+    const choices = ['fresh egg', 'scallion'].map(foldedName => ({ userId, foldedName, category: 'other' }))
+    await db.insertInto('aisleChoices').values(choices).execute()
   })
   const ada = server.clientWith(held.sessionToken)
   const rows = (await ada.list(`/list?weekStart=${MONDAY}`)).filter(row => row.sourceRecipeIds.includes(recipeId))
@@ -157,6 +159,7 @@ test('ticks and aisle choices follow an ingredient that the list now calls other
       ['black pepper', null, 'pantry', false],
       ['black pepper', 3, 'pantry', true],
       ['eggs', 3, 'other', false],
+      ['scallions', 4, 'other', true],
     ],
   )
   const { weeks, aisleChoices } = await ada.get(`/sync?cursor=${held.cursor}`)

@@ -26,6 +26,20 @@ const MERGES = [
   ['a second food gets its own row', ['2 eggs and 1 egg white'], ['1 egg'], ['3 eggs', '1 egg white']],
   ['ounces add to their pounds', ['1 lb 8 oz plums'], ['1 lb (16 oz) plums'], ['2½ lb plums']],
   ['the seasoning is not the vegetable', ['Pepper, to taste'], ['2 peppers'], ['2 peppers', 'black pepper']],
+  ['regional names share a row', ['2 scallions'], ['3 spring onions', '1 green onion'], ['6 spring onions']],
+  ['a longer name for one food shares its row', ['50 g feta cheese'], ['100 g feta'], ['150 g feta cheese']],
+  [
+    'another kind of it does not',
+    ['50 g white sugar'],
+    ['100 g brown sugar'],
+    ['100 g brown sugar', '50 g white sugar'],
+  ],
+  [
+    'the herb is not the spice',
+    ['1 tbsp coriander'],
+    ['1 tbsp ground coriander'],
+    ['1 tbsp coriander', '1 tbsp ground coriander'],
+  ],
   ['thirds do not drift', ['1/3 cup oil', '1/3 cup oil'], ['1/3 cup oil'], ['1 cup oil']],
 ]
 
@@ -37,6 +51,16 @@ for (const [name, first, second, expected] of MERGES) {
     assert.deepEqual(week.lines(), expected)
   })
 }
+
+test("a typed amount joins a recipe's under either name of the food", () => {
+  const week = shoppingWeek()
+  week.plan(['1 tsp ground cumin', '1 cup all-purpose flour'])
+  assert.deepEqual(week.lines(), ['1 tsp ground cumin', '1 cup all-purpose flour'])
+
+  week.type('2 tsp ground cumin')
+  week.type('1 cup flour')
+  assert.deepEqual(week.lines(), ['3 tsp ground cumin', '2 cups flour'])
+})
 
 test('an item named like a property of every object is just an item', () => {
   const week = shoppingWeek()

@@ -20,6 +20,8 @@ const CASES = {
   '60W bulb': [plain('60W bulb')],
   water: [plain('water')],
   'milk, 6 eggs': [plain('milk'), [6, null, 'eggs']],
+  'milk, foil': [plain('milk'), plain('foil')],
+  '2 l oat milk, bin bags': [[2, 'l', 'oat milk'], plain('bin bags')],
   'foil,soap, candles,': [plain('foil'), plain('soap'), plain('candles')],
   'Shopping list\r\n\r\n- [ ] foil\r\nDairy:\r\n• 2 l milk\r\n': [plain('foil'), [2, 'l', 'milk']],
   '1. foil\n2. soap': [plain('foil'), plain('soap')],

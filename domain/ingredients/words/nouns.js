@@ -30,10 +30,21 @@ export const COUNTED_FOODS = `
   shank, sheet, shell, skewer, spear, steak, stick, strawberry, strip, taco, tangerine, tenderloin, thigh, tomatillo,
   tomato, tortilla, turnip, walnut, watermelon, wedge, white, wing, wrap, wrapper, yam, yolk`
 
-// "other|usual" spellings of one food, both folded.
+// "other|usual" spellings and names of one food, both folded. They share a row, which keeps a name as it was written.
 export const SPELLINGS = `
   chili|chilli, chile|chilli, yoghurt|yogurt, soya|soy, &|and, bread crumb|breadcrumb, semi sweet|semisweet,
-  egg yolk|yolk, corn starch|cornstarch, all spice|allspice, lemon grass|lemongrass`
+  egg yolk|yolk, corn starch|cornstarch, all spice|allspice, lemon grass|lemongrass,
+
+  scallion|spring onion, green onion|spring onion, courgette|zucchini, aubergine|eggplant, garbanzo bean|chickpea,
+  icing sugar|powdered sugar, confectioner sugar|powdered sugar, confectioners' sugar|powdered sugar,
+  bicarbonate of soda|baking soda, all purpose flour|flour, plain flour|flour, granulated sugar|sugar, white sugar|sugar,
+  granulated white sugar|sugar, white granulated sugar|sugar, heavy whipping cream|heavy cream,
+
+  ground cinnamon|cinnamon, ground cumin|cumin, ground nutmeg|nutmeg, ground turmeric|turmeric, ground paprika|paprika,
+  ground allspice|allspice, ground cayenne|cayenne, ground white pepper|white pepper,
+
+  parmesan cheese|parmesan, cheddar cheese|cheddar, feta cheese|feta, mozzarella cheese|mozzarella,
+  ricotta cheese|ricotta, mascarpone cheese|mascarpone, gruyere cheese|gruyere, romano cheese|romano`
 
 export const WATER = 'water, vand, vann, vatten, woda, wody, wasser, leitungswasser, kraanwater, eau, agua, acqua'
 

@@ -1,5 +1,5 @@
-// The list calls some ingredients otherwise than their recipe does: "ground black pepper" is black pepper. This carries
-// the ticks and aisle choices that were filed under the recipe's name over to the list's.
+// The list files some ingredients under another name than their recipe's: "ground black pepper" is black pepper, and
+// "scallions" are spring onions. This carries the ticks and aisle choices under the recipe's name over to the list's.
 import { sql } from 'kysely'
 
 import { foldName } from '../../../domain/ingredients/names.js'
@@ -20,10 +20,11 @@ async function carryTicks(db, { userId, weekStart, state }) {
   if (sourceIds.length === 0) return
 
   const renamed = await findRenamed(db.selectFrom('recipes').where('id', 'in', sourceIds), rowKeyOf)
-  const ticked = renamed.filter(([before]) => list.marks[before]?.checked)
-  if (ticked.length === 0) return
+  for (const [before, after] of [...findRefolded(Object.keys(list.marks)), ...renamed]) {
+    if (list.marks[before]?.checked) list.marks[after] = joined(list.marks[before], list.marks[after])
+  }
+  if (JSON.stringify(list) === state) return
 
-  for (const [before, after] of ticked) list.marks[after] = joined(list.marks[before], list.marks[after])
   await db
     .updateTable('listStates')
     .set({ state: JSON.stringify(list) })
@@ -47,7 +48,10 @@ function joined(tick, other) {
 async function carryAisleChoices(db, userId) {
   const choices = await db.selectFrom('aisleChoices').selectAll().where('userId', '=', userId).execute()
   const recipes = db.selectFrom('recipes').where('ownerId', '=', userId)
-  const renamed = new Map(await findRenamed(recipes, ({ name }) => foldName(name)))
+  const renamed = new Map([
+    ...findRefolded(choices.map(choice => choice.foldedName)),
+    ...(await findRenamed(recipes, ({ name }) => foldName(name))),
+  ])
 
   for (const choice of choices.filter(({ foldedName }) => renamed.has(foldedName))) {
     await db
@@ -57,6 +61,11 @@ async function carryAisleChoices(db, userId) {
       .execute()
     await tellDevices(db, { userId, kind: 'aisles', key: '' })
   }
+}
+
+/** `[before, after]` for each key whose name, which ends at any "|", folds to another. */
+function findRefolded(keys) {
+  return keys.map(key => [key, key.replace(/^[^|]+/, name => foldName(name))]).filter(([key, after]) => key !== after)
 }
 
 /** `[before, after]` for each key that an ingredient of these recipes has, and that nothing on their list has. */
