@@ -1,5 +1,8 @@
 import { useEffect, useState } from 'react'
-import { Keyboard } from 'react-native'
+import { Keyboard, Platform } from 'react-native'
+
+/** A browser takes any scroll for a drag, so a search that moved its list would lose the focus in mid-word. */
+export const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag'
 
 /** How much of the screen's foot the keyboard covers. In a browser it is always 0. */
 export function useKeyboardHeight() {

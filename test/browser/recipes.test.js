@@ -4,6 +4,7 @@ import { test } from 'node:test'
 import { addRecipe } from '../support/actions.js'
 import { button, expectAccessible, expectText, link, openTab } from '../support/browser.js'
 import { eventually } from '../support/eventually.js'
+import { scrollTo } from '../support/friendScreens.js'
 import { startWithFriend, startWithSite } from '../support/recipeScreens.js'
 import { MONDAY } from '../support/server.js'
 
@@ -65,4 +66,18 @@ test('the top tab outlives a reload', async t => {
 
   await page.getByRole('tab', { name: 'Favourites', selected: true }).waitFor()
   await expectText(page, 'No favourites yet')
+})
+
+test('the search box keeps the focus when a search takes a scrolled list back to its top', async t => {
+  const { ada, open } = await startWithSite(t)
+  for (let number = 1; number <= 20; number++) await addRecipe(ada, `Dish ${number}`)
+  const page = await open({ user: ada, path: 'recipes' })
+  await link(page, 'Dish 20').waitFor()
+  await scrollTo(page, link(page, 'Dish 1'))
+
+  await searchBox(page).press('d')
+  await link(page, 'Dish 20').waitFor()
+  await page.keyboard.type('ish 7')
+
+  assert.equal(await searchBox(page).inputValue(), 'dish 7')
 })

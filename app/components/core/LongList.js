@@ -3,6 +3,7 @@ import { useImperativeHandle, useRef, useState } from 'react'
 import { RefreshControl } from 'react-native'
 
 import { useBottomClearance } from '../../context/BottomClearance'
+import { KEYBOARD_DISMISS_MODE } from '../../platform/keyboard'
 import WhileFocused from '../../platform/WhileFocused'
 import { theme } from '../../style/theme'
 
@@ -38,7 +39,7 @@ export default function LongList({ ref, onRefresh, ...props }) {
         drawDistance={DRAW_DISTANCE}
         overrideProps={WHOLE_FIRST_SCREEN}
         keyboardShouldPersistTaps='handled'
-        keyboardDismissMode='on-drag'
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         // Left on, a new first item would be added out of sight, above the top.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom, paddingHorizontal: theme.space.gutter }}
