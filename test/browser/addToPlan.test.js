@@ -7,6 +7,7 @@ import { button, expectAccessible, expectText, link, openTab, sheet, toast } fro
 import { eventually } from '../support/eventually.js'
 import {
   buildList,
+  centreOf,
   day,
   expectChecked,
   expectPlan,
@@ -14,6 +15,7 @@ import {
   item,
   radio,
   startWithAda,
+  touchDown,
 } from '../support/planning.js'
 import { MONDAY } from '../support/server.js'
 
@@ -189,6 +191,31 @@ test("a long press opens the sheet on the next empty dinner, at the stepper's se
   await button(page, 'Add to Tue').click()
 
   await expectPlan(ada, ['Mon dinner: Stew for 4', 'Tue dinner: Pancakes for 3'])
+})
+
+test('lifting the finger after a long press presses nothing in the sheet', async t => {
+  const { ada, openAs } = await startWithAda(t)
+  const page = await openAs(`recipes/${(await addRecipe(ada)).id}`)
+
+  const finger = await touchDown(page, await centreOf(button(page, 'Add to plan · Mon')))
+  await button(page, 'Add to Mon').hover({ trial: true })
+  await finger.lift()
+  await radio(sheet(page), 'Lunch').click()
+  await button(page, 'Add to Mon').click()
+
+  await expectPlan(ada, ['Mon lunch: Pancakes for 4'])
+})
+
+test("a planned recipe's sheet starts at the stepper's servings", async t => {
+  const { ada, openAs } = await startWithAda(t)
+  const { recipeId } = await planDinner(ada, await addRecipe(ada), MONDAY, { servings: 2 })
+  const page = await openAs(`recipes/${recipeId}`)
+
+  await button(page, 'More servings').click()
+  await button(page, 'Planned · Mon').click()
+  await button(sheet(page), 'Save').click()
+
+  await expectPlan(ada, ['Mon dinner: Pancakes for 5'])
 })
 
 test("searching an empty slot offers my recipes, then a friend's, and one tap plans it", async t => {

@@ -161,3 +161,14 @@ test('a feed that fails to load says why, and Retry brings it', async t => {
 
   await feedCard(page, 'Dal').waitFor()
 })
+
+test("a double tap on a card's heart favourites once", async t => {
+  const { open, ada, ben } = await startAsFriends(t)
+  await addFavourite(ben, 'Dal')
+  const page = await open({ user: ada })
+
+  await button(page, 'Add to favourites').dblclick()
+
+  await button(page, 'Remove from favourites').waitFor()
+  await eventually(async () => assert.deepEqual(titlesOf(await ada.list('/recipes?favourites=true')), ['Dal']))
+})

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite'
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import useRecipeActions from '../../hooks/useRecipeActions'
+import useLongPress from '../../platform/useLongPress'
 import QuickButton from '../recipe/QuickButton'
 
 const CHOOSE_DAY = [{ name: 'longpress', label: 'Choose the day' }]
@@ -26,6 +27,7 @@ export default observer(function AddToPlanButton({ recipe, servings, kind = 'pri
   // These ask the store, since a second tap can come before this button has been drawn again.
   const openSheet = () => plan.openSheet({ recipe, servings, entryId: plan.nextEntryOf(recipe)?.id })
   const press = () => (plan.nextEntryOf(recipe) ? openSheet() : addToPlan(recipe, { servings }))
+  const longPress = useLongPress(openSheet)
 
   return (
     <QuickButton
@@ -35,7 +37,7 @@ export default observer(function AddToPlanButton({ recipe, servings, kind = 'pri
       isDone={Boolean(plannedDate)}
       changesWhenTapped
       onPress={press}
-      onLongPress={openSheet}
+      {...longPress}
       accessibilityActions={CHOOSE_DAY}
       onAccessibilityAction={openSheet}
       {...props}

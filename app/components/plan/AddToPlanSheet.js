@@ -25,13 +25,9 @@ const OpenSheet = observer(function OpenSheet({ recipe, entryId, servings: shown
   const [isAnother, setIsAnother] = useState(false)
   const entry = isAnother ? null : plan.find(entryId)
   // Only what the user touches is kept here. The rest follows the entry, or else the next empty dinner.
-  const [choice, setChoice] = useState({})
+  const [choice, setChoice] = useState(shownServings ? { servings: shownServings } : {})
   const choose = fields => setChoice(current => ({ ...current, ...fields }))
-  const {
-    date = plan.nextEmptyDinner,
-    meal = 'dinner',
-    servings = shownServings ?? own.baseServings,
-  } = { ...entry, ...choice }
+  const { date = plan.nextEmptyDinner, meal = 'dinner', servings = own.baseServings } = { ...entry, ...choice }
 
   function finish(action) {
     // The second half of a double tap can come before the sheet has gone.

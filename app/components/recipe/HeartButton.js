@@ -11,6 +11,7 @@ export default observer(function HeartButton({ recipe, ...props }) {
 
   return (
     <IconButton
+      changesWhenTapped
       icon={isFavourite ? 'heart' : 'heart-outline'}
       label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
       color={isFavourite ? 'heart' : 'olive'}
