@@ -28,7 +28,7 @@ export default class ListStore {
 
   /** What last week left unticked, ready for addItems. */
   get leftovers() {
-    return leftoversOf(this.week(addWeeks(this.#calendar.thisWeek, -1)).input, this.week().manualItems)
+    return leftoversOf(this.week(addWeeks(this.#calendar.thisWeek, -1)).input, this.week())
   }
 
   sourcesOf(row) {

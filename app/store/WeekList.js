@@ -22,6 +22,7 @@ export default class WeekList {
       rows: computedShallow,
       manualItems: computedStruct,
       additions: computedStruct,
+      recipeIds: computedShallow,
     })
   }
 
@@ -62,6 +63,11 @@ export default class WeekList {
   /** The recipes that were added directly, as `{recipeId, servings, isPlanned}`. */
   get additions() {
     return this.input.list.additions.map(addition => ({ ...addition, isPlanned: this.isPlanned(addition.recipeId) }))
+  }
+
+  /** The recipes that it shops for, planned or added. */
+  get recipeIds() {
+    return [...new Set([...this.input.entries, ...this.additions].map(meal => meal.recipeId))]
   }
 
   additionOf(recipeId) {

@@ -249,3 +249,17 @@ test('a merged row says who needs how much, the user included', async t => {
   await expectText(link(sheet(page), 'Pancakes'), '2 eggs')
   await expectText(button(sheet(page), /Remove what I added/), '6 eggs')
 })
+
+test('the list names a planned recipe that has no ingredients, until it is filled in', async t => {
+  const { ada, openAs } = await startWithAda(t)
+  await planDinner(ada, await addRecipe(ada, 'That pie', []))
+  const page = await openAs('list')
+
+  await expectText(page, '1 recipe without ingredients')
+  await button(page, 'Fill in').click()
+  await field(page, 'New ingredient').fill('3 apples')
+  await button(page, 'Save').click()
+
+  await expectRows(page, ['3 apples'])
+  await expectNoText(page, '1 recipe without ingredients')
+})

@@ -153,7 +153,7 @@ test("last week's leftovers are its unticked manual and directly added items, of
   lastWeek.type('foil')
   lastWeek.tick('leeks')
 
-  const leftovers = leftoversOf(lastWeek, [])
+  const leftovers = leftoversOf(lastWeek, { manualItems: [], recipeIds: [] })
   assert.deepEqual(leftovers.map(({ name, quantity }) => [name, quantity]).sort(), [
     ['flour', 100],
     ['foil', null],
@@ -163,5 +163,17 @@ test("last week's leftovers are its unticked manual and directly added items, of
     (next, item, id) => addManualItem(next, { ...item, id, changedAt: atMinute(0) }),
     EMPTY_LIST,
   )
-  assert.deepEqual(leftoversOf(lastWeek, list.manualItems), [])
+  assert.deepEqual(leftoversOf(lastWeek, { ...list, recipeIds: [] }), [])
+})
+
+test('a recipe that was listed last week and is planned for this one is not brought over as well', () => {
+  const lastWeek = shoppingWeek()
+  lastWeek.addDirectly(['200 g flour', '2 eggs'])
+  lastWeek.type('50 g flour')
+
+  const leftovers = leftoversOf(lastWeek, { manualItems: [], recipeIds: ['recipe 1'] })
+  assert.deepEqual(
+    leftovers.map(({ name, quantity }) => [name, quantity]),
+    [['flour', 50]],
+  )
 })

@@ -4,21 +4,18 @@ import Screen from '../../components/core/Screen'
 import WhenLoaded from '../../components/core/WhenLoaded'
 import AddItemField from '../../components/list/AddItemField'
 import Aisles from '../../components/list/Aisles'
+import ListHints from '../../components/list/ListHints'
 import ListTools from '../../components/list/ListTools'
-import OtherWeeks from '../../components/list/OtherWeeks'
 import WeekControls from '../../components/plan/WeekControls'
 import { useAccount } from '../../context/AccountContext'
-import { useApp } from '../../context/AppContext'
 import useLiveRefresh from '../../hooks/useLiveRefresh'
 import useShownWeek from '../../hooks/useShownWeek'
 import WhileFocused from '../../platform/WhileFocused'
 
 export default observer(function ShoppingList() {
-  const { calendar } = useApp()
   const { sync } = useAccount()
   const [weekStart, showWeek] = useShownWeek()
   useLiveRefresh(sync.refresh)
-  const otherWeeks = weekStart === calendar.thisWeek ? <OtherWeeks weekStart={weekStart} onShowWeek={showWeek} /> : null
 
   return (
     <Screen title='Shopping list' actions={<WeekControls weekStart={weekStart} onChange={showWeek} />}>
@@ -26,7 +23,11 @@ export default observer(function ShoppingList() {
         <AddItemField weekStart={weekStart} />
         <WhileFocused>
           <ListTools weekStart={weekStart} />
-          <Aisles key={weekStart} weekStart={weekStart} header={otherWeeks} />
+          <Aisles
+            key={weekStart}
+            weekStart={weekStart}
+            header={<ListHints weekStart={weekStart} onShowWeek={showWeek} />}
+          />
         </WhileFocused>
       </WhenLoaded>
     </Screen>
