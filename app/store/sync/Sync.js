@@ -1,5 +1,6 @@
 import { observableRef, reaction } from 'mobx'
 
+import { countOf } from '../../../domain/text'
 import RequestFailure from '../../api/RequestFailure'
 import newId from '../../platform/newId'
 import makeStore from '../makeStore'
@@ -10,6 +11,10 @@ const SEND_DELAY_MS = 50
 const RETRY_DELAYS_MS = [1000, 2000, 5000, 10_000, 30_000]
 
 const DEVICE_FULL = { message: "This device couldn't store your changes. Check that it has free space." }
+
+// There is one toast, and later refusals mostly follow from the first.
+const summaryOf = ([first, ...others]) =>
+  others.length === 0 ? first : `${first} (${countOf(others.length, 'more change')} failed too)`
 
 /**
  * Keeps the device and the server equal. Screens read `state`: the cache with the queued changes laid over it. So a
@@ -116,12 +121,16 @@ export default class Sync {
   }
 
   async #push() {
+    const refusals = []
     while (!this.#isStopped && this.#queue.unsent.length > 0) {
       const [change] = this.#queue.unsent
       const refusal = await this.#send(change)
       if (this.#isStopped) return
 
-      if (refusal) this.#toasts.showFailure({ message: `${CHANGES[change.kind].failed}. ${refusal.message}` })
+      if (refusal) {
+        refusals.push(`${CHANGES[change.kind].failed}. ${refusal.message}`)
+        this.#toasts.showFailure({ message: summaryOf(refusals) })
+      }
       await (refusal ? this.#queue.drop([change]) : this.#queue.markSent(change))
     }
   }

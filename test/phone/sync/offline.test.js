@@ -63,6 +63,22 @@ test('a change that the server refuses is rolled back with a message, and the re
   expect((await serverList(ada)).map(row => row.name)).toEqual(['foil'])
 })
 
+test('of several refused changes, the message names the first and counts the rest', async () => {
+  const { ada, pancakes, phone } = await cookWithPancakes()
+  phone.connection = 'offline'
+  phone.account.plan.add(pancakes)
+  phone.account.list.toggle(phone.account.list.week(MONDAY).rows[0])
+  await phone.sync()
+  await ada.delete(`/recipes/${pancakes.id}`)
+
+  phone.connection = 'online'
+  await phone.sync()
+
+  expect(phone.stores.toasts.current.message).toMatch(
+    /^Couldn't add that to your plan\. .*\(1 more change failed too\)$/,
+  )
+})
+
 test('a 401 returns to sign-in and keeps the queue for that account only', async () => {
   const { ada, phone } = await cookWithPancakes()
   const ben = await newUser('Ben')
