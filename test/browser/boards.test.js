@@ -49,19 +49,21 @@ test('acceptance check 10: Board sync', async t => {
   await expectAccessible(page)
   assert.equal(new URL(page.url()).search, '')
 
+  await button(page, 'Back').click()
+  await page.getByRole('tab', { name: 'Recipes', exact: true }).click()
+  await page.getByRole('tab', { name: 'Collections' }).click()
+  await text(page, 'Dinners').click()
+  await page.getByRole('heading', { name: 'Dinners' }).waitFor()
+
   board.pin(site.pageOf('Bean stew'))
   await syncNow(page)
   await syncNow(page)
 
   const [link] = await ada.list('/boards/links')
   assert.deepEqual(await titlesIn(ada, link), ['Bean stew', 'Leek soup'])
-  await button(page, 'Back').click()
-  await page.getByRole('tab', { name: 'Recipes', exact: true }).click()
-  await page.getByRole('tab', { name: 'Collections' }).click()
-  await text(page, 'Dinners').click()
-  await page.getByRole('heading', { name: 'Dinners' }).waitFor()
   await expectText(page, 'Bean stew')
   assert.equal(await text(page, 'Bean stew').count(), 1)
+  await expectAccessible(page)
 })
 
 test('a board goes to an existing collection, and its first import shows its progress', async t => {
@@ -191,6 +193,7 @@ test('Settings shows a deleted board without the banner, and Disconnect keeps th
   await expectText(page, /This board was deleted/)
   await expectText(page, 'Connected')
   await button(page, /Disconnect/).click()
+  await button(sheet(page), 'Disconnect').click()
 
   await expectText(page, 'Not connected')
   assert.deepEqual(await titlesIn(ada, link), ['Leek soup'])

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
 import { View } from 'react-native'
 
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import useAttempt from '../../hooks/useAttempt'
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus'
+import ConfirmSheet from '../core/ConfirmSheet'
 import Icon from '../core/Icon'
 import MenuRow from '../core/MenuRow'
 import SectionTitle from '../core/SectionTitle'
@@ -24,11 +26,13 @@ export default observer(function BoardSettings() {
   const { toasts } = useApp()
   const { boards } = useAccount()
   const { attempt, isBusy } = useAttempt()
+  const [isAsking, setIsAsking] = useState(false)
   const openBoards = () => navigation.navigate('Boards')
   useRefreshOnFocus(boards.load)
 
   async function disconnect() {
     await boards.disconnect()
+    setIsAsking(false)
     toasts.show({ message: 'Pinterest is disconnected. Your recipes stay.' })
   }
 
@@ -46,8 +50,17 @@ export default observer(function BoardSettings() {
           icon='link-variant-off'
           label='Disconnect Pinterest'
           detail='Stops the syncing and keeps your recipes'
-          disabled={isBusy}
-          onPress={() => attempt(disconnect)}
+          onPress={() => setIsAsking(true)}
+        />
+      )}
+      {isAsking && (
+        <ConfirmSheet
+          title='Disconnect Pinterest?'
+          message='Your recipes stay. To sync again, you would sign in and pick your boards anew.'
+          confirmLabel='Disconnect'
+          isBusy={isBusy}
+          onConfirm={() => attempt(disconnect)}
+          onClose={() => setIsAsking(false)}
         />
       )}
     </View>

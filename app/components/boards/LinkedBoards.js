@@ -6,11 +6,11 @@ import { View } from 'react-native'
 import { useAccount } from '../../context/AccountContext'
 import { useApp } from '../../context/AppContext'
 import useAttempt from '../../hooks/useAttempt'
-import Button from '../core/Button'
 import MenuSheet from '../core/MenuSheet'
 import SectionTitle from '../core/SectionTitle'
 import Text from '../core/Text'
 import BoardLinkRow from './BoardLinkRow'
+import SyncBoardsButton from './SyncBoardsButton'
 
 const boardOf = link => ({ id: link.externalBoardId, name: link.boardName })
 
@@ -20,7 +20,6 @@ export default observer(function LinkedBoards({ onChoose }) {
   const { toasts } = useApp()
   const navigation = useNavigation()
   const { attempt } = useAttempt()
-  const syncing = useAttempt()
   const [opened, setOpened] = useState(null)
   const { isConnected } = boards.overview
   if (boards.links.length === 0) return null
@@ -66,13 +65,7 @@ export default observer(function LinkedBoards({ onChoose }) {
           <Text variant='small' color='olive'>
             New pins arrive by themselves, every six hours.
           </Text>
-          <Button
-            title='Sync now'
-            kind='olive'
-            icon='sync'
-            isBusy={syncing.isBusy}
-            onPress={() => syncing.attempt(boards.syncNow)}
-          />
+          <SyncBoardsButton kind='olive' />
         </>
       )}
       {opened && <MenuSheet title={opened.boardName} choices={choicesFor(opened)} onClose={() => setOpened(null)} />}

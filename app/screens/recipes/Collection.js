@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { countOf } from '../../../domain/text'
+import FeedingBoards from '../../components/boards/FeedingBoards'
 import CollectionNameSheet from '../../components/collection/CollectionNameSheet'
 import NoSuchCollection from '../../components/collection/NoSuchCollection'
 import Button from '../../components/core/Button'
@@ -51,6 +52,7 @@ export default observer(function Collection({ navigation, route: { params } }) {
       }
     >
       <WhenLoaded>
+        <FeedingBoards collectionId={id} />
         <RecipeList
           recipes={recipes}
           ListHeaderComponent={recipes.length > 0 ? header : null}
