@@ -76,14 +76,12 @@ export default class RecipeStore {
     if (saved) return { existingRecipeId: saved.id }
     // The server must not offer a recipe whose deletion is still on its way.
     if (this.#sync.unsentCount > 0) await this.#sync.refresh()
+    return this.#readPage({ url })
+  }
 
-    try {
-      return await this.#client.post('/imports/url', { url })
-    } catch (failure) {
-      const page = WORTH_A_TRY_FROM_HERE.includes(failure.details?.reason) && (await loadPage(url))
-      if (!page) throw failure
-      return this.#client.post('/imports/url', page)
-    }
+  /** Resolves to a preview of the recipe's page as it is now. It saves nothing. */
+  async readSourceOf({ sourceUrl }) {
+    return (await this.#readPage({ url: sourceUrl, evenIfSaved: true })).preview
   }
 
   /** Needs a connection. Pass the same `id` on a retry. Resolves to the recipe, with `alreadySaved` if it was. */
@@ -145,6 +143,16 @@ export default class RecipeStore {
   /** Takes back the copy that acting on `target` made, if it made one and nothing has come to use it. */
   discardCopyOf({ copy }) {
     if (copy) this.#sync.change('discardCopy', { recipeId: copy.id })
+  }
+
+  async #readPage(request) {
+    try {
+      return await this.#client.post('/imports/url', request)
+    } catch (failure) {
+      const page = WORTH_A_TRY_FROM_HERE.includes(failure.details?.reason) && (await loadPage(request.url))
+      if (!page) throw failure
+      return this.#client.post('/imports/url', { ...request, ...page })
+    }
   }
 
   #take({ alreadySaved = false, ...recipe }) {

@@ -17,9 +17,9 @@ const options = {
 }
 
 export function importRoutes(app, { db, importer, rates }) {
-  route(app, 'POST /imports/url', options, async ({ userId, body: { url, html } }) => {
+  route(app, 'POST /imports/url', options, async ({ userId, body: { url, html, evenIfSaved } }) => {
     const savedFrom = async address => {
-      const existingRecipeId = address && (await findRecipeIdBySource(db, userId, address))
+      const existingRecipeId = address && !evenIfSaved && (await findRecipeIdBySource(db, userId, address))
       return existingRecipeId ? { existingRecipeId } : null
     }
 

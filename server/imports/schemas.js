@@ -12,6 +12,7 @@ export const pageToImport = linkInput.extend({
     .string('Give the page as text')
     .nullish()
     .describe('The page as the client loaded it. Nothing is fetched then'),
+  evenIfSaved: z.boolean('Give evenIfSaved as true or false').nullish().describe('Preview a page that is saved'),
 })
 
 const preview = z

@@ -40,6 +40,14 @@ test('a preview saves nothing, and is itself the body that saves the recipe with
   assert.match(recipe.imageUrl, /^\/images\//)
 })
 
+test('a saved page is previewed again when that is asked for', async t => {
+  const { site, ada } = await startWithSite(t)
+  const url = `${site.url}/lentil-soup.html`
+  await ada.post('/recipes', { title: 'Soup', baseServings: 4, sourceUrl: url })
+
+  assert.equal((await ada.post('/imports/url', { url, evenIfSaved: true })).preview.title, 'Red lentil soup')
+})
+
 test('a saved page opens its recipe, without a fetch or after a redirect, for its owner alone', async t => {
   const { site, ada, ben } = await startWithSite(t)
   const url = `${site.url}/lentil-soup.html`

@@ -171,6 +171,33 @@ test('a refusal names its cause, Retry reads again, and the link alone can be sa
   await expectText(page.getByTestId('ingredients'), '3 apples')
 })
 
+test('a recipe that is only a link is filled in by reading its page again', async t => {
+  const { server, ada, open, soupUrl } = await startWithSite(t)
+  const { id } = await ada.post('/recipes', { title: 'That soup', baseServings: 1, sourceUrl: soupUrl })
+  const page = await open({ user: ada, path: `recipes/${id}` })
+
+  await button(page, 'Fill it in').click()
+  await button(page, 'Try reading 127.0.0.1 again').click()
+  await expectText(page, '250 g red lentils')
+  await button(page, 'Save').click()
+
+  await expectText(toast(page), 'Changes saved')
+  await server.settled()
+  const { title, baseServings, ingredients, steps, imageUrl } = await onlyRecipe(ada)
+  assert.deepEqual([title, baseServings, ingredients.length, steps.length], ['That soup', 4, 5, 3])
+  assert.match(imageUrl, /^\/images\//)
+})
+
+test('a preview says so when a page that names no character set has lost letters', async t => {
+  const bytes = Buffer.from(recipePage({ name: 'Crème', recipeIngredient: ['2 eggs', '1 l milk'] }), 'latin1')
+  const undeclared = (request, reply) => reply.writeHead(200, { 'content-type': 'text/html' }).end(bytes)
+  const { ada, open, site } = await startWithSite(t, { '/undeclared': undeclared })
+
+  const page = await open({ user: ada, path: importPath({ url: `${site.url}/undeclared` }) })
+
+  await expectText(page, /Some letters are garbled/)
+})
+
 test('addresses that are not http(s) are refused beside the field, typed or shared', async t => {
   const { ada, open } = await startWithSite(t)
   const refusal = 'Enter a web address that starts with http:// or https://'

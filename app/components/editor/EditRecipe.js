@@ -9,6 +9,7 @@ import newId from '../../platform/newId'
 import { changesTo, draftOf } from '../../store/draft/recipeDraft'
 import Button from '../core/Button'
 import Screen from '../core/Screen'
+import ReadAgainButton from './ReadAgainButton'
 import RecipeForm from './RecipeForm'
 
 export default function EditRecipe({ recipe }) {
@@ -53,7 +54,9 @@ export default function EditRecipe({ recipe }) {
         />
       }
     >
-      <RecipeForm form={form} />
+      <RecipeForm form={form}>
+        <ReadAgainButton recipe={recipe} form={form} />
+      </RecipeForm>
     </Screen>
   )
 }

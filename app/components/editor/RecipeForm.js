@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import useScrollToFault from '../../hooks/useScrollToFault'
+import { hasRows } from '../../store/draft/recipeDraft'
 import { onOneLine } from '../../store/draft/rows'
 import { theme } from '../../style/theme'
 import FailureNotice from '../core/FailureNotice'
@@ -36,7 +37,6 @@ export default function RecipeForm({ form, children }) {
   const errorOf = name => Object.entries(errors).find(([path]) => path.split('.')[0] === name)?.[1]
   const refOf = name => (name === TOP_TO_BOTTOM.find(errorOf) ? fault : undefined)
   const field = name => ({ ...form.field(name), error: errorOf(name), ref: refOf(name) })
-  const isEmpty = draft.ingredients.length === 0 && draft.steps.length === 0
 
   function changeTitle(text) {
     const isRecipe = draft.title === '' && text.trim().split('\n').length > 2
@@ -62,7 +62,7 @@ export default function RecipeForm({ form, children }) {
         {form.isResumed && <Notice icon='history' title='Your unsaved changes are back' />}
         {children}
         {draft.imageUrl && <RecipeBanner isLow recipe={draft} />}
-        {(isEmpty || draft.recipeText !== '') && <RecipeTextField form={form} />}
+        {(!hasRows(draft) || draft.recipeText !== '') && <RecipeTextField form={form} />}
         <GrowingField label='Title' {...field('title')} onChangeText={changeTitle} inputStyle={styles.title} />
         <FieldPair>
           <Field

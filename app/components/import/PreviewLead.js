@@ -9,13 +9,16 @@ import Text from '../core/Text'
 import SourceLink from '../recipe/SourceLink'
 
 /** Where a preview came from, and what in it deserves a look before saving. */
-export default function PreviewLead({ sourceUrl, draft: { ingredients, steps, areServingsGuessed } }) {
+export default function PreviewLead({ sourceUrl, draft: { title, ingredients, steps, areServingsGuessed } }) {
   const lines = ingredients.filter(row => !row.isHeading && row.text.trim())
   const doubtful = lines.filter(row => isDoubtful(ingredientIn(row)))
   const stepCount = steps.filter(row => !row.isHeading).length
+  const texts = [title, ...[...ingredients, ...steps].map(row => row.text)]
   const doubts = [
     areServingsGuessed && 'The servings are a guess.',
     doubtful.length > 0 && `${countOf(doubtful.length, 'ingredient line')} below may have been misread.`,
+    texts.some(text => text.includes('\ufffd')) &&
+      'Some letters are garbled, as the page does not name its character set.',
     lines.length === 0 && 'No ingredients were found.',
     stepCount === 0 && 'No steps were found.',
   ].filter(Boolean)

@@ -36,15 +36,18 @@ export function draftOf(known = {}) {
   }
 }
 
+export const hasRows = ({ ingredients, steps }) => ingredients.length + steps.length > 0
+
 /** Whether one change brought several lines, which typing cannot. */
 export const isPaste = (before, after) => linesOf(after).length - linesOf(before).length > 1
 
 /** Whether a text has a recipe's steps under their own heading, below something else. */
 export const isWholeRecipe = text => linesOf(text).findIndex(line => line.heading === 'steps') > 0
 
-/** Fills the draft from a whole recipe's text. What the user entered stays, but for servings that the text states. */
-export function withRecipeText(draft, text) {
-  const read = readRecipeText(text)
+export const withRecipeText = (draft, text) => ({ ...filledFrom(draft, readRecipeText(text)), recipeText: '' })
+
+/** Fills the draft from a recipe that was `read`. What the user entered stays, but for servings that the recipe states. */
+export function filledFrom(draft, read) {
   const filled = draftOf(read)
   const keepsServings = read.baseServings === null && draft.baseServings !== USUAL_SERVINGS
   const { baseServings, areServingsGuessed } = keepsServings ? draft : filled
@@ -56,9 +59,11 @@ export function withRecipeText(draft, text) {
     title: draft.title.trim() && !draft.isTitleGuessed ? draft.title : filled.title || draft.title,
     totalMinutes: draft.totalMinutes || filled.totalMinutes,
     yieldText: draft.yieldText || filled.yieldText,
+    author: draft.author || filled.author,
+    imageUrl: draft.imageUrl ?? filled.imageUrl,
+    dietTags: draft.dietTags || filled.dietTags,
     ingredients: [...draft.ingredients, ...filled.ingredients],
     steps: [...draft.steps, ...filled.steps],
-    recipeText: '',
   }
 }
 
