@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react'
 
 import { recipeInput } from '../../domain/schemas/recipe'
 import { useAccount } from '../context/AccountContext'
+import { useApp } from '../context/AppContext'
 import { inputOf, settled, withRecipeText } from '../store/draft/recipeDraft'
 import useForm from './useForm'
 import useUnsavedWork from './useUnsavedWork'
@@ -14,7 +15,8 @@ import useUnsavedWork from './useUnsavedWork'
  */
 export default function useRecipeForm({ makeDraft, onSubmit }) {
   const { drafts } = useAccount()
-  const { name, params } = useRoute()
+  const { waitingLinks } = useApp()
+  const { name, params = {} } = useRoute()
   const [route] = useState({ name, params })
   const [kept] = useState(() => drafts.find(route))
   const [initial] = useState(kept?.initial ?? makeDraft)
@@ -29,6 +31,14 @@ export default function useRecipeForm({ makeDraft, onSubmit }) {
     if (isEdited) drafts.keep({ route, initial, values: form.values })
     else drafts.drop(route)
   }, [drafts, route, initial, isEdited, form.values])
+
+  // A form that is open must not be opened again by the return of the connection.
+  useEffect(() => waitingLinks.drop(route), [waitingLinks, route])
+
+  function keepUntilOnline() {
+    waitingLinks.hold(route)
+    unsaved.leave()
+  }
 
   async function submit(intent) {
     form.setValues(settled)
@@ -51,6 +61,7 @@ export default function useRecipeForm({ makeDraft, onSubmit }) {
     isUploading,
     setIsUploading,
     unsaved,
+    keepUntilOnline,
     submit,
     fillFrom,
   }

@@ -4,8 +4,8 @@ import { useEffect, useRef, useState } from 'react'
 import { warnBeforeUnload } from '../platform/unloadWarning'
 
 /**
- * Holds up every way out of a screen while it `isUnsaved`. Then `isAsking` is set until `stay` or `discard` is called.
- * Call `release` once the work is saved. `onSettled` hears that it was saved or discarded.
+ * Holds up every way out of a screen while it `isUnsaved`. Then `isAsking` is set until `stay`, `leave` or `discard`
+ * is called. Call `release` once the work is saved. `onSettled` hears that it was saved or discarded.
  */
 export default function useUnsavedWork(isUnsaved, onSettled) {
   const navigation = useNavigation()
@@ -20,6 +20,7 @@ export default function useUnsavedWork(isUnsaved, onSettled) {
   return {
     isAsking: heldAction !== null,
     stay: () => setHeldAction(null),
+    leave: () => navigation.dispatch(heldAction),
     discard: () => {
       onSettled()
       navigation.dispatch(heldAction)

@@ -44,6 +44,26 @@ test('a recipe being written when the session ends opens again after signing in'
   assert.equal(await field(page, 'Title').inputValue(), '')
 })
 
+test('a recipe written offline can be put aside, guards signing out, and opens again once online', async t => {
+  const { openAs } = await startWithAda(t)
+  const page = await openAs('')
+  await expectText(page, 'Add your first recipe')
+  await page.context().setOffline(true)
+  await openPlusMenu(page, 'Write a recipe')
+  await field(page, 'Title').fill("Gran's stew")
+
+  await button(page, 'Close').click()
+  await button(sheet(page), "Keep them until I'm online").click()
+  await button(page, 'Settings').click()
+  await button(page, 'Sign out').click()
+  await button(sheet(page), 'Cancel').click()
+  await page.context().setOffline(false)
+  await expectText(page, 'Your unsaved changes are back')
+  await button(page, 'Save').click()
+
+  await expectRecipe(page, "Gran's stew")
+})
+
 test('edits outlive a reload until they are discarded', async t => {
   const { ada, openAs } = await startWithAda(t)
   const dal = await addRecipe(ada, 'Dal')

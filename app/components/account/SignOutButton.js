@@ -10,7 +10,8 @@ import ConfirmSheet from '../core/ConfirmSheet'
 /** Signing out wipes this device's copy, so it asks first while that holds anything the server lacks. */
 export default observer(function SignOutButton() {
   const { session } = useApp()
-  const { unsentCount } = useAccount().sync
+  const { sync, drafts } = useAccount()
+  const unsentCount = sync.unsentCount + drafts.routes.length
   const [isAsking, setIsAsking] = useState(false)
 
   return (

@@ -100,7 +100,9 @@ export default function RecipeForm({ form, children }) {
         </FieldPair>
         <Field label='Diet tags' placeholder='e.g. vegan, halal' autoCapitalize='none' {...field('dietTags')} />
       </ScrollBody>
-      {form.unsaved.isAsking && <DiscardSheet onDiscard={form.unsaved.discard} onClose={form.unsaved.stay} />}
+      {form.unsaved.isAsking && (
+        <DiscardSheet onDiscard={form.unsaved.discard} onKeep={form.keepUntilOnline} onClose={form.unsaved.stay} />
+      )}
     </>
   )
 }
