@@ -18,7 +18,8 @@
       }
       body {
         overflow: hidden;
-        background: #efede3;
+        /* The splash screen, until the app covers it. */
+        background: #efede3 url('/app/icon-192.png') center / 128px no-repeat;
       }
       #root {
         display: flex;

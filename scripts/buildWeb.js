@@ -11,7 +11,7 @@ const SOURCES = [
 ]
 const COMPRESSIBLE = /\.(js|html|json|ttf|css)$/
 const NEEDED_OFFLINE =
-  /(^index\.html|^manifest\.json|^register-service-worker\.js|^favicon\.ico|^_expo\/.*|^assets\/.*)$/
+  /(^index\.html|^manifest\.json|^register-service-worker\.js|^favicon\.ico|^icon-192\.png|^_expo\/.*|^assets\/.*)$/
 
 function listFilesForServiceWorker(folder, id) {
   const files = filesAt(folder)

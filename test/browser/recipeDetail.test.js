@@ -60,7 +60,7 @@ test("a stranger's recipe is not shown", async t => {
 
   const page = await open({ user: ada, path: `recipes/${secret.id}` })
 
-  await expectText(page, 'Not available')
+  await expectText(page, 'Shared with friends only')
 })
 
 test('deleting a recipe asks first, and names the planned meals that go with it', async t => {

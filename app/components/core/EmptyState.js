@@ -7,7 +7,8 @@ import Text from './Text'
 /** Says why there is nothing to show. The children are the buttons for the next step. */
 export default function EmptyState({ icon, title, message, children }) {
   return (
-    <View style={styles.state}>
+    // With no button to reach, a keyboard could not scroll it in large text.
+    <View tabIndex={children ? undefined : 0} style={styles.state}>
       <View style={styles.plate}>
         <Icon name={icon} color='brick' size={32} />
       </View>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useApp } from '../../context/AppContext'
 import { copyText } from '../../platform/clipboard'
+import { isPhoneBrowser } from '../../platform/phoneApp'
 import { theme } from '../../style/theme'
 import Button from '../core/Button'
 import Tip from './Tip'
@@ -19,6 +20,19 @@ export default function OtherWayIn() {
   async function copy() {
     await copyText(script)
     toasts.show({ message: 'Copied. Add a bookmark, and paste this as its address.' })
+  }
+
+  // A phone has no bookmarks bar to drag to.
+  if (isPhoneBrowser) {
+    return (
+      <Tip
+        icon='bookmark-plus-outline'
+        title='Quicker: a bookmark'
+        message='Add a bookmark with this address, and open it on any recipe.'
+      >
+        <Button title='Copy the address' kind='cream' onPress={copy} />
+      </Tip>
+    )
   }
 
   return (

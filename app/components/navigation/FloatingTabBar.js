@@ -11,7 +11,8 @@ export default function FloatingTabBar({ state, descriptors, navigation }) {
   const bottom = Math.max(useSafeAreaInsets().bottom, theme.space.gutter)
 
   return (
-    <View style={[styles.place, { bottom }]}>
+    <View style={[styles.place, { paddingBottom: bottom }]}>
+      <View style={[styles.skirt, { height: bottom + theme.size.tabBar / 2 }]} />
       <View role='tablist' style={styles.bar}>
         {state.routes.map((route, index) => {
           const { tabBarLabel, icon } = descriptors[route.key].options
@@ -41,13 +42,17 @@ export default function FloatingTabBar({ state, descriptors, navigation }) {
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
-    left: theme.space.gutter,
-    right: theme.space.gutter,
+    left: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
+    paddingHorizontal: theme.space.gutter,
     // Android sends no touches to what reaches outside its parent.
     paddingTop: theme.space.lg,
     pointerEvents: 'box-none',
   },
+  // Without it, slivers of rows would show beneath the bar, and take taps that were meant for it.
+  skirt: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: theme.colors.page },
   bar: {
     flexDirection: 'row',
     width: '100%',

@@ -76,6 +76,7 @@ function OpenMenu({ bottom, onClose }) {
 export default function PlusMenu({ barBottom }) {
   const { toasts } = useApp()
   const [isOpen, setIsOpen] = useState(false)
+  const bottom = barBottom + PLUS_RISE
 
   // "Saved", left over from the last recipe, would seem to be about the next one.
   function open() {
@@ -91,9 +92,9 @@ export default function PlusMenu({ barBottom }) {
         color='white'
         size={28}
         onPress={open}
-        style={[styles.circle, styles.plus, styles.onBar]}
+        style={[styles.circle, styles.plus, styles.onBar, { bottom }]}
       />
-      {isOpen && <OpenMenu bottom={barBottom + PLUS_RISE} onClose={() => setIsOpen(false)} />}
+      {isOpen && <OpenMenu bottom={bottom} onClose={() => setIsOpen(false)} />}
     </>
   )
 }
@@ -101,7 +102,7 @@ export default function PlusMenu({ barBottom }) {
 const styles = StyleSheet.create({
   circle: { width: theme.size.plus, height: theme.size.plus, borderRadius: theme.radius.round },
   plus: { backgroundColor: theme.colors.brick, borderWidth: 3, borderColor: theme.colors.white },
-  onBar: { position: 'absolute', bottom: PLUS_RISE, ...theme.shadow },
+  onBar: { position: 'absolute', ...theme.shadow },
   blackout: { position: 'absolute', inset: 0, backgroundColor: theme.colors.blackout },
   menu: {
     position: 'absolute',

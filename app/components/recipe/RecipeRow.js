@@ -36,7 +36,7 @@ export default observer(function RecipeRow({ recipe, caption }) {
         <View style={styles.facts}>
           {recipe.favourite && <Icon name='heart' color='heart' size={14} />}
           <Text variant='small' color='olive' numberOfLines={1} style={styles.factsText}>
-            {[caption, factsOf(recipe)].filter(Boolean).join(' · ')}
+            {factsOf(recipe, caption)}
           </Text>
         </View>
       </Touchable>

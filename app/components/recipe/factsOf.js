@@ -6,9 +6,10 @@ export function formatMinutes(total) {
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ')
 }
 
-/** The line under a recipe's title: "35 min · 3 recommendations · example.com". */
-export default function factsOf({ totalMinutes, recommendCount, sourceUrl, linkOnly, baseServings }) {
+/** The line under a recipe's title: "35 min · 3 recommendations · example.com". A `caption` leads it. */
+export default function factsOf({ totalMinutes, recommendCount, sourceUrl, linkOnly, baseServings }, caption) {
   const facts = [
+    caption,
     linkOnly && 'Link only',
     totalMinutes && formatMinutes(totalMinutes),
     recommendCount && countOf(recommendCount, 'recommendation'),
