@@ -8,7 +8,8 @@ import { MONDAY, startServer } from './server.js'
 
 export const PHONE = { width: 390, height: 844 }
 
-const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome']
+// The headless shell runs the tests in about two thirds of the time.
+const BROWSERS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 const PATIENCE_MS = 30_000
 
 // Chromium logs every refused or unanswered request, and tests cause those on purpose.
@@ -118,7 +119,11 @@ export const expectText = (scope, words) => text(scope, words).first().waitFor()
 export const expectNoText = (scope, words) => text(scope, words).first().waitFor({ state: 'detached' })
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze()
+  // The app has no frames, so axe needs no second page to gather their results in.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze()
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
   assert.deepEqual(
     serious.map(({ id, nodes }) => `${id}: ${nodes.map(node => node.html.slice(0, 300)).join('\n')}`),
