@@ -2,12 +2,13 @@ import { AtkinsonHyperlegible_400Regular } from '@expo-google-fonts/atkinson-hyp
 import { AtkinsonHyperlegible_700Bold } from '@expo-google-fonts/atkinson-hyperlegible/700Bold'
 import { EBGaramond_400Regular } from '@expo-google-fonts/eb-garamond/400Regular'
 import { EBGaramond_500Medium } from '@expo-google-fonts/eb-garamond/500Medium'
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+
+import IconSet from './IconSet'
 
 export const fontFiles = {
   AtkinsonHyperlegible_400Regular,
   AtkinsonHyperlegible_700Bold,
   EBGaramond_400Regular,
   EBGaramond_500Medium,
-  ...MaterialCommunityIcons.font,
+  ...IconSet.font,
 }
