@@ -5,6 +5,7 @@ import { isBought } from '../../../domain/list/tickState'
 import { useAccount } from '../../context/AccountContext'
 import useListActions from '../../hooks/useListActions'
 import { theme } from '../../style/theme'
+import Amount from '../core/Amount'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
@@ -37,13 +38,9 @@ export default observer(function ListRow({ row, onOpen }) {
         />
         <View style={styles.words}>
           <Text color={color} style={isDone && styles.bought}>
-            <Text color={color} bold>
-              {before}
-            </Text>
+            <Amount color={color}>{before}</Amount>
             {row.name}
-            <Text color={color} bold>
-              {after}
-            </Text>
+            <Amount color={color}>{after}</Amount>
           </Text>
           {shortfall && (
             <Text variant='label' color='brick'>

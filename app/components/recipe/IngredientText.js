@@ -1,5 +1,6 @@
 import { scaleLine } from '../../../domain/ingredients/scaling'
 import { locale } from '../../platform/locale'
+import Amount from '../core/Amount'
 import Text from '../core/Text'
 
 /** An ingredient's line at `factor` times the recipe, with its amount in bold. */
@@ -8,9 +9,9 @@ export default function IngredientText({ ingredient, factor = 1, variant, color,
     <Text variant={variant} color={color} style={style}>
       {scaleLine(ingredient, factor, locale).map(({ text, isAmount }, index) =>
         isAmount ? (
-          <Text key={index} variant={variant} color={color} bold>
+          <Amount key={index} variant={variant} color={color}>
             {text}
-          </Text>
+          </Amount>
         ) : (
           text
         ),
