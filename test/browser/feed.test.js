@@ -165,6 +165,8 @@ test('a feed that fails to load says why, and Retry brings it', async t => {
 test("a double tap on a card's heart favourites once", async t => {
   const { open, ada, ben } = await startAsFriends(t)
   await addFavourite(ben, 'Dal')
+  // With no recipe yet, the first tap would take away the card above and move the heart.
+  await addRecipe(ada, 'Toast')
   const page = await open({ user: ada })
 
   await button(page, 'Add to favourites').dblclick()
