@@ -1,5 +1,6 @@
 import { promisify } from 'node:util'
 import { gzip } from 'node:zlib'
+import * as z from 'zod'
 
 import { messagesByField } from '../../domain/schemas/fields.js'
 import { notFound, Refusal, refused } from './errors.js'
@@ -16,12 +17,7 @@ export function speakJson(app) {
   app.removeAllContentTypeParsers()
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, body) => parseJson(body.toString()))
   app.setValidatorCompiler(validatorFor)
-  // Parsing drops every field that the schema does not name, which keeps private ones out of replies.
-  app.setSerializerCompiler(
-    ({ schema }) =>
-      data =>
-        JSON.stringify(schema.parse(data)),
-  )
+  app.setSerializerCompiler(serializerFor)
   app.addHook('onSend', compressLargeReply)
 }
 
@@ -52,6 +48,13 @@ function validatorFor({ schema, httpPart }) {
     if (issues[0].path.length === 0) return { error: refused('invalid', 'The request must be a JSON object') }
     return { error: new Refusal(422, 'invalid', issues[0].message, { fields: messagesByField(issues) }) }
   }
+}
+
+// Parsing drops every field that the schema does not name, which keeps private ones out of replies.
+function serializerFor({ schema }) {
+  // Compiling waits for the route's first reply, so that the server starts quickly.
+  let compiled
+  return data => JSON.stringify((compiled ??= z.compile(schema)).parse(data))
 }
 
 function compressLargeReply(request, reply, payload, done) {
