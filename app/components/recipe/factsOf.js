@@ -1,9 +1,11 @@
 import { siteName } from '../../../domain/links'
 import { countOf } from '../../../domain/text'
 
+const DAY = 24 * 60
+
 export function formatMinutes(total) {
-  const [hours, minutes] = [Math.floor(total / 60), total % 60]
-  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ')
+  const [days, hours, minutes] = [Math.floor(total / DAY), Math.floor((total % DAY) / 60), total % 60]
+  return [days && countOf(days, 'day'), hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ')
 }
 
 /** The line under a recipe's title: "35 min · 3 recommendations · example.com". A `caption` leads it. */
