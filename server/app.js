@@ -12,7 +12,7 @@ import { friendRoutes } from './friends/routes.js'
 import { safetyRoutes } from './friends/safetyRoutes.js'
 import { answerErrors, sendError } from './http/errorReplies.js'
 import { healthRoute } from './http/health.js'
-import { speakJson } from './http/json.js'
+import { speakJson, ZOD_COMPILERS } from './http/json.js'
 import { loggerOptions } from './http/logging.js'
 import { serveOpenApi } from './http/openApi.js'
 import { sendSecurityHeaders } from './http/securityHeaders.js'
@@ -52,6 +52,7 @@ export async function createApp(settings, { clock, fetcher, logStream } = {}) {
     requestTimeout: 2 * MINUTE,
     return503OnClosing: false,
     frameworkErrors: sendError,
+    schemaController: { compilersFactory: ZOD_COMPILERS },
   })
 
   const publicUrl = () => settings.publicUrl ?? ownUrl(settings.host, app.server.address()?.port ?? settings.port)

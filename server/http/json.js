@@ -12,12 +12,13 @@ const WORTH_COMPRESSING = 32_000
 const MOST_FIELD_MESSAGES = 50
 const UNSTORABLE_ESCAPE = /\\u(0000|d[89a-f])/i
 
-/** Bodies are JSON whatever their content type says, and each route's zod schemas guard both directions. */
+/** Each route's zod schemas guard both directions. Given these from the start, Fastify does not load its own. */
+export const ZOD_COMPILERS = { buildValidator: () => validatorFor, buildSerializer: () => serializerFor }
+
+/** Bodies are JSON whatever their content type says. */
 export function speakJson(app) {
   app.removeAllContentTypeParsers()
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, body) => parseJson(body.toString()))
-  app.setValidatorCompiler(validatorFor)
-  app.setSerializerCompiler(serializerFor)
   app.addHook('onSend', compressLargeReply)
 }
 
